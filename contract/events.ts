@@ -1,0 +1,29 @@
+import type { z } from 'zod'
+
+import { authEvents } from './auth/events'
+import { chatEvents } from './chat/events'
+import type { ChatFrame } from './chat/frames'
+import { notificationEvents } from './notifications/events'
+import { officeEvents } from './office/events'
+import { connectionEvents } from './socket'
+import { towerEvents } from './tower/events'
+
+/** Every frame that the server sends, by `type`. */
+export const serverEventSchemas = {
+  ...connectionEvents,
+  ...authEvents,
+  ...towerEvents,
+  ...officeEvents,
+  ...chatEvents,
+  ...notificationEvents
+}
+
+export type ServerEventType = keyof typeof serverEventSchemas
+
+type EventFields<Type extends ServerEventType> = (typeof serverEventSchemas)[Type]['shape']
+
+export type ServerEvent<Type extends ServerEventType = ServerEventType> = {
+  [T in Type]: { type: T } & { [Field in keyof EventFields<T>]: z.output<EventFields<T>[Field]> }
+}[Type]
+
+export type ClientFrame = { type: 'ping' } | ChatFrame

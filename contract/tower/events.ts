@@ -1,0 +1,5 @@
+import { z } from 'zod'
+
+export const towerEvents = {
+  'tower.updated': z.object({})
+}
