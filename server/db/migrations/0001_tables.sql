@@ -1,0 +1,295 @@
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"actor_id" uuid,
+	"entity" text NOT NULL,
+	"entity_id" uuid,
+	"action" text NOT NULL,
+	"label" text NOT NULL,
+	"changes" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"account_id" text NOT NULL,
+	"provider_id" text NOT NULL,
+	"access_token" text,
+	"refresh_token" text,
+	"id_token" text,
+	"access_token_expires_at" timestamp with time zone,
+	"refresh_token_expires_at" timestamp with time zone,
+	"scope" text,
+	"password" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" text PRIMARY KEY NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"desk" text NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"tenant_read_seq" integer DEFAULT 0 NOT NULL,
+	"tenant_unread_count" integer DEFAULT 0 NOT NULL,
+	"desk_read_seq" integer DEFAULT 0 NOT NULL,
+	"desk_unread_count" integer DEFAULT 0 NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	"assignee_id" uuid,
+	"is_resolved" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "desk_presence" (
+	"process_id" uuid NOT NULL,
+	"desk" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "desk_presence_process_id_desk_pk" PRIMARY KEY("process_id","desk")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"sender_side" text NOT NULL,
+	"recipient_side" text NOT NULL,
+	"body" text NOT NULL,
+	"search_terms" "tsvector" NOT NULL,
+	"photo_id" uuid,
+	"image_aspect_ratio" double precision,
+	"card" jsonb,
+	"forwarded_from" text,
+	"reply_seconds" integer,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_conversation_id_seq_pk" PRIMARY KEY("conversation_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "pending_message_alerts" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "pending_message_alerts_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"message_keys" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"desk" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"after_seq" integer NOT NULL,
+	"created_by" uuid NOT NULL,
+	"body" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"text" jsonb NOT NULL,
+	"path" text NOT NULL,
+	"collapse_key" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "access_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid,
+	"user_id" uuid,
+	"zone" text NOT NULL,
+	"is_granted" boolean DEFAULT true NOT NULL,
+	"opens_at" time NOT NULL,
+	"closes_at" time NOT NULL,
+	CONSTRAINT "access_rules_one_owner" CHECK (num_nonnulls("access_rules"."company_id", "access_rules"."user_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "parking_entitlements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"bay_number" text,
+	"plate" text,
+	CONSTRAINT "parking_assigned_has_bay" CHECK (("parking_entitlements"."kind" = 'assigned') = ("parking_entitlements"."bay_number" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "unit_status_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"company_id" uuid,
+	"version" integer NOT NULL,
+	"status" text NOT NULL,
+	"note" text NOT NULL,
+	"expected_end_at" timestamp (3) with time zone,
+	"desk" text,
+	"by_user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid,
+	"level" integer NOT NULL,
+	"unit_number" text NOT NULL,
+	"area_m2" numeric(9, 2) NOT NULL,
+	"lease_start" date,
+	"lease_end" date,
+	"status" text DEFAULT 'active' NOT NULL,
+	"status_note" text DEFAULT '' NOT NULL,
+	"status_expected_end_at" timestamp (3) with time zone,
+	"status_desk" text,
+	"status_updated_at" timestamp (3) with time zone NOT NULL,
+	"status_version" integer DEFAULT 0 NOT NULL,
+	"archived_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "verandas" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"area_m2" numeric(9, 2) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"legal_name" text DEFAULT '' NOT NULL,
+	"billing_address" text DEFAULT '' NOT NULL,
+	"vat_id" text DEFAULT '' NOT NULL,
+	"billing_email" text,
+	"billing_email_hidden" boolean DEFAULT true NOT NULL,
+	"archived_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean DEFAULT false NOT NULL,
+	"role" text DEFAULT 'member' NOT NULL,
+	"company_id" uuid,
+	"staff_desk" text,
+	"locale" text DEFAULT 'en' NOT NULL,
+	"deactivated_at" timestamp (3) with time zone,
+	"image" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email")),
+	CONSTRAINT "users_staff_has_desk" CHECK (("users"."role" = 'staff') = ("users"."staff_desk" is not null)),
+	CONSTRAINT "users_tenant_has_company" CHECK (("users"."role" = 'staff') = ("users"."company_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"full" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"is_attached" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tower" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"floor_count" integer DEFAULT 1 NOT NULL,
+	"emergency_phone" text DEFAULT '' NOT NULL,
+	"desk_hours" jsonb DEFAULT '{"reception":{"opensAt":"08:00","closesAt":"18:00","weekdays":[1,2,3,4,5]},"facilities":{"opensAt":"08:00","closesAt":"18:00","weekdays":[1,2,3,4,5]},"management":{"opensAt":"08:00","closesAt":"18:00","weekdays":[1,2,3,4,5]}}'::jsonb NOT NULL,
+	"legal_name" text DEFAULT '' NOT NULL,
+	"legal_address" text DEFAULT '' NOT NULL,
+	"vat_id" text DEFAULT '' NOT NULL,
+	"bank_name" text DEFAULT '' NOT NULL,
+	"iban" text DEFAULT '' NOT NULL,
+	"bic" text DEFAULT '' NOT NULL,
+	"default_vat_basis_points" integer DEFAULT 1900 NOT NULL,
+	"payment_term_days" integer DEFAULT 14 NOT NULL,
+	"visitor_retention_days" integer DEFAULT 90 NOT NULL,
+	"is_demo" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "tower_single_row" CHECK ("tower"."id" = 1)
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_rules" ADD CONSTRAINT "access_rules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_rules" ADD CONSTRAINT "access_rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parking_entitlements" ADD CONSTRAINT "parking_entitlements_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verandas" ADD CONSTRAINT "verandas_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "verifications_by_identifier" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_user_desk" ON "conversations" USING btree ("user_id","desk");--> statement-breakpoint
+CREATE INDEX "conversations_by_activity" ON "conversations" USING btree ("last_message_at","id") WHERE "conversations"."last_message_at" is not null;--> statement-breakpoint
+CREATE INDEX "conversations_needing_attention" ON "conversations" USING btree ("desk") WHERE "conversations"."waiting_since" is not null or "conversations"."desk_unread_count" > 0;--> statement-breakpoint
+CREATE INDEX "conversations_by_assignee" ON "conversations" USING btree ("assignee_id","last_message_at","id") WHERE "conversations"."assignee_id" is not null and not "conversations"."is_resolved";--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "messages_search" ON "messages" USING gin ("search_terms");--> statement-breakpoint
+CREATE INDEX "messages_by_time" ON "messages" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "messages_replies" ON "messages" USING btree ("at") WHERE "messages"."reply_seconds" is not null;--> statement-breakpoint
+CREATE INDEX "messages_by_photo" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "staff_notes_by_conversation" ON "staff_notes" USING btree ("conversation_id","at","id");--> statement-breakpoint
+CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_collapse_key" ON "notifications" USING btree ("collapse_key","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "access_rules_company_zone" ON "access_rules" USING btree ("company_id","zone");--> statement-breakpoint
+CREATE UNIQUE INDEX "access_rules_user_zone" ON "access_rules" USING btree ("user_id","zone");--> statement-breakpoint
+CREATE INDEX "parking_by_company" ON "parking_entitlements" USING btree ("company_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "parking_bay_number" ON "parking_entitlements" USING btree (lower("bay_number"));--> statement-breakpoint
+CREATE UNIQUE INDEX "unit_status_changes_version" ON "unit_status_changes" USING btree ("unit_id","version");--> statement-breakpoint
+CREATE INDEX "units_by_company" ON "units" USING btree ("company_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "units_active_number" ON "units" USING btree (lower("unit_number")) WHERE "units"."archived_at" is null;--> statement-breakpoint
+CREATE INDEX "verandas_by_unit" ON "verandas" USING btree ("unit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "companies_active_name" ON "companies" USING btree (lower("name")) WHERE "companies"."archived_at" is null;--> statement-breakpoint
+CREATE INDEX "users_by_company" ON "users" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "users_by_desk" ON "users" USING btree ("staff_desk") WHERE "users"."staff_desk" is not null;--> statement-breakpoint
+CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE not "photos"."is_attached";

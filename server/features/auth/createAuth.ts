@@ -1,0 +1,76 @@
+import { createHmac, randomUUID, webcrypto } from 'node:crypto'
+
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES, CODE_MAX_ATTEMPTS } from '@oriel/contract/auth/schemas'
+import { drizzleAdapter } from 'better-auth/adapters/drizzle'
+import { betterAuth } from 'better-auth/minimal'
+import { bearer } from 'better-auth/plugins/bearer'
+import { emailOTP } from 'better-auth/plugins/email-otp'
+
+import type { Database } from '../../db/connection'
+import { accounts, sessions, verifications } from '../../db/schema/auth'
+import { users } from '../../db/schema/people'
+import type { Settings } from '../../lib/settings'
+import { createSessionViewerLoader, type SessionViewerLoader } from './viewers'
+
+const SECONDS_PER_DAY = 86_400
+/** A session expires after this long without a refresh. */
+export const SESSION_LIFETIME_SECONDS = 30 * SECONDS_PER_DAY
+
+export type Auth = {
+  /** Better Auth's server API. None of its HTTP routes is mounted. */
+  api: ReturnType<typeof createBetterAuth>['api']
+  accessTokenKey: Promise<webcrypto.CryptoKey>
+  loadSessionViewer: SessionViewerLoader
+}
+
+function computeKeyedHash(settings: Settings, value: string): Buffer<ArrayBuffer> {
+  return createHmac('sha256', settings.AUTH_SECRET).update(value).digest()
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Better Auth infers its API from the plugins.
+function createBetterAuth(database: Database, settings: Settings) {
+  return betterAuth({
+    appName: 'Oriel',
+    baseURL: settings.PUBLIC_URL,
+    secret: settings.AUTH_SECRET,
+    telemetry: { enabled: false },
+    // Its log lines can contain bound query values. Thrown errors reach the server's own logger.
+    logger: { disabled: true },
+    database: drizzleAdapter(database, {
+      provider: 'pg',
+      schema: { user: users, session: sessions, verification: verifications, account: accounts }
+    }),
+    advanced: { database: { generateId: () => randomUUID() } },
+    session: { expiresIn: SESSION_LIFETIME_SECONDS, updateAge: SECONDS_PER_DAY },
+    plugins: [
+      // Without the signature, a token read from the sessions table would sign in.
+      bearer({ requireSignature: true }),
+      emailOTP({
+        disableSignUp: true,
+        otpLength: CODE_LENGTH,
+        expiresIn: CODE_LIFETIME_MINUTES * 60,
+        allowedAttempts: CODE_MAX_ATTEMPTS,
+        // An unkeyed hash of six digits is reversible by enumeration.
+        storeOTP: {
+          hash: async (code) => computeKeyedHash(settings, `code:${code}`).toString('hex')
+        },
+        // Better Auth swallows this callback's errors, so signInCodes.ts delivers codes itself.
+        sendVerificationOTP: () => Promise.reject(new Error('call requestSignInCode instead'))
+      })
+    ]
+  })
+}
+
+export function createAuth(database: Database, settings: Settings): Auth {
+  return {
+    api: createBetterAuth(database, settings).api,
+    accessTokenKey: webcrypto.subtle.importKey(
+      'raw',
+      computeKeyedHash(settings, 'access-token-key'),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify']
+    ),
+    loadSessionViewer: createSessionViewerLoader(database)
+  }
+}

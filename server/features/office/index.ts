@@ -1,0 +1,25 @@
+import { officeRoutes } from '@oriel/contract/office/routes'
+
+import type { Feature } from '../../context'
+import { toSinglePage } from '../../db/pagination'
+import { bindRoutes } from '../../lib/http/handlers'
+import { listAccessEntitlements, listParking } from './entitlements'
+import { listUnitStatusChanges } from './statusHistory'
+import { getUnit, listUnits } from './units'
+import { setUnitStatus } from './unitStatus'
+
+export const officeFeature: Feature = {
+  routes: bindRoutes(officeRoutes, {
+    listUnits: ({ context, viewer }) => listUnits(context, viewer).then(toSinglePage),
+    getUnit: ({ context, viewer, params }) => getUnit(context, viewer, params.id),
+    setUnitStatus: ({ context, viewer, params, body }) =>
+      setUnitStatus(context, viewer, params.id, body),
+    listUnitStatusChanges: ({ context, viewer, params, query }) =>
+      listUnitStatusChanges(context, viewer, params.id, query),
+    listParking: ({ context, viewer, query }) =>
+      listParking(context, viewer, query.companyId).then(toSinglePage),
+    listAccessEntitlements: ({ context, viewer }) =>
+      listAccessEntitlements(context, viewer).then(toSinglePage)
+  }),
+  cardLoaders: { unit: getUnit }
+}

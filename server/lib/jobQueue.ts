@@ -1,0 +1,89 @@
+import { sql } from 'drizzle-orm'
+import { fromDrizzle, type JobResult, PgBoss } from 'pg-boss'
+
+import type { Context } from '../context'
+import type { Database } from '../db/connection'
+import type { Logger } from './logger'
+
+/** A job runs at least once, so `run` must be idempotent. A rejected run is retried with backoff. */
+export type Job<Data extends object = object> = {
+  name: string
+  /** A cron expression in UTC. A scheduled job selects its due rows by `context.clock`. */
+  cron?: string
+  run(context: Context, data: Data): Promise<void>
+}
+
+export type JobQueue = {
+  /** Adds one job per element of `items`. They commit or roll back with `transaction`. */
+  enqueue: <Data extends object>(
+    transaction: Database,
+    job: Job<Data>,
+    items: Data[],
+    options?: { delaySeconds?: number }
+  ) => Promise<void>
+  start: (context: Context, jobs: Job[]) => Promise<void>
+  stop: () => Promise<void>
+}
+
+type JobQueueOptions = { databaseUrl: string; logger: Logger; runsSchedules: boolean }
+
+// Exponential backoff capped at 10 minutes: 150 retries cover an outage of about one day.
+const QUEUE_OPTIONS = {
+  notify: true,
+  retryLimit: 150,
+  retryDelay: 2,
+  retryBackoff: true,
+  retryDelayMax: 600,
+  expireInSeconds: 300,
+  deleteAfterSeconds: 86_400
+}
+
+const WORK_OPTIONS = {
+  batchSize: 50,
+  burstWhenBatchFull: true,
+  notifyPollingIntervalSeconds: 2,
+  perJobResults: true
+} as const
+
+export function createJobQueue({ databaseUrl, logger, runsSchedules }: JobQueueOptions): JobQueue {
+  const boss = new PgBoss({
+    connectionString: databaseUrl,
+    max: 2,
+    useListenNotify: true,
+    schedule: runsSchedules
+  })
+  boss.on('error', (error) => logger.error({ err: error }, 'job queue error'))
+
+  async function runJob(context: Context, job: Job, id: string, data: object): Promise<JobResult> {
+    try {
+      await job.run(context, data)
+      return { id, status: 'completed' }
+    } catch (error) {
+      logger.error({ err: error, job: job.name }, 'job failed')
+      return { id, status: 'failed' }
+    }
+  }
+
+  async function registerJob(context: Context, job: Job): Promise<void> {
+    // A failed scheduled job is not retried, because its next run selects the same rows.
+    await boss.createQueue(job.name, job.cron ? { ...QUEUE_OPTIONS, retryLimit: 0 } : QUEUE_OPTIONS)
+    if (job.cron) await boss.schedule(job.name, job.cron, {}, { missed: 'once' })
+    await boss.work<object, unknown, typeof WORK_OPTIONS>(job.name, WORK_OPTIONS, (batch) =>
+      Promise.all(batch.map(({ id, data }) => runJob(context, job, id, data)))
+    )
+  }
+
+  return {
+    async enqueue(transaction, job, items, { delaySeconds = 0 } = {}) {
+      if (items.length === 0) return
+      const startAfter = delaySeconds > 0 ? new Date(Date.now() + delaySeconds * 1000) : undefined
+      const jobs = items.map((data) => ({ data, startAfter }))
+      await boss.insert(job.name, jobs, { db: fromDrizzle(transaction, sql) })
+    },
+    async start(context, jobs) {
+      await boss.start()
+      for (const job of jobs) await registerJob(context, job)
+    },
+    stop: () => boss.stop({ timeout: 10_000 })
+  }
+}

@@ -1,0 +1,18 @@
+import { createServer } from './createServer'
+import { assertNotDemoDatabase } from './features/tower/demoGuard'
+import { resolveServerPath } from './lib/paths'
+import { parseSettings } from './lib/settings'
+import { runUntilSignal } from './lib/startup'
+import { createServices } from './services'
+
+await runUntilSignal(async () => {
+  const settings = parseSettings(process.env)
+  await assertNotDemoDatabase(settings.DATABASE_URL)
+  const server = await createServer({
+    settings,
+    services: createServices(settings),
+    webAppDirectory: resolveServerPath('../mobile/dist/web')
+  })
+  await server.listen()
+  return server.stop
+})
