@@ -1,0 +1,38 @@
+import '../global.css'
+
+import { QueryClientProvider } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider as StoreProvider } from 'react-redux'
+
+import { ToastHost } from '@/components/common/ToastHost'
+import { ErrorBoundary } from '@/components/shell/ErrorBoundary'
+import { PreferencesProvider } from '@/components/shell/PreferencesProvider'
+import { RuntimeContext } from '@/hooks/runtime'
+import type { Runtime } from '@/lib/runtime'
+
+import { SessionGate } from './SessionGate'
+
+type Props = { runtime: Runtime }
+
+export function App({ runtime }: Props): ReactNode {
+  return (
+    <RuntimeContext value={runtime}>
+      <StoreProvider store={runtime.store}>
+        <QueryClientProvider client={runtime.cache.queryClient}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <PreferencesProvider>
+                <ErrorBoundary>
+                  <SessionGate />
+                </ErrorBoundary>
+                <ToastHost />
+              </PreferencesProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </QueryClientProvider>
+      </StoreProvider>
+    </RuntimeContext>
+  )
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Avatar } from '@/components/common/Avatar'
+import { Card } from '@/components/common/Card'
+import { ListRow } from '@/components/common/ListRow'
+import { RowGroup } from '@/components/common/RowGroup'
+import { Screen } from '@/components/common/Screen'
+import { Section } from '@/components/common/Section'
+import { Text } from '@/components/common/Text'
+import { AppearanceRow } from '@/components/more/AppearanceRow'
+import { LanguageRow } from '@/components/more/LanguageRow'
+import { SignOutButton } from '@/components/more/SignOutButton'
+import { useAppNavigation } from '@/hooks/navigation'
+import { useRuntime } from '@/hooks/runtime'
+import { useAccessRole, useCurrentUser } from '@/hooks/session'
+import { joinDetails } from '@/lib/text'
+
+export default function MoreScreen(): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const user = useCurrentUser()
+  const role = useAccessRole()
+  return (
+    <Screen variant="tab" title={t('common.tabs.More')}>
+      <Card className="!py-1.5">
+        <ListRow
+          leading={<Avatar name={user.name} size={56} />}
+          title={user.name}
+          subtitle={joinDetails(t(`common.roles.${role}`), user.companyName)}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </Card>
+      <Section title={t('more.settings')}>
+        <RowGroup>
+          <LanguageRow />
+          <AppearanceRow />
+        </RowGroup>
+      </Section>
+      <SignOutButton />
+      <Text variant="caption" color="muted" className="text-center">
+        {t('more.version', { version: useRuntime().services.server.appVersion })}
+      </Text>
+    </Screen>
+  )
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react'
+import { Platform, Pressable, View } from 'react-native'
+
+import type { IconName } from '@/constants/icons'
+
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+type Props = {
+  label: string
+  onPress: () => void
+  /** Leave undefined for a chip that performs an action instead of holding a selection. */
+  isSelected?: boolean
+  icon?: IconName
+  disabled?: boolean
+}
+
+export function Chip({ label, onPress, isSelected, icon, disabled }: Props): ReactNode {
+  const color = isSelected ? 'on-ink' : 'text'
+  // ARIA allows `pressed` on a button. The phones' accessibility APIs have `selected` instead.
+  const selectionProps = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isSelected }
+  return (
+    <Pressable
+      role="button"
+      {...selectionProps}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`min-h-11 max-w-full justify-center active:opacity-70 ${disabled ? 'opacity-40' : ''}`}>
+      <View
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-ink bg-ink' : 'border-line bg-page'}`}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  )
+}

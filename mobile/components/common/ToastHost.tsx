@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
+
+import type { ToastContent } from '@/lib/toast'
+
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { TextLink } from './TextLink'
+
+function ToastCard({ icon, title, body, action }: ToastContent): ReactNode {
+  function runAction(): void {
+    Toast.hide()
+    action?.onPress()
+  }
+  return (
+    <View
+      role="alert"
+      className="w-[92%] max-w-[440px] flex-row items-center gap-3 rounded-2xl border border-ink-raised bg-ink px-4 py-3.5">
+      <Icon name={icon} color="on-ink" />
+      <View className="flex-1">
+        <Text variant="strong" color="on-ink" numberOfLines={3}>
+          {title}
+        </Text>
+        {body ? (
+          <Text variant="small" color="on-ink-muted" numberOfLines={2}>
+            {body}
+          </Text>
+        ) : null}
+      </View>
+      {action && <TextLink label={action.label} onPress={runAction} color="on-ink" />}
+    </View>
+  )
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  oriel: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />
+}
+
+export function ToastHost(): ReactNode {
+  return <Toast config={TOAST_CONFIG} type="oriel" topOffset={useSafeAreaInsets().top + 12} />
+}

@@ -1,0 +1,37 @@
+import type { Desk } from '@oriel/contract/roles'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Screen } from '@/components/common/Screen'
+import { StatTile } from '@/components/common/StatTile'
+import { TowerSection } from '@/components/office/TowerSection'
+import { useConversationCounts } from '@/hooks/chat/conversations'
+import { useAppNavigation } from '@/hooks/navigation'
+import { useUnits } from '@/hooks/office'
+import { useTower } from '@/hooks/tower'
+import { joinDetails } from '@/lib/text'
+
+type Props = { desk: Desk }
+
+export function StaffHome({ desk }: Props): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  return (
+    <Screen
+      variant="tab"
+      width="wide"
+      eyebrow={joinDetails(useTower().name, t(`common.desks.${desk}`))}
+      title={t('home.today')}
+      query={useUnits()}>
+      <View className="flex-row flex-wrap gap-2">
+        <StatTile
+          value={useConversationCounts().data?.waitingCount}
+          label={t('home.chatsWaiting')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Chat' })}
+        />
+      </View>
+      <TowerSection />
+    </Screen>
+  )
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { QueryView } from '@/components/common/QueryView'
+import { Screen } from '@/components/common/Screen'
+import { Skeleton } from '@/components/common/Skeleton'
+import { TowerTimeNote } from '@/components/common/TowerTimeNote'
+import { useAccessEntitlements, useParking, useUnits } from '@/hooks/office'
+import { useNow } from '@/hooks/runtime'
+import { useCurrentUser } from '@/hooks/session'
+import { useFormatter, useTower } from '@/hooks/tower'
+import { getFirstName, joinDetails } from '@/lib/text'
+
+import { UnitOverview } from './UnitOverview'
+
+function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
+  if (time < '12:00') return 'morning'
+  return time < '18:00' ? 'afternoon' : 'evening'
+}
+
+export function TenantHome(): ReactNode {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const units = useUnits()
+  const dayPeriod = getDayPeriod(formatter.formatTime(useNow()))
+  // Loaded here, so that My Office opens from the cache.
+  useParking()
+  useAccessEntitlements()
+  return (
+    <Screen
+      variant="tab"
+      eyebrow={joinDetails(useTower().name, formatter.formatDate(formatter.today))}
+      title={t(`home.greeting.${dayPeriod}`, { name: getFirstName(useCurrentUser().name) })}
+      query={units}>
+      <QueryView query={units} skeleton={<Skeleton hasHero rowCount={0} />}>
+        {(items) => <UnitOverview units={items} />}
+      </QueryView>
+      <TowerTimeNote />
+    </Screen>
+  )
+}

@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Button } from '@/components/common/Button'
+import { UnitCard } from '@/components/office/UnitCard'
+import { UnitStatusSheet } from '@/components/office/UnitStatusSheet'
+import { useUnits } from '@/hooks/office'
+
+type Props = { userId: string; companyId: string }
+
+export function TenantDetails({ companyId }: Props): ReactNode {
+  const { t } = useTranslation()
+  const [editedUnitId, setEditedUnitId] = useState<string>()
+  const units = useUnits().data?.filter((unit) => unit.companyId === companyId)
+  return (
+    <>
+      {units?.map((unit) => (
+        <View key={unit.id} className="gap-2.5">
+          <UnitCard unit={unit} />
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('inbox.changeStatus')}
+            onPress={() => setEditedUnitId(unit.id)}
+          />
+          {unit.id === editedUnitId && (
+            <UnitStatusSheet unit={unit} onClose={() => setEditedUnitId(undefined)} />
+          )}
+        </View>
+      ))}
+    </>
+  )
+}

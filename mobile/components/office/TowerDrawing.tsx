@@ -1,0 +1,105 @@
+import { memo, type ReactNode } from 'react'
+import Svg, { Line, Path, Rect } from 'react-native-svg'
+
+import { type ColorToken, PALETTES } from '@/constants/theme'
+
+type Props = {
+  floorCount: number
+  litLevel: number
+  litColor: ColorToken
+  proportion?: 'card' | 'tall'
+}
+
+const WIDTH = 126
+const HEIGHTS = { card: 162, tall: 288 }
+const FACADE = { left: 29, right: 103, firstRowTop: 18, baseHeight: 9 }
+const WINDOW = { lefts: [33, 50, 67, 84], width: 15 }
+const ROW_COUNT = { min: 12, max: 24 }
+
+// The drawing always stands on the dark hero colour.
+const PALETTE = PALETTES.dark
+
+/** The tower with one lit floor. A tower with more floors than rows is drawn to scale. */
+export const TowerDrawing = memo(function TowerDrawing({
+  floorCount,
+  litLevel,
+  litColor,
+  proportion = 'card'
+}: Props): ReactNode {
+  const height = HEIGHTS[proportion]
+  const rowCount = Math.min(ROW_COUNT.max, Math.max(ROW_COUNT.min, floorCount))
+  const rowPitch = (height - FACADE.firstRowTop - FACADE.baseHeight) / rowCount
+  const windowHeight = rowPitch - 2.6
+  const litRowFromBottom = Math.round((litLevel / Math.max(floorCount, litLevel)) * rowCount)
+  const litRow = rowCount - Math.max(1, litRowFromBottom)
+  const litTop = FACADE.firstRowTop + litRow * rowPitch
+  const litMiddle = litTop + windowHeight / 2
+
+  function getWindowPath(includesWindow: (row: number, column: number) => boolean): string {
+    return Array.from({ length: rowCount }, (_, row) =>
+      WINDOW.lefts
+        .filter((_left, column) => includesWindow(row, column))
+        .map(
+          (left) =>
+            `M${left} ${FACADE.firstRowTop + row * rowPitch}h${WINDOW.width}v${windowHeight}h-${WINDOW.width}z`
+        )
+        .join('')
+    ).join('')
+  }
+
+  const white = PALETTE['on-hero']
+  const light = PALETTE[litColor]
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${WIDTH} ${height}`}
+      preserveAspectRatio="xMaxYMax meet">
+      <Path
+        d={`M9 ${height}v-34h20v34zM${FACADE.right} ${height}v-56h22v56z`}
+        fill={white}
+        opacity={0.06}
+      />
+      <Path
+        d={`M${FACADE.left} 14L${FACADE.right} 2V${height}H${FACADE.left}z`}
+        fill={white}
+        opacity={0.09}
+      />
+      <Path d={getWindowPath(() => true)} fill={white} opacity={0.13} />
+      <Path
+        d={getWindowPath((row, column) => (row * 3 + column * 2) % 5 < 2)}
+        fill={white}
+        opacity={0.14}
+      />
+      <Line
+        x1={FACADE.left}
+        y1={14}
+        x2={FACADE.right}
+        y2={2}
+        stroke={PALETTE.brass}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
+      <Rect
+        x={FACADE.left - 3}
+        y={litTop - 3.5}
+        width={80}
+        height={windowHeight + 7}
+        rx={5}
+        fill={light}
+        opacity={0.24}
+      />
+      <Path d={getWindowPath((row) => row === litRow)} fill={light} />
+      <Line
+        x1={1}
+        y1={litMiddle}
+        x2={24}
+        y2={litMiddle}
+        stroke={light}
+        strokeWidth={1}
+        strokeDasharray="2 3"
+      />
+    </Svg>
+  )
+})

@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar'
+import { setBackgroundColorAsync } from 'expo-system-ui'
+import { type ReactNode, useEffect, useLayoutEffect } from 'react'
+import { I18nextProvider } from 'react-i18next'
+import { useColorScheme, View } from 'react-native'
+
+import { ThemeRoot } from '@/components/common/ThemeRoot'
+import { PALETTES } from '@/constants/theme'
+import { useAppSelector } from '@/hooks/runtime'
+import { useLocale } from '@/hooks/session'
+import { ColorSchemeContext } from '@/hooks/theme'
+import { applySystemChrome } from '@/lib/device/systemChrome'
+import { i18n } from '@/lib/i18n'
+
+type Props = { children: ReactNode }
+
+/** Applies the appearance and the language. */
+export function PreferencesProvider({ children }: Props): ReactNode {
+  const locale = useLocale()
+  const appearance = useAppSelector(({ preferences }) => preferences.appearance)
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const scheme = appearance === 'system' ? systemScheme : appearance
+
+  useLayoutEffect(() => void i18n.changeLanguage(locale), [locale])
+  useEffect(() => applySystemChrome({ appearance, locale }), [appearance, locale])
+  useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].page), [scheme])
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ColorSchemeContext value={scheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <ThemeRoot>
+          <View className="flex-1 bg-page">{children}</View>
+        </ThemeRoot>
+      </ColorSchemeContext>
+    </I18nextProvider>
+  )
+}

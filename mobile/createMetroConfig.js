@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require('expo/metro-config')
+const { withNativeWind } = require('nativewind/metro')
+
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot)
+  // The browser's QR decoder is served as an asset instead of from a CDN.
+  config.resolver.assetExts.push('wasm')
+  return withNativeWind(config, {
+    input: require.resolve('./global.css'),
+    configPath: require.resolve('./tailwind.config.js'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true
+  })
+}

@@ -1,0 +1,19 @@
+import { createContext, use } from 'react'
+import { useWindowDimensions } from 'react-native'
+
+import { type ColorScheme, type Palette, PALETTES, WIDE_LAYOUT_MIN_WIDTH } from '@/constants/theme'
+
+export const ColorSchemeContext = createContext<ColorScheme>('light')
+
+export function useAppColorScheme(): ColorScheme {
+  return use(ColorSchemeContext)
+}
+
+/** For props that take a colour value. Views use the token classes instead. */
+export function usePalette(): Palette {
+  return PALETTES[useAppColorScheme()]
+}
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH
+}

@@ -1,0 +1,83 @@
+import { focusManager } from '@tanstack/react-query'
+import { distinctUntilChanged, filter, interval, merge, Observable, skip, Subscription } from 'rxjs'
+
+import { applyEvent } from './events/applyEvent'
+import { startCachePersistence } from './query/cachePersistence'
+import type { Runtime } from './runtime'
+import { persistState, removeOtherUsersRecords } from './store/persistence'
+import type { AppState, AppStore } from './store/store'
+
+const CLOCK_TICK_MS = 30_000
+const REVOCATION_RETRY_MS = 5000
+
+function observeState<Value>(
+  store: AppStore,
+  select: (state: AppState) => Value
+): Observable<Value> {
+  return new Observable<Value>((subscriber) => {
+    subscriber.next(select(store.getState()))
+    return store.subscribe(() => subscriber.next(select(store.getState())))
+  }).pipe(distinctUntilChanged())
+}
+
+/** Runs the socket and the cache persistence while a user is signed in. */
+async function followSignedInUser({
+  store,
+  services,
+  cache,
+  realtime
+}: Runtime): Promise<Subscription> {
+  let persistence: ReturnType<typeof startCachePersistence> | undefined
+
+  function stopUserWork(): void {
+    realtime.stop()
+    persistence?.stop()
+    cache.queryClient.clear()
+  }
+
+  const subscription = observeState(store, ({ session }) => session.user?.id).subscribe(
+    (userId) => {
+      stopUserWork()
+      if (!userId) return
+      persistence = startCachePersistence(cache.queryClient, services, userId)
+      realtime.start()
+    }
+  )
+  subscription.add(stopUserWork)
+  await persistence?.restoration
+  return subscription
+}
+
+/** Connects the runtime's parts to each other and to the device. */
+export async function startLifecycle(runtime: Runtime): Promise<Subscription> {
+  const { services, store, session, realtime, outbox, clock, backgroundErrors$ } = runtime
+  const reportError = (error: unknown): void => backgroundErrors$.next({ error })
+  const hasNetwork$ = services.hasNetwork$.pipe(distinctUntilChanged())
+  const resumed$ = merge(hasNetwork$.pipe(skip(1)), services.isForeground$).pipe(filter(Boolean))
+  const ownerChanged$ = observeState(store, (state) => state.session.ownerId).pipe(skip(1))
+  const isRevocationPending$ = observeState(store, (state) => state.session.isRevocationPending)
+
+  const teardowns = [
+    persistState(store, services.storage, reportError),
+    ownerChanged$.subscribe((ownerId) => {
+      removeOtherUsersRecords(services.storage, ownerId).catch(reportError)
+      services.files.deleteAllFiles().catch(reportError)
+    }),
+    merge(isRevocationPending$, resumed$, interval(REVOCATION_RETRY_MS)).subscribe(() => {
+      // A failed revocation stays pending, and the next emission repeats it.
+      session.sendPendingRevocation().catch(() => undefined)
+    }),
+    realtime.events$.subscribe((event) => void applyEvent(event, runtime).catch(reportError)),
+    outbox.start(),
+    await followSignedInUser(runtime),
+    resumed$.subscribe(() => realtime.checkConnection()),
+    hasNetwork$
+      .pipe(filter((hasNetwork) => !hasNetwork))
+      .subscribe(() => realtime.handleNetworkLoss()),
+    services.isForeground$.subscribe((isForeground) => focusManager.setFocused(isForeground)),
+    merge(resumed$, interval(CLOCK_TICK_MS)).subscribe(() => clock.tick())
+  ]
+  const subscription = new Subscription()
+  for (const teardown of teardowns) subscription.add(teardown)
+  return subscription
+}

@@ -1,0 +1,20 @@
+const colors = require('./constants/colors.json')
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: { relative: true, files: ['./{app,components,constants}/**/*.{ts,tsx}'] },
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // Each token is a CSS variable that ThemeRoot sets, so no class needs a `dark:` variant.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(colors.light).map((name) => [name, `var(--color-${name})`]))
+    },
+    fontFamily: {
+      inter: 'Inter_400Regular',
+      'inter-semibold': 'Inter_600SemiBold',
+      'inter-bold': 'Inter_700Bold'
+    }
+  }
+}

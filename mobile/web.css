@@ -1,0 +1,18 @@
+body {
+  -webkit-font-smoothing: antialiased;
+}
+
+:focus-visible {
+  outline: 2px solid var(--color-brass);
+  outline-offset: -2px;
+}
+
+/* A text input shows its focus on the field's border. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+
+textarea {
+  field-sizing: content;
+}
