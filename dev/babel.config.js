@@ -1,0 +1,1 @@
+module.exports = require('@oriel/mobile/babel.config')

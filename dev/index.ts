@@ -1,0 +1,6 @@
+import { registerApp } from '@/app/registerApp'
+import { createDeviceServices } from '@/lib/device/createDeviceServices'
+
+import { getDevServerUrl } from './app/devServerUrl'
+
+registerApp(createDeviceServices(getDevServerUrl()))

@@ -1,0 +1,111 @@
+import { expect } from '@playwright/test'
+
+import { getConversationId, sendMessages } from '../fixtures/chat'
+import { getButton, getTextbox, getVisibleText, WIDE_VIEWPORT } from '../support/browserApp'
+import { test } from '../support/journeyTest'
+
+async function openAtDesk({ openApp, server }, bodies = ['The tap is leaking']) {
+  const id = await getConversationId(server)
+  await sendMessages(server, 'member', id, bodies)
+  return { id, page: await openApp('reception', { path: `/chat/${id}`, viewport: WIDE_VIEWPORT }) }
+}
+
+test("a wide window shows the tenant's unit beside the conversation", async ({
+  openApp,
+  server
+}) => {
+  const { page } = await openAtDesk({ openApp, server })
+  await expect(page.getByRole('complementary')).toContainText('Unit 12A')
+  await expect(getButton(page, /Halden Partners · 12A · unassigned/)).toBeVisible()
+})
+
+test("a conversation is taken and handed over into the colleague's view", async ({
+  openApp,
+  server
+}) => {
+  const { page } = await openAtDesk({ openApp, server })
+  const colleague = await openApp('secondReception', { path: '/chat' })
+  await getButton(colleague, 'Mine').click()
+  await getButton(page, 'Take').click()
+  await getVisibleText(page, 'Assigned to you').waitFor()
+  await getButton(page, 'Hand over').click()
+  await getButton(page, /Kwame Boateng/).click()
+  await expect(getButton(colleague, /Jonas Weber.*· you/)).toBeVisible()
+})
+
+test('a resolved conversation reopens when the tenant writes', async ({ openApp, server }) => {
+  const { id, page } = await openAtDesk({ openApp, server })
+  await getButton(page, 'Resolve').click()
+  await getButton(page, 'Reopen').waitFor()
+  await sendMessages(server, 'member', id, ['One more thing'])
+  await expect(getButton(page, 'Waiting 1')).toBeVisible()
+  await expect(getButton(page, 'Resolve')).toBeVisible()
+})
+
+test('a staff note shows at the desk and not to the tenant', async ({ openApp, server }) => {
+  const { id, page } = await openAtDesk({ openApp, server })
+  const member = await openApp('member', { path: `/chat/${id}` })
+  await getButton(page, 'Staff note').click()
+  await getTextbox(page, 'Only staff see this note').fill('Third time this month')
+  await page.keyboard.press('Enter')
+  await expect(getVisibleText(page, 'Staff note · Lea')).toBeVisible()
+  await sendMessages(server, 'reception', id, ['We are on it'])
+  await getVisibleText(member, 'We are on it').waitFor()
+  await expect(member.getByText('Third time')).toHaveCount(0)
+})
+
+test("a colleague's typing and reply are pointed out before sending", async ({
+  openApp,
+  server
+}) => {
+  const { id, page } = await openAtDesk({ openApp, server })
+  const colleague = await openApp('secondReception', { path: `/chat/${id}` })
+  await getTextbox(page, 'Reply to Jonas').fill('I will call a plumber')
+  await getTextbox(colleague, 'Reply to Jonas').fill('A plumber is coming')
+  await expect(getButton(page, /Kwame is typing…/)).toBeVisible()
+  await getButton(colleague, 'Send').click()
+
+  await expect(getVisibleText(page, 'Kwame replied while you were writing')).toBeVisible()
+  await expect(getButton(page, 'Send')).toBeDisabled()
+  await getButton(page, 'I have read it').click()
+  await expect(getButton(page, 'Send')).toBeEnabled()
+})
+
+test('a saved reply is created and inserted', async ({ openApp, server }) => {
+  const { page } = await openAtDesk({ openApp, server })
+  await getButton(page, 'Saved replies').click()
+  await getButton(page, 'New saved reply').click()
+  await getTextbox(page, 'Name').fill('Parcel')
+  await getTextbox(page, 'Text').fill('It is at the front desk.')
+  await getButton(page, 'Save').click()
+  await getButton(page, /^Parcel/).click()
+  await expect(getTextbox(page, 'Reply to Jonas')).toHaveValue('It is at the front desk.')
+})
+
+test('another desk sees only the forwarded message', async ({ openApp, server }) => {
+  const { page } = await openAtDesk({ openApp, server }, ['A private matter', 'The tap is leaking'])
+  const facilities = await openApp('facilities', { path: '/chat' })
+  await page
+    .getByTestId('message-bubble')
+    .filter({ hasText: 'The tap is leaking' })
+    .getByRole('button')
+    .click()
+  await getButton(page, 'Forward to another desk').click()
+  await getButton(page, 'Facilities').click()
+  await getButton(page, 'Forward 1 message').click()
+
+  await getButton(facilities, /Jonas Weber/).click()
+  await expect(getVisibleText(facilities, 'Jonas · forwarded from Reception')).toBeVisible()
+  await expect(facilities.getByTestId('message-bubble')).toHaveText([/The tap is leaking/])
+})
+
+test('staff start a conversation', async ({ openApp }) => {
+  const member = await openApp('member')
+  const page = await openApp('reception', { path: '/chat' })
+  await getButton(page, 'New conversation').click()
+  await getTextbox(page, 'Search by name').fill('jonas')
+  await getButton(page, /Jonas Weber/).click()
+  await getTextbox(page, 'Reply to Jonas').fill('Your taxi is here')
+  await getButton(page, 'Send').click()
+  await expect(member.getByRole('tab', { name: 'Chat, 1 unread' })).toBeVisible()
+})

@@ -1,0 +1,48 @@
+const path = require('node:path')
+
+const rootDir = path.resolve(__dirname, '../..')
+
+// Packages that publish untranspiled source or ES modules only.
+const TRANSPILED_PACKAGES =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|@shopify/flash-list|' +
+  'temporal-|uuid|immer|@reduxjs|react-redux|zxing-wasm|barcode-detector'
+
+function createProject(platform) {
+  const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir,
+    roots: ['<rootDir>/test/native'],
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: require.resolve('./environment.cjs'),
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: [require.resolve('./mockNativeModules.cjs')],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/mobile/$1' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES})`,
+      '/@react-native/babel-preset/'
+    ],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          configFile: path.join(rootDir, 'mobile/babel.config.js'),
+          caller: { name: 'metro', bundler: 'metro', platform },
+          plugins: ['@babel/plugin-transform-dynamic-import']
+        }
+      ],
+      '\\.css$': [require.resolve('./tailwindTransform.cjs'), { platform }]
+    }
+  }
+}
+
+module.exports = {
+  rootDir,
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: require.resolve('./startDemoServer.cjs'),
+  globalTeardown: require.resolve('./stopDemoServer.cjs'),
+  maxWorkers: 2,
+  testTimeout: 120_000
+}

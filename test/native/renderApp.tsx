@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, cleanup, configure, render } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+
+import { App } from '@/app/App'
+import { createDeviceServices } from '@/lib/device/createDeviceServices'
+import { startRuntime } from '@/lib/runtime'
+
+import { TEST_LOGINS } from '../../dev/server/testLogins'
+
+const serverUrl = process.env.ORIEL_TEST_SERVER_URLS.split(',')[process.env.JEST_WORKER_ID - 1]
+const { fetch, AbortController, WebSocket } = globalThis.nodeNetwork
+const subscriptions = []
+
+/** Like a phone's WebSocket, it reports a failure through `close` without throwing. */
+class PhoneWebSocket extends WebSocket {
+  constructor(url, protocols) {
+    super(url, protocols)
+    this.on('error', () => undefined)
+  }
+}
+
+Object.assign(globalThis, { fetch, AbortController, WebSocket: PhoneWebSocket })
+configure({ asyncUtilTimeout: 30_000 })
+
+afterEach(async () => {
+  await cleanup()
+  await act(() => subscriptions.splice(0).forEach((subscription) => subscription.unsubscribe()))
+  await AsyncStorage.clear()
+})
+
+export async function getSignInCode(email: string) {
+  const mails = await (await fetch(`${serverUrl}/dev/mail.json`)).json()
+  return mails
+    .find(({ to, subject }) => to === email && /^\d{6} /.test(subject))
+    .subject.slice(0, 6)
+}
+
+/** Renders the whole app with the phone's services against the demo server, opened at `path`. */
+export async function renderApp({ login = undefined, path = '/' } = {}) {
+  const { runtime, subscription } = await startRuntime(createDeviceServices(serverUrl))
+  subscriptions.push(subscription)
+  if (login) {
+    const email = TEST_LOGINS[login] ?? login
+    await runtime.services.authApi.requestCode(email)
+    const code = await getSignInCode(email)
+    await runtime.session.signIn((authApi) => authApi.verifyCode(email, code))
+  }
+  const call = (route, input = {}) => runtime.api.call(route, input)
+  const client = {
+    user: runtime.store.getState().session.user,
+    call,
+    listItems: async (route, input) => (await call(route, input)).items
+  }
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockResolvedValue(`oriel://${typeof path === 'string' ? path : await path(client)}`)
+  await render(<App runtime={runtime} />)
+  return runtime
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test'
+
+import { CHROMIUM_LAUNCH_OPTIONS } from './support/chromium'
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.ts',
+  outputDir: './output/results',
+  fullyParallel: true,
+  workers: Number(process.env.TEST_WORKERS ?? 2),
+  forbidOnly: true,
+  reporter: 'line',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure'
+  },
+  projects: [
+    { name: 'journeys', testDir: './journeys' },
+    { name: 'screenshots', testDir: './screens', timeout: 300_000 }
+  ]
+})

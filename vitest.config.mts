@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url'
+
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('./mobile', import.meta.url)) } },
+  test: {
+    include: ['{contract,server,mobile,dev,test}/**/*.test.ts'],
+    globalSetup: 'test/support/globalSetup.ts',
+    setupFiles: 'test/support/seedPropertyTests.ts',
+    env: { TZ: 'UTC' },
+    // Loading the server's modules takes longer than most test files, so a worker does it once.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000, interval: 25 } }
+  }
+})
