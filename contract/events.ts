@@ -7,6 +7,18 @@ import { notificationEvents } from './notifications/events'
 import { officeEvents } from './office/events'
 import { connectionEvents } from './socket'
 import { towerEvents } from './tower/events'
+import { plannedChangeEvents } from './plannedChanges/events'
+import { noticeEvents } from './notices/events'
+import { passkeyEvents } from './passkeys/events'
+import { requestEvents } from './requests/events'
+import { roomEvents } from './rooms/events'
+import { visitEvents } from './visits/events'
+import { invoiceEvents } from './invoices/events'
+import { paymentEvents } from './payments/events'
+import { amenityEvents } from './amenities/events'
+import { membershipEvents } from './memberships/events'
+import { managementEvents } from './management/events'
+import { teamEvents } from './team/events'
 
 /** Every frame that the server sends, by `type`. */
 export const serverEventSchemas = {
@@ -15,7 +27,19 @@ export const serverEventSchemas = {
   ...towerEvents,
   ...officeEvents,
   ...chatEvents,
-  ...notificationEvents
+  ...notificationEvents,
+  ...plannedChangeEvents,
+  ...noticeEvents,
+  ...passkeyEvents,
+  ...requestEvents,
+  ...roomEvents,
+  ...visitEvents,
+  ...invoiceEvents,
+  ...paymentEvents,
+  ...amenityEvents,
+  ...membershipEvents,
+  ...managementEvents,
+  ...teamEvents
 }
 
 export type ServerEventType = keyof typeof serverEventSchemas

@@ -5,6 +5,8 @@ module.exports = {
   content: { relative: true, files: ['./{app,components,constants}/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // react-native-web has its own reset, and Tailwind's overrides the placeholder colour.
+  corePlugins: { preflight: false },
   theme: {
     // Each token is a CSS variable that ThemeRoot sets, so no class needs a `dark:` variant.
     colors: {

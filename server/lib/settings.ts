@@ -1,12 +1,10 @@
 import { z } from 'zod'
 
+import { passkeySettings } from '../features/passkeys/settings'
+import { listSettingSchema } from './listSetting'
+import { paymentSettings } from './payments/settings'
+import { apnsSettings, fcmSettings } from './push/settings'
 import { StartupError } from './startup'
-
-/** A comma-separated setting. */
-export const listSettingSchema = z
-  .string()
-  .default('')
-  .transform((value) => value.split(',').flatMap((item) => item.trim() || []))
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -21,7 +19,11 @@ const settingsSchema = z.object({
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
   TRUSTED_PROXIES: listSettingSchema,
   USER_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info')
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...apnsSettings,
+  ...fcmSettings,
+  ...passkeySettings,
+  ...paymentSettings
 })
 
 export type Settings = z.output<typeof settingsSchema>

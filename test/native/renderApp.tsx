@@ -23,6 +23,11 @@ class PhoneWebSocket extends WebSocket {
 Object.assign(globalThis, { fetch, AbortController, WebSocket: PhoneWebSocket })
 configure({ asyncUtilTimeout: 30_000 })
 
+// Responses and socket events from the real server arrive at any time, outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+})
+
 afterEach(async () => {
   await cleanup()
   await act(() => subscriptions.splice(0).forEach((subscription) => subscription.unsubscribe()))

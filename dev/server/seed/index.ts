@@ -8,8 +8,27 @@ import { seedConversations } from './chat'
 import { seedDirectory } from './directory'
 import { seedUnitStatuses } from './office'
 import { createSeed, MINUTES_PER_DAY, type Seed } from './seed'
+import { seedPlannedChanges } from './plannedChanges'
+import { seedNotices } from './notices'
+import { seedRequests } from './requests'
+import { seedRooms } from './rooms'
+import { seedVisits } from './visits'
+import { seedAmenities } from './amenities'
+import { seedMemberships } from './memberships'
+import { seedInvoices } from './invoices'
 
-const ACTIVITY_SEEDERS: ((seed: Seed) => Promise<void>)[] = [seedUnitStatuses, seedConversations]
+const ACTIVITY_SEEDERS: ((seed: Seed) => Promise<void>)[] = [
+  seedUnitStatuses,
+  seedConversations,
+  seedPlannedChanges,
+  seedNotices,
+  seedRequests,
+  seedRooms,
+  seedVisits,
+  seedAmenities,
+  seedMemberships,
+  seedInvoices
+]
 
 /** Adds history, dated from the clock's current time, to the directory of the demo tower. */
 export async function seedActivity(context: Context): Promise<void> {

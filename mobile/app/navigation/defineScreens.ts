@@ -1,11 +1,18 @@
 import type { AccessRole } from '@oriel/contract/roles'
+import type { ParseKeys } from 'i18next'
 
 import type { ComponentLoader } from '@/components/shell/createLazyComponent'
+import type { IconName } from '@/constants/icons'
 
 export type TabName = 'Home' | 'Services' | 'Bookings' | 'Queue' | 'Chat' | 'More'
 
 /** Route parameters are strings, because they are part of the screen's address. */
 type Params = Record<string, string | undefined> | undefined
+
+/** `services` is on the Services tab. The other menus are sections of More. */
+export type MenuName = 'services' | 'company' | 'building' | 'records' | 'account'
+
+export type MenuEntry = { menu: MenuName; icon: IconName; title: ParseKeys; subtitle?: ParseKeys }
 
 export type ScreenDefinition<Props = object> = {
   /** The address below the app's root, such as `chat/:conversationId`. */
@@ -16,6 +23,8 @@ export type ScreenDefinition<Props = object> = {
   staffTab?: TabName
   /** Other roles see the "no access" screen. */
   roles: readonly AccessRole[]
+  /** Lists a screen without required parameters in a menu, for `roles`. */
+  menuEntry?: MenuEntry
   /** Imports the screen, which receives the route parameters as its props. */
   load: ComponentLoader<Props>
 }

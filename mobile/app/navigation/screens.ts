@@ -4,16 +4,67 @@ import { type ChatParamList, chatScreens } from '../chat/screens'
 import { type MoreParamList, moreScreens } from '../more/screens'
 import { type OfficeParamList, officeScreens } from '../office/screens'
 import type { ScreenDefinition, TabName } from './defineScreens'
+import { type PlannedChangeParamList, plannedChangeScreens } from '../plannedChanges/screens'
+import { type NoticeParamList, noticeScreens } from '../notices/screens'
+import { type NotificationParamList, notificationScreens } from '../notifications/screens'
+import { type PasskeyParamList, passkeyScreens } from '../passkeys/screens'
+import { type RequestParamList, requestScreens } from '../requests/screens'
+import { type RoomParamList, roomScreens } from '../rooms/screens'
+import { type VisitParamList, visitScreens } from '../visits/screens'
+import { type InvoiceParamList, invoiceScreens } from '../invoices/screens'
+import { type PaymentParamList, paymentScreens } from '../payments/screens'
+import { type AmenityParamList, amenityScreens } from '../amenities/screens'
+import { type MembershipParamList, membershipScreens } from '../memberships/screens'
+import { type ManagementParamList, managementScreens } from '../management/screens'
+import { type TeamParamList, teamScreens } from '../team/screens'
+import { type ImportParamList, importScreens } from '../imports/screens'
+import { type ExportParamList, exportScreens } from '../exports/screens'
+import { type ReportParamList, reportScreens } from '../reports/screens'
+import { type AuditParamList, auditScreens } from '../audit/screens'
 
 export type AppParamList = {
   Tabs: NavigatorScreenParams<Record<TabName, undefined>>
 } & OfficeParamList &
   ChatParamList &
-  MoreParamList
+  MoreParamList &
+  PlannedChangeParamList &
+  NoticeParamList &
+  NotificationParamList &
+  PasskeyParamList &
+  RequestParamList &
+  RoomParamList &
+  VisitParamList &
+  InvoiceParamList &
+  PaymentParamList &
+  AmenityParamList &
+  MembershipParamList &
+  ManagementParamList &
+  TeamParamList &
+  ImportParamList &
+  ExportParamList &
+  ReportParamList &
+  AuditParamList
 
 /** Every screen of the root stack, above the tabs. */
 export const SCREENS = {
   ...officeScreens,
   ...chatScreens,
-  ...moreScreens
+  ...moreScreens,
+  ...plannedChangeScreens,
+  ...noticeScreens,
+  ...notificationScreens,
+  ...passkeyScreens,
+  ...requestScreens,
+  ...roomScreens,
+  ...visitScreens,
+  ...invoiceScreens,
+  ...paymentScreens,
+  ...amenityScreens,
+  ...membershipScreens,
+  ...managementScreens,
+  ...teamScreens,
+  ...importScreens,
+  ...exportScreens,
+  ...reportScreens,
+  ...auditScreens
 } as Record<string, ScreenDefinition>

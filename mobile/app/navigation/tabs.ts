@@ -1,4 +1,4 @@
-import { type AccessRole, ALL_ROLES } from '@oriel/contract/roles'
+import { type AccessRole, ALL_ROLES, STAFF_ROLES, TENANT_ROLES } from '@oriel/contract/roles'
 import type { ComponentType } from 'react'
 
 import { createLazyComponent } from '@/components/shell/createLazyComponent'
@@ -23,6 +23,30 @@ export const TABS: TabDefinition[] = [
     selectedIcon: 'home',
     roles: ALL_ROLES,
     component: createLazyComponent(() => import('../tabs/HomeScreen'))
+  },
+  {
+    name: 'Services',
+    path: 'services',
+    icon: 'grid-outline',
+    selectedIcon: 'grid',
+    roles: ALL_ROLES,
+    component: createLazyComponent(() => import('../tabs/ServicesScreen'))
+  },
+  {
+    name: 'Bookings',
+    path: 'bookings',
+    icon: 'calendar-outline',
+    selectedIcon: 'calendar',
+    roles: TENANT_ROLES,
+    component: createLazyComponent(() => import('../tabs/BookingsScreen'))
+  },
+  {
+    name: 'Queue',
+    path: 'queue',
+    icon: 'file-tray-full-outline',
+    selectedIcon: 'file-tray-full',
+    roles: STAFF_ROLES,
+    component: createLazyComponent(() => import('../tabs/QueueScreen'))
   },
   {
     name: 'Chat',

@@ -11,6 +11,7 @@ import { Text } from '@/components/common/Text'
 import { AppearanceRow } from '@/components/more/AppearanceRow'
 import { LanguageRow } from '@/components/more/LanguageRow'
 import { SignOutButton } from '@/components/more/SignOutButton'
+import { ScreenMenu } from '@/components/shell/ScreenMenu'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useRuntime } from '@/hooks/runtime'
 import { useAccessRole, useCurrentUser } from '@/hooks/session'
@@ -31,6 +32,10 @@ export default function MoreScreen(): ReactNode {
           onPress={() => navigation.navigate('Profile')}
         />
       </Card>
+      <ScreenMenu menu="company" />
+      <ScreenMenu menu="building" />
+      <ScreenMenu menu="records" />
+      <ScreenMenu menu="account" />
       <Section title={t('more.settings')}>
         <RowGroup>
           <LanguageRow />

@@ -1,6 +1,11 @@
 import type { Card, CardType } from '@oriel/contract/chat/schemas'
 import type { ComponentType, ReactNode } from 'react'
 
+import { NoticeMessageCard } from '@/components/notices/NoticeMessageCard'
+import { RequestMessageCard } from '@/components/requests/RequestMessageCard'
+import { BookingMessageCard } from '@/components/rooms/BookingMessageCard'
+import { VisitMessageCard } from '@/components/visits/VisitMessageCard'
+import { InvoiceMessageCard } from '@/components/invoices/InvoiceMessageCard'
 import { UnitMessageCard } from '@/components/office/UnitMessageCard'
 
 import { CardFrame, type MessageCardProps } from './CardFrame'
@@ -8,7 +13,12 @@ import { CardFrame, type MessageCardProps } from './CardFrame'
 type Props = { card: Card; surface: MessageCardProps['surface'] }
 
 const CARD_COMPONENTS: Partial<Record<CardType, ComponentType<MessageCardProps>>> = {
-  unit: UnitMessageCard
+  unit: UnitMessageCard,
+  notice: NoticeMessageCard,
+  request: RequestMessageCard,
+  booking: BookingMessageCard,
+  visit: VisitMessageCard,
+  invoice: InvoiceMessageCard
 }
 
 export function MessageCard({ card, surface }: Props): ReactNode {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { createContext, type ReactNode, use, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -23,6 +23,9 @@ type Props = {
   scrolls?: boolean
 }
 
+/** Lets a nested sheet tell its parent that it covers it. */
+const CoverContext = createContext<((isCovered: boolean) => void) | undefined>(undefined)
+
 /** A bottom sheet on a phone and a dialog in a wide window. It is open while it is mounted. */
 export function Sheet({
   title,
@@ -35,12 +38,20 @@ export function Sheet({
   const { t } = useTranslation()
   const isWide = useIsWideLayout()
   const insets = useSafeAreaInsets()
+  const [isCovered, setIsCovered] = useState(false)
+  const setIsParentCovered = use(CoverContext)
+  useEffect(() => {
+    setIsParentCovered?.(true)
+    return () => setIsParentCovered?.(false)
+  }, [setIsParentCovered])
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}>
@@ -74,15 +85,17 @@ export function Sheet({
                 />
               </View>
               <TabBarClearanceContext value={0}>
-                {scrolls ? (
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerClassName="gap-4 px-5 pb-3">
-                    {children}
-                  </ScrollView>
-                ) : (
-                  <View className="h-[480px] shrink">{children}</View>
-                )}
+                <CoverContext value={setIsCovered}>
+                  {scrolls ? (
+                    <ScrollView
+                      keyboardShouldPersistTaps="handled"
+                      contentContainerClassName="gap-4 px-5 pb-3">
+                      {children}
+                    </ScrollView>
+                  ) : (
+                    <View className="h-[480px] shrink">{children}</View>
+                  )}
+                </CoverContext>
               </TabBarClearanceContext>
               {footer ? <View className="gap-2 px-5 pb-3 pt-2">{footer}</View> : null}
             </View>

@@ -1,10 +1,18 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
+import { Columns } from '@/components/common/Columns'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
+import { UnpaidInvoicesTile } from '@/components/invoices/UnpaidInvoicesTile'
+import { NoticesSection } from '@/components/notices/NoticesSection'
+import { NotificationBell } from '@/components/notifications/NotificationBell'
+import { PasskeyOffer } from '@/components/passkeys/PasskeyOffer'
+import { OpenRequestsTile } from '@/components/requests/OpenRequestsTile'
+import { NextBookingSection } from '@/components/rooms/NextBookingSection'
 import { useAccessEntitlements, useParking, useUnits } from '@/hooks/office'
 import { useNow } from '@/hooks/runtime'
 import { useCurrentUser } from '@/hooks/session'
@@ -31,10 +39,30 @@ export function TenantHome(): ReactNode {
       variant="tab"
       eyebrow={joinDetails(useTower().name, formatter.formatDate(formatter.today))}
       title={t(`home.greeting.${dayPeriod}`, { name: getFirstName(useCurrentUser().name) })}
+      width="wide"
+      actions={<NotificationBell />}
       query={units}>
-      <QueryView query={units} skeleton={<Skeleton hasHero rowCount={0} />}>
-        {(items) => <UnitOverview units={items} />}
-      </QueryView>
+      <Columns
+        first={
+          <>
+            {' '}
+            <QueryView query={units} skeleton={<Skeleton hasHero rowCount={0} />}>
+              {(items) => <UnitOverview units={items} />}
+            </QueryView>
+            <PasskeyOffer />
+          </>
+        }
+        second={
+          <>
+            <NextBookingSection />
+            <View className="flex-row flex-wrap gap-2.5">
+              <OpenRequestsTile />
+              <UnpaidInvoicesTile />
+            </View>
+            <NoticesSection />
+          </>
+        }
+      />
       <TowerTimeNote />
     </Screen>
   )

@@ -7,6 +7,7 @@ import { MessageComposer } from '@/components/chat/MessageComposer'
 import { Callout } from '@/components/common/Callout'
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
+import { RequestForTenantChip } from '@/components/requests/RequestForTenantChip'
 import { useMessageDraft } from '@/hooks/chat/messageDraft'
 import { useMessageWindow } from '@/hooks/chat/messages'
 import { useCurrentUser } from '@/hooks/session'
@@ -59,6 +60,7 @@ export function StaffComposer({ conversation, inbox }: Props): ReactNode {
             onPress={() => setIsNoteMode(true)}
           />
           <Chip label={t('inbox.savedReplies.title')} onPress={() => setIsChoosingReply(true)} />
+          <RequestForTenantChip conversation={conversation} />
         </ChipRow>
       </View>
       {isNoteMode ? (

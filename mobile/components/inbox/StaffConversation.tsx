@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ConversationLayout } from '@/components/chat/ConversationLayout'
 import { IconButton } from '@/components/common/IconButton'
 import { ListRow } from '@/components/common/ListRow'
+import { RequestFromMessageRow } from '@/components/requests/RequestFromMessageRow'
 import { useAppNavigation } from '@/hooks/navigation'
 import { joinDetails } from '@/lib/text'
 
@@ -31,6 +32,7 @@ function StaffMessageActions({ conversation, message, onDone }: ActionsProps): R
         title={t('inbox.forward.title')}
         onPress={() => setIsForwarding(true)}
       />
+      <RequestFromMessageRow conversation={conversation} message={message} onDone={onDone} />
       {isForwarding && (
         <ForwardSheet conversation={conversation} firstSeq={message.seq} onClose={onDone} />
       )}

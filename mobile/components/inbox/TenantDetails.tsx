@@ -5,11 +5,14 @@ import { View } from 'react-native'
 import { Button } from '@/components/common/Button'
 import { UnitCard } from '@/components/office/UnitCard'
 import { UnitStatusSheet } from '@/components/office/UnitStatusSheet'
+import { TenantRequestsSection } from '@/components/requests/TenantRequestsSection'
+import { TenantBookingsSection } from '@/components/rooms/TenantBookingsSection'
+import { TenantVisitsSection } from '@/components/visits/TenantVisitsSection'
 import { useUnits } from '@/hooks/office'
 
 type Props = { userId: string; companyId: string }
 
-export function TenantDetails({ companyId }: Props): ReactNode {
+export function TenantDetails({ userId, companyId }: Props): ReactNode {
   const { t } = useTranslation()
   const [editedUnitId, setEditedUnitId] = useState<string>()
   const units = useUnits().data?.filter((unit) => unit.companyId === companyId)
@@ -29,6 +32,9 @@ export function TenantDetails({ companyId }: Props): ReactNode {
           )}
         </View>
       ))}
+      <TenantRequestsSection userId={userId} />
+      <TenantBookingsSection userId={userId} />
+      <TenantVisitsSection userId={userId} />{' '}
     </>
   )
 }

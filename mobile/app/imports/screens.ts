@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../navigation/defineScreens'
+
+export type ImportParamList = Record<never, undefined>
+
+export const importScreens: ScreenDefinitions<ImportParamList> = {}

@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../navigation/defineScreens'
+
+export type ManagementParamList = Record<never, undefined>
+
+export const managementScreens: ScreenDefinitions<ManagementParamList> = {}

@@ -1,0 +1,5 @@
+import type { ScreenDefinitions } from '../navigation/defineScreens'
+
+export type PasskeyParamList = Record<never, undefined>
+
+export const passkeyScreens: ScreenDefinitions<PasskeyParamList> = {}

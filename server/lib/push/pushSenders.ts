@@ -1,0 +1,7 @@
+import type { Settings } from '../settings'
+
+export type PushSenders = object
+
+export function createPushSenders(_settings: Settings): PushSenders {
+  return {}
+}

@@ -1,0 +1,3 @@
+export const apnsSettings = {}
+
+export const fcmSettings = {}

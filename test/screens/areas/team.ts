@@ -1,0 +1,3 @@
+import type { ScreenScenario } from '../scenario'
+
+export const teamScenarios: ScreenScenario[] = []
