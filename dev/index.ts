@@ -2,5 +2,8 @@ import { registerApp } from '@/app/registerApp'
 import { createDeviceServices } from '@/lib/device/createDeviceServices'
 
 import { getDevServerUrl } from './app/devServerUrl'
+import { createStoreBillingStandIn } from './app/storeBilling'
 
-registerApp(createDeviceServices(getDevServerUrl()))
+const services = createDeviceServices(getDevServerUrl())
+
+registerApp({ ...services, storeBilling: createStoreBillingStandIn(services) })

@@ -1,1 +1,6 @@
-export const membershipEvents = {}
+import { z } from 'zod'
+
+export const membershipEvents = {
+  /** A membership or one of its card charges changed. */
+  'membership.updated': z.object({ membershipId: z.string() })
+}

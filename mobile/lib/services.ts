@@ -4,6 +4,7 @@ import type { Observable } from 'rxjs'
 import type { ServerAddress } from './api/request'
 import type { OpenSocket } from './realtime/socket'
 import type { AuthApi } from './session/authApi'
+import type { StoreBilling } from './storeBilling'
 
 export type KeyValueStorage = {
   getAllKeys: () => Promise<readonly string[]>
@@ -30,4 +31,6 @@ export type AppServices = {
   deviceLocale: Locale
   hasNetwork$: Observable<boolean>
   isForeground$: Observable<boolean>
+  /** The production entry hands in none. */
+  storeBilling?: StoreBilling
 }

@@ -1,3 +1,13 @@
+CREATE TABLE "amenities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"level" integer DEFAULT 0 NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"hours" jsonb DEFAULT '{"opensAt":"07:00","closesAt":"21:00","weekdays":[1,2,3,4,5]}'::jsonb NOT NULL,
+	"is_offered" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "amenities_kind_unique" UNIQUE("kind")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"actor_id" uuid,
@@ -113,6 +123,57 @@ CREATE TABLE "staff_notes" (
 	"created_by" uuid NOT NULL,
 	"body" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "membership_charges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "membership_charges_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"membership_id" uuid NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"plan_name" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"vat_basis_points" integer NOT NULL,
+	"seller" jsonb NOT NULL,
+	"status" text DEFAULT 'unpaid' NOT NULL,
+	"paid_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "membership_plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"facilities" text[] NOT NULL,
+	"monthly_cents" integer NOT NULL,
+	"created_by" uuid NOT NULL,
+	"archived_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "membership_terms" (
+	"membership_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"monthly_cents" integer NOT NULL,
+	"is_paused" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "membership_terms_membership_id_start_date_pk" PRIMARY KEY("membership_id","start_date")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"billing" text NOT NULL,
+	"pass_token" text NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"start_date" date,
+	"end_date" date,
+	"end_reason" text,
+	"decline_note" text DEFAULT '' NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"paid_through" date,
+	"store_purchase_id" text,
+	"store_receipt" text,
+	"review_date" date,
+	CONSTRAINT "memberships_passToken_unique" UNIQUE("pass_token")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -255,6 +316,12 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN K
 ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "membership_charges" ADD CONSTRAINT "membership_charges_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "membership_plans" ADD CONSTRAINT "membership_plans_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_plan_id_membership_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."membership_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_rules" ADD CONSTRAINT "access_rules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_rules" ADD CONSTRAINT "access_rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +345,16 @@ CREATE INDEX "messages_by_time" ON "messages" USING btree ("at");--> statement-b
 CREATE INDEX "messages_replies" ON "messages" USING btree ("at") WHERE "messages"."reply_seconds" is not null;--> statement-breakpoint
 CREATE INDEX "messages_by_photo" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "staff_notes_by_conversation" ON "staff_notes" USING btree ("conversation_id","at","id");--> statement-breakpoint
+CREATE INDEX "membership_charges_by_membership" ON "membership_charges" USING btree ("membership_id","serial_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "membership_charges_open" ON "membership_charges" USING btree ("membership_id") WHERE "membership_charges"."status" not in ('paid', 'cancelled');--> statement-breakpoint
+CREATE UNIQUE INDEX "membership_charges_month" ON "membership_charges" USING btree ("membership_id","period_end") WHERE "membership_charges"."status" <> 'cancelled';--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_open_per_user" ON "memberships" USING btree ("user_id") WHERE "memberships"."closed_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_open_store_purchase" ON "memberships" USING btree ("store_purchase_id") WHERE "memberships"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "memberships_by_user" ON "memberships" USING btree ("user_id","closed_at");--> statement-breakpoint
+CREATE INDEX "memberships_by_company" ON "memberships" USING btree ("company_id","requested_at","id");--> statement-breakpoint
+CREATE INDEX "memberships_by_request_time" ON "memberships" USING btree ("requested_at","id");--> statement-breakpoint
+CREATE INDEX "memberships_pending" ON "memberships" USING btree ("requested_at","id") WHERE "memberships"."start_date" is null and "memberships"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "memberships_by_review_date" ON "memberships" USING btree ("review_date");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_collapse_key" ON "notifications" USING btree ("collapse_key","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "access_rules_company_zone" ON "access_rules" USING btree ("company_id","zone");--> statement-breakpoint

@@ -1,4 +1,10 @@
+import { getLastDayOfMonth, getTerm } from '@oriel/contract/memberships/rules'
+import { and, asc, eq, gte, isNull, lte, or } from 'drizzle-orm'
+
 import type { Context } from '../../context'
+import { memberships } from '../../db/schema/memberships'
+import { users } from '../../db/schema/people'
+import { listRecords } from './records'
 
 /** The days of one month for which a membership goes on its company's invoice. */
 export type BillableMembership = {
@@ -12,10 +18,33 @@ export type BillableMembership = {
   endDate: string
 }
 
-/** `month` is `YYYY-MM`. */
+/** `month` is `YYYY-MM`. A membership has one term in a month, so it appears at most once. */
 export async function listBillableMemberships(
-  _context: Context,
-  _month: string
+  context: Context,
+  month: string
 ): Promise<BillableMembership[]> {
-  return []
+  const monthStart = `${month}-01`
+  const monthEnd = getLastDayOfMonth(monthStart)
+  const records = await listRecords(
+    context,
+    and(
+      eq(memberships.billing, 'invoice'),
+      lte(memberships.startDate, monthEnd),
+      or(isNull(memberships.endDate), gte(memberships.endDate, monthStart))
+    ),
+    { orderBy: [asc(users.name), asc(memberships.id)] }
+  )
+  return records.flatMap((record) => {
+    const { id, companyId, userName, startDate, endDate } = record
+    const term = getTerm(record, monthEnd)
+    if (term.isPaused) return []
+    return {
+      membershipId: id,
+      companyId,
+      description: `${term.planName} membership, ${userName}`,
+      grossMonthlyCents: term.monthlyCents,
+      startDate: startDate && startDate > monthStart ? startDate : monthStart,
+      endDate: endDate && endDate < monthEnd ? endDate : monthEnd
+    }
+  })
 }
