@@ -64,6 +64,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^#[0-9a-fA-F]{3,8}$/]', message: 'Use a colour token.' },
+        {
+          selector: 'JSXText[value=/^ +$/], JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space outside <Text> throws on a phone. Use a template string.'
+        },
         { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Put the text in mobile/locales.' }
       ]
     }

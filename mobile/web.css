@@ -16,3 +16,15 @@ textarea:focus-visible {
 textarea {
   field-sizing: content;
 }
+
+@keyframes cross-fade {
+  from {
+    opacity: 0.2;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .cross-fade {
+    animation: cross-fade 350ms;
+  }
+}

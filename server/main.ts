@@ -1,6 +1,6 @@
 import { createServer } from './createServer'
 import { assertNotDemoDatabase } from './features/tower/demoGuard'
-import { resolveServerPath } from './lib/paths'
+import { WEB_APP_DIRECTORY } from './lib/paths'
 import { parseSettings } from './lib/settings'
 import { runUntilSignal } from './lib/startup'
 import { createServices } from './services'
@@ -11,7 +11,7 @@ await runUntilSignal(async () => {
   const server = await createServer({
     settings,
     services: createServices(settings),
-    webAppDirectory: resolveServerPath('../mobile/dist/web')
+    webAppDirectory: WEB_APP_DIRECTORY
   })
   await server.listen()
   return server.stop

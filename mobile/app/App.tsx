@@ -2,10 +2,10 @@ import '../global.css'
 
 import { QueryClientProvider } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider } from 'react-redux'
 
+import { KeyboardProvider } from '@/components/common/keyboard'
 import { ToastHost } from '@/components/common/ToastHost'
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary'
 import { PreferencesProvider } from '@/components/shell/PreferencesProvider'

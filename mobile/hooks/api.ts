@@ -1,3 +1,5 @@
+import { appVersionErrors } from '@oriel/contract/appVersion'
+import { isApiError } from '@oriel/contract/errors'
 import type { Page } from '@oriel/contract/pagination'
 import type { Route, RouteInput, RouteOutput } from '@oriel/contract/route'
 import {
@@ -111,11 +113,13 @@ export function useAction<Output, Input = void>(
   run: (input: Input) => Promise<Output>,
   { onSuccess, onError }: MutationCallbacks<Output, Input> = {}
 ): UseMutationResult<Output, Error, Input> {
+  const { backgroundErrors$ } = useRuntime()
   const mutation: UseMutationResult<Output, Error, Input> = useMutation({
     mutationFn: run,
     onSuccess,
     onError(error, input) {
-      if (!onError?.(error)) showErrorToast(error, () => mutation.mutate(input))
+      if (isApiError(error, appVersionErrors.app_outdated)) backgroundErrors$.next({ error })
+      else if (!onError?.(error)) showErrorToast(error, () => mutation.mutate(input))
     }
   })
   return mutation

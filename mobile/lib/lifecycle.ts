@@ -1,3 +1,5 @@
+import { appVersionErrors } from '@oriel/contract/appVersion'
+import { isApiError } from '@oriel/contract/errors'
 import { focusManager } from '@tanstack/react-query'
 import { distinctUntilChanged, filter, interval, merge, Observable, skip, Subscription } from 'rxjs'
 
@@ -69,6 +71,12 @@ export async function startLifecycle(runtime: Runtime): Promise<Subscription> {
     }),
     realtime.events$.subscribe((event) => void applyEvent(event, runtime).catch(reportError)),
     outbox.start(),
+    backgroundErrors$.subscribe(({ error }) => {
+      if (!isApiError(error, appVersionErrors.app_outdated)) return
+      // The outbox waits for the updated app, whose frames the server understands.
+      realtime.stop()
+      runtime.outdatedError$.next(error)
+    }),
     await followSignedInUser(runtime),
     resumed$.subscribe(() => realtime.checkConnection()),
     hasNetwork$

@@ -1,4 +1,5 @@
-import { Subject, type Subscription } from 'rxjs'
+import type { ApiError } from '@oriel/contract/errors'
+import { BehaviorSubject, Subject, type Subscription } from 'rxjs'
 
 import { ApiClient } from './api/ApiClient'
 import { Outbox } from './chat/Outbox'
@@ -25,6 +26,8 @@ export type Runtime = {
   outbox: Outbox
   clock: ServerClock
   backgroundErrors$: Subject<BackgroundError>
+  /** The server's `app_outdated` error, once a request has been refused with it. */
+  outdatedError$: BehaviorSubject<ApiError | undefined>
 }
 
 /** Resolves once the stored state and the cache are restored. It waits for no request. */
@@ -45,7 +48,8 @@ export async function startRuntime(
     realtime,
     outbox: new Outbox({ store, realtime, api, files: services.files }),
     clock: new ServerClock(),
-    backgroundErrors$
+    backgroundErrors$,
+    outdatedError$: new BehaviorSubject<ApiError | undefined>(undefined)
   }
   return { runtime, subscription: await startLifecycle(runtime) }
 }

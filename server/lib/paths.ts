@@ -4,3 +4,5 @@ import { fileURLToPath } from 'node:url'
 export function resolveServerPath(relativePath: string): string {
   return fileURLToPath(new URL(`../${relativePath}`, import.meta.url))
 }
+
+export const WEB_APP_DIRECTORY = resolveServerPath('../mobile/dist/web')

@@ -1,6 +1,8 @@
+const { readdirSync } = require('node:fs')
 const path = require('node:path')
 
 const rootDir = path.resolve(__dirname, '../..')
+const mockDirectory = path.join(__dirname, 'mocks')
 
 // Packages that publish untranspiled source or ES modules only.
 const TRANSPILED_PACKAGES =
@@ -17,7 +19,7 @@ function createProject(platform) {
     testMatch: ['**/*.test.tsx'],
     testEnvironment: require.resolve('./environment.cjs'),
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFilesAfterEnv: [require.resolve('./mockNativeModules.cjs')],
+    setupFilesAfterEnv: readdirSync(mockDirectory).map((name) => path.join(mockDirectory, name)),
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/mobile/$1' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES})`,

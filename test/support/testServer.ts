@@ -1,15 +1,13 @@
 import { PassThrough } from 'node:stream'
 
-import { authRoutes } from '@oriel/contract/auth/routes'
 import { runInTransaction } from '@oriel/server/context'
 import { createLogger } from '@oriel/server/lib/logger'
 
 import { createDevServer } from '../../dev/server/createDevServer'
 import { seedActivity } from '../../dev/server/seed'
-import { TEST_LOGINS } from '../../dev/server/testLogins'
 import { createTestDatabase } from './databases'
 import { findFreePort } from './ports'
-import { createTestClient } from './testClient'
+import { createSignInHelpers } from './signIn'
 
 /** Tuesday, 09:00 in the demo tower (Europe/Berlin, UTC+2). */
 export const DEFAULT_TEST_TIME = '2027-06-15T07:00:00.000Z'
@@ -62,41 +60,13 @@ export async function startTestServer({
   if (hasDemoActivity) await runInTransaction(server.context, seedActivity)
   await server.listen()
 
-  const signedOut = createTestClient(url)
-  const clientsByLogin = new Map()
-
-  function getSignInCode(email: string) {
-    const mail = server.standIns.mail.messages.find(
-      ({ to, subject }) => to === email && /^\d{6} /.test(subject)
-    )
-    return mail.subject.slice(0, 6)
-  }
-
-  /** Starts a new session. `login` is a key of TEST_LOGINS or an e-mail address. */
-  async function signIn(login: string) {
-    const email = TEST_LOGINS[login] ?? login
-    await signedOut.call(authRoutes.requestCode, { body: { email } })
-    const body = { email, code: getSignInCode(email) }
-    return createTestClient(url, await signedOut.call(authRoutes.verifyCode, { body }))
-  }
-
-  /** Like `signIn`, with one shared session per login. */
-  function getClient(login: string): ReturnType<typeof signIn> {
-    if (!clientsByLogin.has(login)) clientsByLogin.set(login, signIn(login))
-    return clientsByLogin.get(login)
-  }
-
   return {
     ...server,
+    ...createSignInHelpers(url, server.standIns.mail),
     url,
     clock,
     logLines,
     database: server.context.database,
-    signedOut,
-    getSignInCode,
-    signIn,
-    getClient,
-    signInAll: (logins: string[]) => Promise.all(logins.map(getClient)),
     /** Cron schedules are off in tests. This runs a job's handler once. */
     runJob: (job, data = {}) => job.run(server.context, data)
   }

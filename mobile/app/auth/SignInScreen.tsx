@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { KeyboardAwareScrollView } from '@/components/common/keyboard'
 import { CodeForm } from '@/components/auth/CodeForm'
 import { EmailForm } from '@/components/auth/EmailForm'
 import { SignInHero } from '@/components/auth/SignInHero'

@@ -1,9 +1,9 @@
 import type { Conversation, Message } from '@oriel/contract/chat/schemas'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { KeyboardAvoidingView } from '@/components/common/keyboard'
 import { Screen } from '@/components/common/Screen'
 import type { ScreenHeaderProps } from '@/components/common/ScreenHeader'
 import { useMessageWindow } from '@/hooks/chat/messages'

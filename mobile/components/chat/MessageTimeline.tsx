@@ -1,6 +1,5 @@
 import type { Conversation, Message } from '@oriel/contract/chat/schemas'
-import { FlashList } from '@shopify/flash-list'
-import { type ReactNode, useEffect, useEffectEvent } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -10,10 +9,10 @@ import { QueryView } from '@/components/common/QueryView'
 import { useViewerSide } from '@/hooks/chat/conversations'
 import { type MessageWindow, useMarkRead } from '@/hooks/chat/messages'
 import { useTimeline } from '@/hooks/chat/timeline'
-import { useTimelineScroll } from '@/hooks/chat/timelineScroll'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useRuntime } from '@/hooks/runtime'
 
+import { TimelineList, type TimelineListHandle } from './TimelineList'
 import { TimelineRow } from './TimelineRow'
 
 type Props = {
@@ -22,10 +21,6 @@ type Props = {
   anchorSeq?: number
   onSelectMessage: (message: Message) => void
 }
-
-const CONTENT_STYLE = { paddingVertical: 10 }
-// Leaves room for a few messages above a search result.
-const ANCHOR_SCROLL_PARAMS = { viewOffset: -160 }
 
 export function MessageTimeline({
   conversation,
@@ -39,12 +34,13 @@ export function MessageTimeline({
   const side = useViewerSide()
   const { query, includesNewest, loadOlder, loadNewer } = messageWindow
   const items = useTimeline(conversation, query.data)
-  const { isAtEnd, scrollToEnd, listProps } = useTimelineScroll(anchorSeq === undefined)
+  const listRef = useRef<TimelineListHandle>(null)
+  const [isAtEnd, setIsAtEnd] = useState(anchorSeq === undefined)
   const showsNewest = isAtEnd && includesNewest
   useMarkRead(conversation, showsNewest ? (query.data?.at(-1)?.seq ?? 0) : 0)
 
   function showNewest(): void {
-    if (anchorSeq === undefined) scrollToEnd()
+    if (anchorSeq === undefined) listRef.current?.scrollToEnd()
     else navigation.setParams({ seq: undefined })
   }
 
@@ -70,24 +66,18 @@ export function MessageTimeline({
     )
   }
 
-  const anchorIndex = items.findIndex(
-    (item) => item.type === 'message' && item.message.seq === anchorSeq
-  )
+  const anchorKey = query.data?.find(({ seq }) => seq === anchorSeq)?.id
   return (
     <View className="flex-1">
-      <FlashList
-        {...listProps}
-        {...(anchorIndex >= 0 && {
-          initialScrollIndex: anchorIndex,
-          initialScrollIndexParams: ANCHOR_SCROLL_PARAMS
-        })}
-        // A page of newer messages must not pull the list to its end.
-        onContentSizeChange={includesNewest ? listProps.onContentSizeChange : undefined}
-        testID="message-timeline"
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) => (
+      <TimelineList
+        ref={listRef}
+        items={items}
+        initialKey={anchorKey}
+        followsEnd={showsNewest}
+        onAtEndChange={setIsAtEnd}
+        onStartReached={loadOlder}
+        onEndReached={loadNewer}
+        renderItem={(item) => (
           <TimelineRow
             item={item}
             conversation={conversation}
@@ -95,12 +85,6 @@ export function MessageTimeline({
             onSelectMessage={onSelectMessage}
           />
         )}
-        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
-        onStartReached={loadOlder}
-        onStartReachedThreshold={0.5}
-        onEndReached={loadNewer}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={CONTENT_STYLE}
       />
       {!showsNewest && (
         <View className="absolute bottom-3 self-center">

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react'
 import { Platform, RefreshControl, View } from 'react-native'
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 
 import { PAGE_PADDING } from '@/constants/theme'
 import { useBottomInset } from '@/hooks/navigation'
 import { usePullToRefresh } from '@/hooks/pullToRefresh'
 import { useRuntime } from '@/hooks/runtime'
+
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard'
 
 type Props = { children: ReactNode; footer?: ReactNode }
 

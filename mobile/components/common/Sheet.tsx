@@ -1,17 +1,17 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, Pressable, ScrollView, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { TabBarClearanceContext } from '@/hooks/navigation'
+import { useReducedMotion } from '@/hooks/reducedMotion'
 import { useIsWideLayout } from '@/hooks/theme'
 
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 import { ThemeRoot } from './ThemeRoot'
 import { ToastHost } from './ToastHost'
+import { KeyboardAvoidingView } from './keyboard'
 
 type Props = {
   title: string

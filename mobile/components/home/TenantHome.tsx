@@ -45,7 +45,6 @@ export function TenantHome(): ReactNode {
       <Columns
         first={
           <>
-            {' '}
             <QueryView query={units} skeleton={<Skeleton hasHero rowCount={0} />}>
               {(items) => <UnitOverview units={items} />}
             </QueryView>

@@ -34,7 +34,7 @@ export function TenantDetails({ userId, companyId }: Props): ReactNode {
       ))}
       <TenantRequestsSection userId={userId} />
       <TenantBookingsSection userId={userId} />
-      <TenantVisitsSection userId={userId} />{' '}
+      <TenantVisitsSection userId={userId} />
     </>
   )
 }

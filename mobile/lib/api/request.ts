@@ -1,3 +1,4 @@
+import { APP_VERSION_HEADER } from '@oriel/contract/appVersion'
 import { ApiError, commonErrors, errorBodySchema } from '@oriel/contract/errors'
 import {
   buildRoutePath,
@@ -20,7 +21,7 @@ export function isTransientError(error: unknown): boolean {
 
 export function buildHeaders(server: ServerAddress, accessToken?: string): Record<string, string> {
   return {
-    'x-oriel-version': server.appVersion,
+    [APP_VERSION_HEADER]: server.appVersion,
     ...(accessToken && { authorization: `Bearer ${accessToken}` })
   }
 }

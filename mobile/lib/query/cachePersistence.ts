@@ -38,6 +38,8 @@ export function serializeCache(client: PersistedClient): string {
         ...query.state,
         data: trimData(query),
         status: 'success',
+        // Events are missed while the app is closed, so a restored query is refetched on first use.
+        isInvalidated: true,
         error: null,
         fetchFailureReason: null
       }

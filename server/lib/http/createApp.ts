@@ -13,6 +13,7 @@ import packageJson from '../../package.json' with { type: 'json' }
 import { drainRequestsOnClose } from './drainRequests'
 import { sendError } from './errorHandler'
 import { registerRoute } from './registerRoute'
+import { registerSecurityHeaders } from './securityHeaders'
 
 const MAX_JSON_BODY_BYTES = 256 * 1024
 // Public routes are limited per IP address, which a whole office shares.
@@ -63,6 +64,7 @@ export async function createApp(
     sendError(new ApiError(commonErrors.not_found), request, reply)
   )
 
+  await registerSecurityHeaders(app, settings)
   await app.register(fastifyCookie)
   await app.register(fastifyCors, {
     origin: settings.APP_ORIGINS,

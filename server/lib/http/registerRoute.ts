@@ -5,6 +5,7 @@ import { z } from 'zod'
 
 import type { Authenticate, Context } from '../../context'
 import type { SessionViewer } from '../viewer'
+import { assertSupportedAppVersion } from './appVersionCheck'
 import type { BoundRoute, FileResponse } from './handlers'
 
 declare module 'fastify' {
@@ -58,6 +59,7 @@ export function registerRoute(
     // Runs before the body is read, so an unauthorized upload is refused at once.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store')
+      assertSupportedAppVersion(request, context.settings)
       if (route.access === 'public') return
       request.viewer = await authenticate(context, getBearerToken(request))
       if (!route.access.includes(request.viewer.accessRole)) {

@@ -12,6 +12,7 @@ export async function registerWebApp(app: FastifyInstance, directory: string): P
     root: directory,
     prefix: `${WEB_APP_PATH}/`,
     wildcard: false,
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply, path) {
       const isImmutable = CONTENT_HASHED_DIRECTORIES.some((name) => path.includes(sep + name + sep))
@@ -21,6 +22,10 @@ export async function registerWebApp(app: FastifyInstance, directory: string): P
   const options = { schema: { hide: true } }
   app.get('/', options, (_request, reply) => reply.redirect(`${WEB_APP_PATH}/`))
   for (const url of [WEB_APP_PATH, `${WEB_APP_PATH}/*`]) {
-    app.get(url, options, (_request, reply) => reply.sendFile('index.html'))
+    app.get(url, options, (request, reply) => {
+      // A script of an earlier release must fail as missing, instead of being parsed as the page.
+      const isFile = CONTENT_HASHED_DIRECTORIES.includes(request.url.split('/')[2] ?? '')
+      return isFile ? reply.callNotFound() : reply.sendFile('index.html')
+    })
   }
 }

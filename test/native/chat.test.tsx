@@ -1,0 +1,46 @@
+import { screen, userEvent } from '@testing-library/react-native'
+import { getItemAsync } from 'expo-secure-store'
+
+import { PALETTES } from '@/constants/theme'
+
+import { TEST_LOGINS } from '../../dev/server/testLogins'
+import { getSignInCode, renderApp } from './renderApp'
+
+test('signing in by code keeps the refresh token in the secure store', async () => {
+  await renderApp()
+  await userEvent.paste(await screen.findByLabelText('Work e-mail'), TEST_LOGINS.colleague)
+  await userEvent.press(screen.getByRole('button', { name: 'Send me a code' }))
+  await userEvent.paste(
+    await screen.findByLabelText('Six-digit code'),
+    await getSignInCode(TEST_LOGINS.colleague)
+  )
+
+  expect(await screen.findByText('Unit 12A')).toBeOnTheScreen()
+  expect(await getItemAsync('oriel.refreshToken')).toMatch(/^\w+\..+/)
+})
+
+test('a message to management is sent from My Office', async () => {
+  await renderApp({ login: 'admin@mosaic.example', path: '/office' })
+  await screen.findByText('Rooftop garden')
+  await userEvent.press(screen.getByRole('button', { name: 'Contact management' }))
+  await userEvent.paste(await screen.findByLabelText('Message Management'), 'Hello from a phone')
+  await userEvent.press(screen.getByRole('button', { name: 'Send' }))
+
+  expect(await screen.findByLabelText('Sent')).toBeOnTheScreen()
+  expect(screen.getByText('Hello from a phone')).toBeOnTheScreen()
+})
+
+test('token classes resolve to the dark palette after a change of appearance', async () => {
+  await renderApp({ login: 'colleague', path: '/more' })
+  const findButton = () => screen.findByRole('button', { name: 'Sign out' })
+  expect(await findButton()).toHaveStyle({
+    minHeight: 54,
+    borderRadius: 16,
+    backgroundColor: PALETTES.light.page
+  })
+
+  await userEvent.press(screen.getByText('Appearance'))
+  await userEvent.press(await screen.findByText('Dark'))
+
+  expect(await findButton()).toHaveStyle({ backgroundColor: PALETTES.dark.page })
+})
