@@ -306,6 +306,32 @@ CREATE TABLE "tower" (
 	CONSTRAINT "tower_single_row" CHECK ("tower"."id" = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "visits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid,
+	"company_id" uuid NOT NULL,
+	"host_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"visitor_name" text NOT NULL,
+	"visitor_company" text DEFAULT '' NOT NULL,
+	"visitor_email" text,
+	"plate" text,
+	"date" date NOT NULL,
+	"window_start" time NOT NULL,
+	"window_end" time NOT NULL,
+	"pass_token" text NOT NULL,
+	"pass_code" text NOT NULL,
+	"status" text DEFAULT 'expected' NOT NULL,
+	"is_walk_in" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"arrived_at" timestamp (3) with time zone,
+	"checked_out_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
+	CONSTRAINT "visits_window_order" CHECK ("visits"."is_walk_in" or "visits"."window_end" > "visits"."window_start"),
+	CONSTRAINT "visits_arrived_has_time" CHECK (("visits"."status" = 'arrived') = ("visits"."arrived_at" is not null))
+);
+--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -333,6 +359,9 @@ ALTER TABLE "units" ADD CONSTRAINT "units_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "verandas" ADD CONSTRAINT "verandas_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_by_identifier" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_user_desk" ON "conversations" USING btree ("user_id","desk");--> statement-breakpoint
@@ -369,4 +398,12 @@ CREATE UNIQUE INDEX "companies_active_name" ON "companies" USING btree (lower("n
 CREATE INDEX "users_by_company" ON "users" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "users_by_desk" ON "users" USING btree ("staff_desk") WHERE "users"."staff_desk" is not null;--> statement-breakpoint
-CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE not "photos"."is_attached";
+CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE not "photos"."is_attached";--> statement-breakpoint
+CREATE UNIQUE INDEX "visits_pass_token" ON "visits" USING btree ("pass_token");--> statement-breakpoint
+CREATE UNIQUE INDEX "visits_pass_code" ON "visits" USING btree ("pass_code");--> statement-breakpoint
+CREATE INDEX "visits_by_date" ON "visits" USING btree ("date","window_start","id");--> statement-breakpoint
+CREATE INDEX "visits_by_company" ON "visits" USING btree ("company_id","date","window_start","id");--> statement-breakpoint
+CREATE INDEX "visits_by_host" ON "visits" USING btree ("host_id","date");--> statement-breakpoint
+CREATE INDEX "visits_by_creator" ON "visits" USING btree ("created_by","date");--> statement-breakpoint
+CREATE INDEX "visits_by_group" ON "visits" USING btree ("group_id") WHERE "visits"."group_id" is not null;--> statement-breakpoint
+CREATE INDEX "visits_not_erased" ON "visits" USING btree ("date") WHERE "visits"."erased_at" is null;
