@@ -176,6 +176,12 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_passToken_unique" UNIQUE("pass_token")
 );
 --> statement-breakpoint
+CREATE TABLE "muted_notification_kinds" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "muted_notification_kinds_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -183,8 +189,21 @@ CREATE TABLE "notifications" (
 	"text" jsonb NOT NULL,
 	"path" text NOT NULL,
 	"collapse_key" text,
+	"revision" integer DEFAULT 1 NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "reply_mail_positions" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"seq" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "access_rules" (
@@ -348,7 +367,10 @@ ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_membership_id_me
 ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_plan_id_membership_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."membership_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_mail_positions" ADD CONSTRAINT "reply_mail_positions_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_rules" ADD CONSTRAINT "access_rules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_rules" ADD CONSTRAINT "access_rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parking_entitlements" ADD CONSTRAINT "parking_entitlements_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -385,6 +407,7 @@ CREATE INDEX "memberships_by_request_time" ON "memberships" USING btree ("reques
 CREATE INDEX "memberships_pending" ON "memberships" USING btree ("requested_at","id") WHERE "memberships"."start_date" is null and "memberships"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "memberships_by_review_date" ON "memberships" USING btree ("review_date");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_collapse_key" ON "notifications" USING btree ("collapse_key","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "access_rules_company_zone" ON "access_rules" USING btree ("company_id","zone");--> statement-breakpoint
 CREATE UNIQUE INDEX "access_rules_user_zone" ON "access_rules" USING btree ("user_id","zone");--> statement-breakpoint

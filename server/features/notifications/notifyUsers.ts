@@ -2,12 +2,15 @@ import type {
   LocalizedNotificationText,
   NotificationKind
 } from '@oriel/contract/notifications/schemas'
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { notifications } from '../../db/schema/notifications'
 import { publishEvent } from '../../lib/realtime/publish'
-import type { Topic } from '../../lib/realtime/topics'
+import { getUserTopics, markRowsRead } from './notifications'
+import { selectPushSessionIds } from './pushTokens'
+import { sendPushJob } from './sendPushJob'
+import { truncateNotificationText } from './truncateText'
 
 export type NewNotification = {
   userIds: string[]
@@ -19,36 +22,64 @@ export type NewNotification = {
   collapseKey?: string
 }
 
-async function publishNotificationsUpdated(
-  context: Context,
-  rows: { userId: string }[]
-): Promise<void> {
-  const topics = rows.map(({ userId }): Topic => `user:${userId}`)
-  await publishEvent(context.database, topics, { type: 'notifications.updated' })
+type StoredNotification = {
+  notificationId: string
+  revision: number
+  userId: string
+  isMuted: boolean
+  pushSessionIds: string[]
 }
 
-/** The one way to tell users about something. Call it in the transaction of the change. */
+async function storeNotifications(
+  context: Context,
+  items: NewNotification[],
+  at: string
+): Promise<StoredNotification[]> {
+  const records = items.map((item) => ({ ...item, text: truncateNotificationText(item.text) }))
+  const { rows } = await context.database.execute<StoredNotification>(sql`
+    with stored as (
+      insert into notifications (user_id, kind, text, path, collapse_key, at)
+      select users.id, item.kind, item.text, item.path, item."collapseKey", ${at}
+      from jsonb_to_recordset(${JSON.stringify(records)})
+        as item("userIds" uuid[], kind text, text jsonb, path text, "collapseKey" text)
+      join users on users.id = any(item."userIds") and users.deactivated_at is null
+      order by item."collapseKey", users.id
+      on conflict (collapse_key, user_id) do update
+        set text = excluded.text, path = excluded.path, at = excluded.at, read_at = null,
+          revision = notifications.revision + 1
+      returning id, revision, user_id, kind
+    )
+    select stored.id as "notificationId", stored.revision, stored.user_id as "userId",
+      muted.kind is not null as "isMuted",
+      array(${selectPushSessionIds(context, sql`stored.user_id`)}) as "pushSessionIds"
+    from stored
+    left join muted_notification_kinds muted using (user_id, kind)`)
+  return rows
+}
+
+/**
+ * The one way to tell users about something. Call it in the transaction of the change. It runs at
+ * most four statements for any number of items and users.
+ */
 export async function notifyUsers(context: Context, items: NewNotification[]): Promise<void> {
   if (items.length === 0) return
-  const { rows } = await context.database.execute<{ userId: string }>(sql`
-    insert into notifications (user_id, kind, text, path, collapse_key, at)
-    select users.id, item.kind, item.text, item.path, item."collapseKey", ${context.clock.now()}
-    from jsonb_to_recordset(${JSON.stringify(items)})
-      as item("userIds" uuid[], kind text, text jsonb, path text, "collapseKey" text)
-    join users on users.id = any(item."userIds") and users.deactivated_at is null
-    order by item."collapseKey", users.id
-    on conflict (collapse_key, user_id) do update
-      set text = excluded.text, path = excluded.path, at = excluded.at, read_at = null
-    returning user_id as "userId"`)
-  await publishNotificationsUpdated(context, rows)
+  const { database, clock, jobs } = context
+  const at = clock.now()
+  const stored = await storeNotifications(context, items, at)
+  const alerting = stored.filter(({ isMuted }) => !isMuted)
+  const muted = stored.filter(({ isMuted }) => isMuted)
+  await publishEvent(database, getUserTopics(alerting), { type: 'notification.created', at })
+  await publishEvent(database, getUserTopics(muted), { type: 'notifications.updated' })
+  await jobs.enqueue(
+    database,
+    sendPushJob,
+    alerting.flatMap(({ notificationId, revision, pushSessionIds }) =>
+      pushSessionIds.map((sessionId) => ({ notificationId, revision, sessionId }))
+    )
+  )
 }
 
 /** Marks every user's notification with `collapseKey` as read, once its subject is dealt with. */
-export async function dismissNotifications(context: Context, collapseKey: string): Promise<void> {
-  const rows = await context.database
-    .update(notifications)
-    .set({ readAt: context.clock.now() })
-    .where(and(eq(notifications.collapseKey, collapseKey), isNull(notifications.readAt)))
-    .returning({ userId: notifications.userId })
-  await publishNotificationsUpdated(context, rows)
+export function dismissNotifications(context: Context, collapseKey: string): Promise<void> {
+  return markRowsRead(context, eq(notifications.collapseKey, collapseKey))
 }

@@ -1,0 +1,31 @@
+import type {
+  LocalizedNotificationText,
+  NotificationText
+} from '@oriel/contract/notifications/schemas'
+
+// A code point takes at most 6 bytes in JSON, so the text fits the 4 KB that APNs and FCM accept.
+export const MAX_TITLE_CODE_POINTS = 140
+export const MAX_BODY_CODE_POINTS = 400
+
+// PostgreSQL's jsonb rejects both. An unpaired surrogate results from slicing a string.
+const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu
+
+function truncateString(value: string, maxCodePoints: number): string {
+  const storable = value.replace(UNSTORABLE_CHARACTERS, '')
+  const codePoints = [...storable]
+  if (codePoints.length <= maxCodePoints) return storable
+  return `${codePoints.slice(0, maxCodePoints - 1).join('')}…`
+}
+
+function truncateText({ title, body }: NotificationText): NotificationText {
+  return {
+    title: truncateString(title, MAX_TITLE_CODE_POINTS),
+    body: truncateString(body, MAX_BODY_CODE_POINTS)
+  }
+}
+
+export function truncateNotificationText(
+  text: LocalizedNotificationText
+): LocalizedNotificationText {
+  return { en: truncateText(text.en), de: truncateText(text.de) }
+}
