@@ -2,7 +2,7 @@ import type { AppServices } from '@/lib/services'
 import { loadState } from '@/lib/store/persistence'
 import type { PurchaseResult, StoreBilling, StoreSubscription } from '@/lib/storeBilling'
 
-import { STORE_PLANS, STORE_PURCHASES_PATH } from '../storeProtocol'
+import { STORE_PLANS, STORE_PURCHASES_PATH } from '../server/standIns/storeProtocol'
 
 /** Buys from the dev server's store stand-in, whose page sets the outcome of a purchase. */
 export function createStoreBillingStandIn({ server, storage }: AppServices): StoreBilling {

@@ -2,7 +2,7 @@ import type { AmenityInput, AmenityKind } from '@oriel/contract/amenities/schema
 import { updateAmenity } from '@oriel/server/features/amenities/amenities'
 import { createPlan } from '@oriel/server/features/memberships/plans'
 
-import { STORE_PLANS } from '../../storeProtocol'
+import { STORE_PLANS } from '../standIns/storeProtocol'
 import { TEST_LOGINS } from '../testLogins'
 import { MINUTES_PER_DAY, type Seed } from './seed'
 

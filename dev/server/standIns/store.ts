@@ -5,7 +5,7 @@ import type { StoreReceiptVerifier } from '@oriel/server/features/memberships/st
 import type { Clock } from '@oriel/server/lib/clock'
 import { z } from 'zod'
 
-import { STORE_PAGE_PATH, STORE_PLANS, STORE_PURCHASES_PATH } from '../../storeProtocol'
+import { STORE_PAGE_PATH, STORE_PLANS, STORE_PURCHASES_PATH } from './storeProtocol'
 import type { StandIn } from './standIn'
 
 const OUTCOME_LABELS = { purchased: 'Succeed', refused: 'Refuse', timeout: 'Time out' }
