@@ -304,6 +304,45 @@ CREATE TABLE "photos" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"attendees" integer NOT NULL,
+	"status" text DEFAULT 'confirmed' NOT NULL,
+	"cancellation_cause" text,
+	"cancellation_reason" text DEFAULT '' NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bookings_duration" CHECK ("bookings"."end" - "bookings"."start" between interval '30 minutes' and interval '240 minutes')
+);
+--> statement-breakpoint
+CREATE TABLE "room_closures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"reason" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	CONSTRAINT "room_closures_period" CHECK ("room_closures"."start" < "room_closures"."end")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"level" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"equipment" text[] NOT NULL,
+	"hours" jsonb NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_by" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "tower" (
 	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
 	"name" text DEFAULT '' NOT NULL,
@@ -381,6 +420,13 @@ ALTER TABLE "units" ADD CONSTRAINT "units_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "verandas" ADD CONSTRAINT "verandas_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_closures" ADD CONSTRAINT "room_closures_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_closures" ADD CONSTRAINT "room_closures_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -422,6 +468,11 @@ CREATE INDEX "users_by_company" ON "users" USING btree ("company_id","name","id"
 CREATE INDEX "users_by_name" ON "users" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "users_by_desk" ON "users" USING btree ("staff_desk") WHERE "users"."staff_desk" is not null;--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE not "photos"."is_attached";--> statement-breakpoint
+CREATE INDEX "bookings_by_start" ON "bookings" USING btree ("start","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_user" ON "bookings" USING btree ("user_id","start","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_company" ON "bookings" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "room_closures_by_end" ON "room_closures" USING btree ("end");--> statement-breakpoint
+CREATE UNIQUE INDEX "rooms_active_name" ON "rooms" USING btree (lower("name")) WHERE "rooms"."active";--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_pass_token" ON "visits" USING btree ("pass_token");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_pass_code" ON "visits" USING btree ("pass_code");--> statement-breakpoint
 CREATE INDEX "visits_by_date" ON "visits" USING btree ("date","window_start","id");--> statement-breakpoint
