@@ -1,3 +1,16 @@
+import type { managementEvents } from '@oriel/contract/management/events'
+import { managementRoutes } from '@oriel/contract/management/routes'
+import type { Route } from '@oriel/contract/route'
+
 import type { EventHandlers } from './types'
 
-export const managementEventHandlers: EventHandlers<never> = {}
+export const DIRECTORY_QUERIES: Route[] = [
+  managementRoutes.listCompanies,
+  managementRoutes.getCompany,
+  managementRoutes.listArchivedUnits,
+  managementRoutes.getSetupProgress
+]
+
+export const managementEventHandlers: EventHandlers<keyof typeof managementEvents> = {
+  'directory.updated': (_event, { cache }) => cache.invalidateRoutes(DIRECTORY_QUERIES)
+}

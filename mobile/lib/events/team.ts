@@ -1,3 +1,19 @@
+import { peopleRoutes } from '@oriel/contract/people/routes'
+import type { Route } from '@oriel/contract/route'
+import type { teamEvents } from '@oriel/contract/team/events'
+import { teamRoutes } from '@oriel/contract/team/routes'
+
+import { DIRECTORY_QUERIES } from './management'
 import type { EventHandlers } from './types'
 
-export const teamEventHandlers: EventHandlers<never> = {}
+/** A company's admins and head count, and the setup progress, are derived from users. */
+export const TEAM_QUERIES: Route[] = [
+  teamRoutes.listUsers,
+  teamRoutes.getUser,
+  peopleRoutes.listPeople,
+  ...DIRECTORY_QUERIES
+]
+
+export const teamEventHandlers: EventHandlers<keyof typeof teamEvents> = {
+  'team.updated': (_event, { cache }) => cache.invalidateRoutes(TEAM_QUERIES)
+}

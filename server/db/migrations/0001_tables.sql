@@ -271,6 +271,7 @@ CREATE TABLE "companies" (
 	"vat_id" text DEFAULT '' NOT NULL,
 	"billing_email" text,
 	"billing_email_hidden" boolean DEFAULT true NOT NULL,
+	"created_by" uuid,
 	"archived_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -278,12 +279,16 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"email" text NOT NULL,
+	"former_email" text,
 	"email_verified" boolean DEFAULT false NOT NULL,
 	"role" text DEFAULT 'member' NOT NULL,
 	"company_id" uuid,
 	"staff_desk" text,
 	"locale" text DEFAULT 'en' NOT NULL,
+	"created_by" uuid,
+	"welcome_mail_sent_at" timestamp (3) with time zone,
 	"deactivated_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
 	"image" text,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
@@ -418,7 +423,9 @@ ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_company_id
 ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verandas" ADD CONSTRAINT "verandas_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -467,6 +474,8 @@ CREATE UNIQUE INDEX "companies_active_name" ON "companies" USING btree (lower("n
 CREATE INDEX "users_by_company" ON "users" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "users_by_desk" ON "users" USING btree ("staff_desk") WHERE "users"."staff_desk" is not null;--> statement-breakpoint
+CREATE INDEX "users_admins" ON "users" USING btree ("company_id") WHERE "users"."role" = 'admin';--> statement-breakpoint
+CREATE INDEX "users_former" ON "users" USING btree ("name","id") WHERE "users"."deactivated_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE not "photos"."is_attached";--> statement-breakpoint
 CREATE INDEX "bookings_by_start" ON "bookings" USING btree ("start","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_user" ON "bookings" USING btree ("user_id","start","id");--> statement-breakpoint

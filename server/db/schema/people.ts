@@ -2,6 +2,7 @@ import { LOCALES } from '@oriel/contract/fields'
 import { DESKS, USER_ROLES } from '@oriel/contract/roles'
 import { sql } from 'drizzle-orm'
 import {
+  type AnyPgColumn,
   boolean,
   check,
   index,
@@ -24,6 +25,8 @@ export const companies = pgTable(
     vatId: text().notNull().default(''),
     billingEmail: text(),
     billingEmailHidden: boolean().notNull().default(true),
+    createdBy: uuid().references((): AnyPgColumn => users.id),
+    /** When the company moved out. */
     archivedAt: instant()
   },
   (table) => [
@@ -39,12 +42,18 @@ export const users = pgTable(
     id: primaryId(),
     name: text().notNull(),
     email: text().notNull().unique(),
+    /** A former user's address, once a new user has taken it and `email` is a tombstone. */
+    formerEmail: text(),
+    /** Set by the first sign-in. */
     emailVerified: boolean().notNull().default(false),
     role: text({ enum: USER_ROLES }).notNull().default('member'),
     companyId: uuid().references(() => companies.id),
     staffDesk: text({ enum: DESKS }),
     locale: text({ enum: LOCALES }).notNull().default('en'),
+    createdBy: uuid().references((): AnyPgColumn => users.id),
+    welcomeMailSentAt: instant(),
     deactivatedAt: instant(),
+    erasedAt: instant(),
     // Better Auth requires these three columns, with timestamps as Date values.
     image: text(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
@@ -56,6 +65,12 @@ export const users = pgTable(
     index('users_by_desk')
       .on(table.staffDesk)
       .where(sql`${table.staffDesk} is not null`),
+    index('users_admins')
+      .on(table.companyId)
+      .where(sql`${table.role} = 'admin'`),
+    index('users_former')
+      .on(table.name, table.id)
+      .where(sql`${table.deactivatedAt} is not null and ${table.erasedAt} is null`),
     check('users_email_lower_case', sql`${table.email} = lower(${table.email})`),
     check(
       'users_staff_has_desk',

@@ -1,0 +1,59 @@
+import { ApiError, commonErrors, type ErrorDefinition } from '@oriel/contract/errors'
+import { and, eq } from 'drizzle-orm'
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
+
+import type { Context } from '../../context'
+import { isConstraintViolation } from '../../db/errors'
+import { acquireTransactionLock } from '../../db/queries'
+import { auditEntries } from '../../db/schema/audit'
+import { publishEvent } from '../../lib/realtime/publish'
+import type { Topic } from '../../lib/realtime/topics'
+import type { Viewer } from '../../lib/viewer'
+
+export type UniqueField = { constraintName: string; field: string; error: ErrorDefinition }
+
+/** Returns an error that a form shows under `field`. */
+export function createFieldConflict(error: ErrorDefinition, field: string): ApiError {
+  return new ApiError(error, { fields: { [field]: error.code } })
+}
+
+/** Runs `statement`, and reports a violation of the field's unique constraint as a field conflict. */
+export async function writeUniqueField<Result>(
+  { constraintName, field, error }: UniqueField,
+  statement: PromiseLike<Result>
+): Promise<Result> {
+  try {
+    return await statement
+  } catch (cause) {
+    throw isConstraintViolation(cause, constraintName) ? createFieldConflict(error, field) : cause
+  }
+}
+
+/** Makes staff and the people of `companyIds` refetch their offices and companies. */
+export async function publishOfficeChange(
+  { database }: Context,
+  companyIds: (string | null | undefined)[]
+): Promise<void> {
+  const companyTopics = companyIds.filter(Boolean).map((id): Topic => `company:${id}`)
+  const topics: Topic[] = ['staff', ...companyTopics]
+  await publishEvent(database, topics, { type: 'office.updated' })
+  await publishEvent(database, topics, { type: 'directory.updated' })
+}
+
+/** `isCreateRetry` for a table without `createdBy`. The audit log names the row's creator. */
+export async function isAuditedCreateRetry(
+  { database }: Context,
+  viewer: Viewer,
+  table: PgTable & { id: PgColumn },
+  id: string
+): Promise<boolean> {
+  await acquireTransactionLock(database, `create:${id}`)
+  if ((await database.$count(table, eq(table.id, id))) === 0) return false
+  const isCreatedByViewer = and(
+    eq(auditEntries.entityId, id),
+    eq(auditEntries.action, 'created'),
+    eq(auditEntries.actorId, viewer.userId)
+  )
+  if ((await database.$count(auditEntries, isCreatedByViewer)) > 0) return true
+  throw new ApiError(commonErrors.id_conflict)
+}

@@ -1,0 +1,28 @@
+import type { SetupProgress } from '@oriel/contract/management/towerSettings'
+import { and, inArray, isNotNull, ne, type SQL, sql } from 'drizzle-orm'
+import type { PgTable } from 'drizzle-orm/pg-core'
+
+import type { Context } from '../../context'
+import { getSingleRow } from '../../db/queries'
+import { units } from '../../db/schema/office'
+import { companies, users } from '../../db/schema/people'
+import { tower } from '../../db/schema/tower'
+
+function hasRow(table: PgTable, filter: SQL = sql`true`): SQL<boolean> {
+  return sql<boolean>`exists (select from ${table} where ${filter})`
+}
+
+/** Archived rows count, so that the checklist does not return in a tower that is already open. */
+export async function getSetupProgress({ database }: Context): Promise<SetupProgress> {
+  const rows = await database
+    .select({
+      tower: sql<boolean>`${and(ne(tower.name, ''), ne(tower.address, ''))}`,
+      billing: sql<boolean>`${and(ne(tower.legalName, ''), ne(tower.iban, ''))}`,
+      companies: hasRow(companies),
+      units: hasRow(units),
+      people: hasRow(users, isNotNull(users.companyId)),
+      staff: hasRow(users, inArray(users.staffDesk, ['reception', 'facilities']))
+    })
+    .from(tower)
+  return getSingleRow(rows)
+}
