@@ -6,6 +6,7 @@ import { ALL_ROLES, STAFF_ROLES, TENANT_ROLES } from '../roles'
 import { defineRoutes } from '../route'
 import {
   accessEntitlementSchema,
+  headcountSchema,
   parkingEntitlementSchema,
   unitSchema,
   unitStatusChangeSchema,
@@ -45,6 +46,13 @@ export const officeRoutes = defineRoutes({
     params: idParamsSchema,
     query: pageQuerySchema,
     response: pageSchema(unitStatusChangeSchema)
+  },
+  listHeadcounts: {
+    method: 'GET',
+    path: '/headcounts',
+    summary: "List the number of each company's active users",
+    access: STAFF_ROLES,
+    response: pageSchema(headcountSchema)
   },
   listParking: {
     method: 'GET',

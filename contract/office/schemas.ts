@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { defineErrors } from '../errors'
-import { instantSchema, textSchema } from '../fields'
+import { idSchema, instantSchema, textSchema } from '../fields'
 import { dailyHoursSchema } from '../openingHours'
 import { deskSchema } from '../roles'
 
@@ -15,6 +15,7 @@ export const ACCESS_ZONES = ['floor', 'rooftop', 'lower_level', 'gym', 'lounge']
 export type AccessZone = (typeof ACCESS_ZONES)[number]
 
 export const STATUS_NOTE_MAX_LENGTH = 200
+export const MAX_SELECTED_UNITS = 500
 
 export const officeErrors = defineErrors({
   unit_status_conflict: [409, 'A colleague changed this status in the meantime']
@@ -42,6 +43,15 @@ export const unitSchema = unitStatusStateSchema.extend({
   verandas: z.array(z.object({ id: z.string(), type: z.enum(VERANDA_TYPES), areaM2: z.number() }))
 })
 export type Unit = z.infer<typeof unitSchema>
+
+export const unitReferenceSchema = unitSchema.pick({ id: true, unitNumber: true })
+export type UnitReference = z.infer<typeof unitReferenceSchema>
+
+export const unitIdsSchema = z.array(idSchema).max(MAX_SELECTED_UNITS)
+
+/** The number of a company's active users. */
+export const headcountSchema = z.object({ companyId: z.string(), userCount: z.int() })
+export type Headcount = z.infer<typeof headcountSchema>
 
 export const unitStatusInputSchema = z.object({
   status: unitStatusSchema,
@@ -74,6 +84,8 @@ export type ParkingEntitlement = z.infer<typeof parkingEntitlementSchema>
 export const accessEntitlementSchema = dailyHoursSchema.extend({
   id: z.string(),
   userId: z.string(),
-  zone: z.enum(ACCESS_ZONES)
+  zone: z.enum(ACCESS_ZONES),
+  /** The ISO weekdays on which the hours apply. Absent means every day. */
+  weekdays: z.array(z.int()).optional()
 })
 export type AccessEntitlement = z.infer<typeof accessEntitlementSchema>

@@ -1,5 +1,5 @@
 import { isApiError } from '@oriel/contract/errors'
-import { validateUnitStatusInput } from '@oriel/contract/office/rules'
+import { validateExpectedEnd } from '@oriel/contract/office/rules'
 import {
   officeErrors,
   type Unit,
@@ -65,7 +65,7 @@ export function UnitStatusSheet({ unit, onClose }: Props): ReactNode {
   }
 
   const submitForm = form.handleSubmit((input) => {
-    if (form.showFieldErrors(validateUnitStatusInput(input, clock.now()))) return
+    if (form.showFieldErrors(validateExpectedEnd(input.expectedEndAt, clock.now()))) return
     update.mutate({ params: { id: unit.id }, body: { ...input, expectedVersion: seenVersion } })
   })
 

@@ -176,6 +176,54 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_passToken_unique" UNIQUE("pass_token")
 );
 --> statement-breakpoint
+CREATE TABLE "notice_reports" (
+	"notice_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"is_working" boolean,
+	CONSTRAINT "notice_reports_notice_id_user_id_pk" PRIMARY KEY("notice_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notice_units" (
+	"notice_id" uuid NOT NULL,
+	"company_id" uuid,
+	"unit_id" uuid NOT NULL,
+	CONSTRAINT "notice_units_notice_id_unit_id_pk" PRIMARY KEY("notice_id","unit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notice_updates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"notice_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"body" text NOT NULL,
+	"desk" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"system" text,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"desk" text NOT NULL,
+	"scope" text NOT NULL,
+	"levels" integer[] NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	"expected_end_at" timestamp (3) with time zone,
+	"is_overdue_alert_sent" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"notified_version" integer DEFAULT 0 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"resolution_note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "notices_disruption_has_system" CHECK ("notices"."kind" <> 'disruption' or "notices"."system" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "muted_notification_kinds" (
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
@@ -223,6 +271,7 @@ CREATE TABLE "parking_entitlements" (
 	"kind" text NOT NULL,
 	"bay_number" text,
 	"plate" text,
+	"created_by" uuid,
 	CONSTRAINT "parking_assigned_has_bay" CHECK (("parking_entitlements"."kind" = 'assigned') = ("parking_entitlements"."bay_number" is not null))
 );
 --> statement-breakpoint
@@ -253,6 +302,8 @@ CREATE TABLE "units" (
 	"status_desk" text,
 	"status_updated_at" timestamp (3) with time zone NOT NULL,
 	"status_version" integer DEFAULT 0 NOT NULL,
+	"overdue_alert_version" integer,
+	"created_by" uuid,
 	"archived_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -306,6 +357,25 @@ CREATE TABLE "photos" (
 	"full" "bytea" NOT NULL,
 	"thumbnail" "bytea" NOT NULL,
 	"is_attached" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "planned_change_units" (
+	"planned_change_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"company_id" uuid,
+	CONSTRAINT "planned_change_units_planned_change_id_unit_id_pk" PRIMARY KEY("planned_change_id","unit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "planned_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"state" text NOT NULL,
+	"status" text NOT NULL,
+	"note" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"expected_end_at" timestamp (3) with time zone,
+	"desk" text NOT NULL,
+	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -411,6 +481,15 @@ ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_membership_id_me
 ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_plan_id_membership_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."membership_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_reports" ADD CONSTRAINT "notice_reports_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_reports" ADD CONSTRAINT "notice_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_reports" ADD CONSTRAINT "notice_reports_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_units" ADD CONSTRAINT "notice_units_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_units" ADD CONSTRAINT "notice_units_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_units" ADD CONSTRAINT "notice_units_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_updates" ADD CONSTRAINT "notice_updates_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_updates" ADD CONSTRAINT "notice_updates_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_notification_kinds" ADD CONSTRAINT "muted_notification_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -418,15 +497,21 @@ ALTER TABLE "reply_mail_positions" ADD CONSTRAINT "reply_mail_positions_conversa
 ALTER TABLE "access_rules" ADD CONSTRAINT "access_rules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_rules" ADD CONSTRAINT "access_rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parking_entitlements" ADD CONSTRAINT "parking_entitlements_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parking_entitlements" ADD CONSTRAINT "parking_entitlements_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verandas" ADD CONSTRAINT "verandas_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_change_units" ADD CONSTRAINT "planned_change_units_planned_change_id_planned_changes_id_fk" FOREIGN KEY ("planned_change_id") REFERENCES "public"."planned_changes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_change_units" ADD CONSTRAINT "planned_change_units_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_change_units" ADD CONSTRAINT "planned_change_units_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "planned_changes" ADD CONSTRAINT "planned_changes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -459,6 +544,11 @@ CREATE INDEX "memberships_by_company" ON "memberships" USING btree ("company_id"
 CREATE INDEX "memberships_by_request_time" ON "memberships" USING btree ("requested_at","id");--> statement-breakpoint
 CREATE INDEX "memberships_pending" ON "memberships" USING btree ("requested_at","id") WHERE "memberships"."start_date" is null and "memberships"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "memberships_by_review_date" ON "memberships" USING btree ("review_date");--> statement-breakpoint
+CREATE INDEX "notice_reports_by_user" ON "notice_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notice_units_by_company" ON "notice_units" USING btree ("company_id","notice_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notice_updates_version" ON "notice_updates" USING btree ("notice_id","version");--> statement-breakpoint
+CREATE INDEX "notices_by_creation" ON "notices" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_by_resolution" ON "notices" USING btree ("resolved_at");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_collapse_key" ON "notifications" USING btree ("collapse_key","user_id");--> statement-breakpoint
@@ -477,6 +567,7 @@ CREATE INDEX "users_by_desk" ON "users" USING btree ("staff_desk") WHERE "users"
 CREATE INDEX "users_admins" ON "users" USING btree ("company_id") WHERE "users"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "users_former" ON "users" USING btree ("name","id") WHERE "users"."deactivated_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE not "photos"."is_attached";--> statement-breakpoint
+CREATE INDEX "planned_changes_by_start" ON "planned_changes" USING btree ("state","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_start" ON "bookings" USING btree ("start","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_user" ON "bookings" USING btree ("user_id","start","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_company" ON "bookings" USING btree ("company_id","start","id");--> statement-breakpoint

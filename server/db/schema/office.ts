@@ -39,6 +39,9 @@ export const units = pgTable(
     statusDesk: text({ enum: DESKS }),
     statusUpdatedAt: instant().notNull(),
     statusVersion: integer().notNull().default(0),
+    /** The `statusVersion` whose passed expected end the desk was last asked about. */
+    overdueAlertVersion: integer(),
+    createdBy: uuid().references(() => users.id),
     archivedAt: instant()
   },
   (table) => [
@@ -91,7 +94,8 @@ export const parkingEntitlements = pgTable(
       .references(() => companies.id),
     kind: text({ enum: PARKING_KINDS }).notNull(),
     bayNumber: text(),
-    plate: text()
+    plate: text(),
+    createdBy: uuid().references(() => users.id)
   },
   (table) => [
     index('parking_by_company').on(table.companyId),

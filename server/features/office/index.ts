@@ -4,6 +4,8 @@ import type { Feature } from '../../context'
 import { toSinglePage } from '../../db/pagination'
 import { bindRoutes } from '../../lib/http/handlers'
 import { listAccessEntitlements, listParking } from './entitlements'
+import { alertOverdueUnitsJob } from './overdueUnits'
+import { listHeadcounts } from './recipients'
 import { listUnitStatusChanges } from './statusHistory'
 import { getUnit, listUnits } from './units'
 import { setUnitStatus } from './unitStatus'
@@ -16,10 +18,12 @@ export const officeFeature: Feature = {
       setUnitStatus(context, viewer, params.id, body),
     listUnitStatusChanges: ({ context, viewer, params, query }) =>
       listUnitStatusChanges(context, viewer, params.id, query),
+    listHeadcounts: ({ context }) => listHeadcounts(context).then(toSinglePage),
     listParking: ({ context, viewer, query }) =>
       listParking(context, viewer, query.companyId).then(toSinglePage),
     listAccessEntitlements: ({ context, viewer }) =>
       listAccessEntitlements(context, viewer).then(toSinglePage)
   }),
+  jobs: [alertOverdueUnitsJob],
   cardLoaders: { unit: getUnit }
 }

@@ -1,11 +1,11 @@
 import { officeRoutes } from '@oriel/contract/office/routes'
-import { getUnit, setUnitStatus } from '@oriel/test/fixtures/office'
+import { getUnit, setUnitStatus, setUnitTenant } from '@oriel/test/fixtures/office'
 import { test } from '@oriel/test/support/serverTest'
 import { eq } from 'drizzle-orm'
 import { expect } from 'vitest'
 
 import { notifications } from '../../db/schema/notifications'
-import { accessRules, units } from '../../db/schema/office'
+import { accessRules } from '../../db/schema/office'
 import { users } from '../../db/schema/people'
 
 test('a company with two units gets both, with their verandas', async ({ otherMember }) => {
@@ -52,6 +52,17 @@ test("a status change notifies exactly the unit's company", async ({ server }) =
   )
 })
 
+test('a headcount omits deactivated users', async ({ server, member, facilities }) => {
+  await server.database
+    .update(users)
+    .set({ deactivatedAt: server.clock.now() })
+    .where(eq(users.id, member.user.id))
+  expect(await facilities.listItems(officeRoutes.listHeadcounts)).toContainEqual({
+    companyId: member.user.companyId,
+    userCount: 4
+  })
+})
+
 test('an expected end in the past is a field error', async ({ server, facilities }) => {
   const { body } = await facilities.request(officeRoutes.setUnitStatus, {
     params: await getUnit(server),
@@ -90,10 +101,7 @@ test('the history is paged newest first', async ({ server, member }) => {
 
 test("a new tenant does not see the previous tenant's history", async ({ server, otherMember }) => {
   const unit = await setUnitStatus(server, { status: 'vacating', note: 'Lease terminated' })
-  await server.database
-    .update(units)
-    .set({ companyId: otherMember.user.companyId })
-    .where(eq(units.id, unit.id))
+  await setUnitTenant(server, unit.unitNumber, otherMember.user.companyId)
   expect(await otherMember.listItems(officeRoutes.listUnitStatusChanges, { params: unit })).toEqual(
     []
   )

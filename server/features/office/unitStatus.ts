@@ -1,40 +1,31 @@
 import { ApiError, assertNoFieldErrors } from '@oriel/contract/errors'
-import { validateUnitStatusInput } from '@oriel/contract/office/rules'
+import { validateExpectedEnd } from '@oriel/contract/office/rules'
 import {
   officeErrors,
   type Unit,
   type UnitStatusInput,
   unitStatusStateSchema
 } from '@oriel/contract/office/schemas'
-import { and, eq, isNull } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
 import { getRowOrNotFound, getSingleRow } from '../../db/queries'
 import { units, unitStatusChanges } from '../../db/schema/office'
-import { users } from '../../db/schema/people'
 import { publishEvent } from '../../lib/realtime/publish'
-import type { Topic } from '../../lib/realtime/topics'
 import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
-import { notifyUsers } from '../notifications/notifyUsers'
-import { listActiveUserIds } from '../people/people'
+import { type NewNotification, notifyUsers } from '../notifications/notifyUsers'
+import { dismissOverdueAlerts } from './overdueUnits'
+import { getUnitTopics, groupUnitsByTenant } from './recipients'
 import { getUnitStatusText } from './texts'
+import { lockUnits, type UnitRow } from './unitRows'
 import { getUnit } from './units'
 
-type UnitRow = typeof units.$inferSelect
-
-async function lockUnit({ database }: Context, unitId: string): Promise<UnitRow> {
-  const rows = await database
-    .select()
-    .from(units)
-    .where(and(eq(units.id, unitId), isNull(units.archivedAt)))
-    .for('no key update')
-  return getRowOrNotFound(rows)
-}
+type Author = Pick<Viewer, 'userId' | 'staffDesk'>
 
 async function writeUnitStatus(
   { database, clock }: Context,
-  viewer: Viewer,
+  author: Author,
   unit: UnitRow,
   { status, note, expectedEndAt }: UnitStatusInput
 ): Promise<UnitRow> {
@@ -47,8 +38,8 @@ async function writeUnitStatus(
     status,
     note,
     expectedEndAt,
-    desk: viewer.staffDesk,
-    byUserId: viewer.userId,
+    desk: author.staffDesk,
+    byUserId: author.userId,
     at
   })
   const rows = await database
@@ -57,7 +48,7 @@ async function writeUnitStatus(
       status,
       statusNote: note,
       statusExpectedEndAt: expectedEndAt,
-      statusDesk: viewer.staffDesk,
+      statusDesk: author.staffDesk,
       statusUpdatedAt: at,
       statusVersion: version
     })
@@ -66,23 +57,54 @@ async function writeUnitStatus(
   return getSingleRow(rows)
 }
 
-async function publishUnitStatus(context: Context, unit: UnitRow): Promise<void> {
-  const topics: Topic[] = unit.companyId ? ['staff', `company:${unit.companyId}`] : ['staff']
-  await publishEvent(context.database, topics, {
-    type: 'unit.status',
-    unitId: unit.id,
-    ...unitStatusStateSchema.parse(unit)
-  })
-  if (!unit.companyId) return
-  await notifyUsers(context, [
-    {
-      userIds: await listActiveUserIds(context, eq(users.companyId, unit.companyId)),
+async function notifyTenants(context: Context, changedUnits: UnitRow[]): Promise<void> {
+  const tenants = await groupUnitsByTenant(context, changedUnits)
+  const items = tenants.flatMap((tenant) =>
+    tenant.units.map((unit): NewNotification => ({
+      userIds: tenant.userIds,
       kind: 'unit_status',
       text: getUnitStatusText(unit),
       path: `/office?unitId=${unit.id}`,
       collapseKey: `unit-status:${unit.id}`
-    }
-  ])
+    }))
+  )
+  await notifyUsers(context, items)
+}
+
+export function assertStatusVersion(unit: UnitRow, expectedVersion: number | undefined): void {
+  if (expectedVersion !== undefined && expectedVersion !== unit.statusVersion) {
+    throw new ApiError(officeErrors.unit_status_conflict)
+  }
+}
+
+/** Stores the status, with its history, audit entries, events and notifications. */
+export async function applyUnitStatus(
+  context: Context,
+  author: Author,
+  lockedUnits: UnitRow[],
+  input: UnitStatusInput
+): Promise<void> {
+  const changedUnits: UnitRow[] = []
+  for (const before of lockedUnits) {
+    const after = await writeUnitStatus(context, author, before, input)
+    const { status, statusNote, statusExpectedEndAt } = after
+    await recordAuditEntry(context, {
+      actorId: author.userId,
+      entity: 'unit',
+      entityId: after.id,
+      action: 'status_changed',
+      label: after.unitNumber,
+      changes: getAuditChanges(before, { status, statusNote, statusExpectedEndAt })
+    })
+    await publishEvent(context.database, getUnitTopics([after]), {
+      type: 'unit.status',
+      unitId: after.id,
+      ...unitStatusStateSchema.parse(after)
+    })
+    changedUnits.push(after)
+  }
+  await notifyTenants(context, changedUnits)
+  await dismissOverdueAlerts(context, lockedUnits)
 }
 
 export function setUnitStatus(
@@ -92,22 +114,10 @@ export function setUnitStatus(
   input: UnitStatusInput
 ): Promise<Unit> {
   return runInTransaction(context, async (context) => {
-    assertNoFieldErrors(validateUnitStatusInput(input, context.clock.now()))
-    const before = await lockUnit(context, unitId)
-    if (input.expectedVersion !== undefined && input.expectedVersion !== before.statusVersion) {
-      throw new ApiError(officeErrors.unit_status_conflict)
-    }
-    const after = await writeUnitStatus(context, viewer, before, input)
-    const { status, statusNote, statusExpectedEndAt } = after
-    await recordAuditEntry(context, {
-      actorId: viewer.userId,
-      entity: 'unit',
-      entityId: unitId,
-      action: 'status_changed',
-      label: after.unitNumber,
-      changes: getAuditChanges(before, { status, statusNote, statusExpectedEndAt })
-    })
-    await publishUnitStatus(context, after)
+    assertNoFieldErrors(validateExpectedEnd(input.expectedEndAt, context.clock.now()))
+    const unit = getRowOrNotFound(await lockUnits(context, eq(units.id, unitId)))
+    assertStatusVersion(unit, input.expectedVersion)
+    await applyUnitStatus(context, viewer, [unit], input)
     return getUnit(context, viewer, unitId)
   })
 }

@@ -53,6 +53,7 @@ export const expectations: AccessExpectations = {
         marker: 'B2-14'
       })
     },
+    { route: officeRoutes.listHeadcounts, allowed: STAFF },
     { route: officeRoutes.listAccessEntitlements, allowed: TENANTS }
   ],
   events: [

@@ -1,0 +1,67 @@
+import type { Locale } from '@oriel/contract/fields'
+import type { LocalizedNotificationText } from '@oriel/contract/notifications/schemas'
+import type { PlannedChange } from '@oriel/contract/plannedChanges/schemas'
+
+import { getUnitsLabel, UNIT_STATUS_LABELS } from '../office/texts'
+
+const INTL_LOCALES: Record<Locale, string> = { en: 'en-GB', de: 'de-DE' }
+
+/** `Sat 19 Jun, 08:00` */
+function formatStart({ startsAt }: PlannedChange, locale: Locale, timeZone: string): string {
+  return new Date(startsAt).toLocaleString(INTL_LOCALES[locale], {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZone
+  })
+}
+
+export function getScheduledText(
+  change: PlannedChange,
+  timeZone: string
+): LocalizedNotificationText {
+  const unitsLabel = getUnitsLabel(change.units)
+  return {
+    en: {
+      title: `${unitsLabel.en}: ${UNIT_STATUS_LABELS.en[change.status]} planned`,
+      body: `From ${formatStart(change, 'en', timeZone)}. ${change.note}`.trim()
+    },
+    de: {
+      title: `${unitsLabel.de}: ${UNIT_STATUS_LABELS.de[change.status]} geplant`,
+      body: `Ab ${formatStart(change, 'de', timeZone)}. ${change.note}`.trim()
+    }
+  }
+}
+
+export function getCancelledText(
+  change: PlannedChange,
+  timeZone: string
+): LocalizedNotificationText {
+  const unitsLabel = getUnitsLabel(change.units)
+  return {
+    en: {
+      title: `${unitsLabel.en}: planned change cancelled`,
+      body: `The change to "${UNIT_STATUS_LABELS.en[change.status]}" on ${formatStart(change, 'en', timeZone)} will not take place.`
+    },
+    de: {
+      title: `${unitsLabel.de}: geplante Änderung abgesagt`,
+      body: `Die Änderung auf „${UNIT_STATUS_LABELS.de[change.status]}“ am ${formatStart(change, 'de', timeZone)} entfällt.`
+    }
+  }
+}
+
+export function getSkippedText(change: PlannedChange): LocalizedNotificationText {
+  const unitsLabel = getUnitsLabel(change.units)
+  return {
+    en: {
+      title: `${unitsLabel.en}: planned change skipped`,
+      body: `"${UNIT_STATUS_LABELS.en[change.status]}" was not set, because the tenant has changed.`
+    },
+    de: {
+      title: `${unitsLabel.de}: geplante Änderung übersprungen`,
+      body: `„${UNIT_STATUS_LABELS.de[change.status]}“ wurde wegen eines Mieterwechsels nicht gesetzt.`
+    }
+  }
+}
