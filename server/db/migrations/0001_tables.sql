@@ -379,6 +379,46 @@ CREATE TABLE "planned_changes" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "request_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "request_events_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"request_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"photo_id" uuid,
+	"created_by" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "service_requests_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"company_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"title_terms" "tsvector" NOT NULL,
+	"details" text DEFAULT '' NOT NULL,
+	"preferred_at" timestamp (3) with time zone,
+	"passengers" integer,
+	"destination" text,
+	"bay" text,
+	"unit_id" uuid,
+	"photo_id" uuid,
+	"is_urgent" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"assignee_id" uuid,
+	"rating" integer,
+	"follow_up_of_id" uuid,
+	"version" integer DEFAULT 0 NOT NULL,
+	"updated_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(preferred_at, created_at)) STORED NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "service_requests_closed_at" CHECK (("service_requests"."status" in ('done', 'cancelled', 'rejected')) = ("service_requests"."closed_at" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
@@ -512,6 +552,16 @@ ALTER TABLE "planned_change_units" ADD CONSTRAINT "planned_change_units_planned_
 ALTER TABLE "planned_change_units" ADD CONSTRAINT "planned_change_units_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "planned_change_units" ADD CONSTRAINT "planned_change_units_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "planned_changes" ADD CONSTRAINT "planned_changes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_events" ADD CONSTRAINT "request_events_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_events" ADD CONSTRAINT "request_events_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_events" ADD CONSTRAINT "request_events_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_follow_up_of_id_service_requests_id_fk" FOREIGN KEY ("follow_up_of_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -568,6 +618,16 @@ CREATE INDEX "users_admins" ON "users" USING btree ("company_id") WHERE "users".
 CREATE INDEX "users_former" ON "users" USING btree ("name","id") WHERE "users"."deactivated_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE not "photos"."is_attached";--> statement-breakpoint
 CREATE INDEX "planned_changes_by_start" ON "planned_changes" USING btree ("state","starts_at","id");--> statement-breakpoint
+CREATE INDEX "request_events_by_request" ON "request_events" USING btree ("request_id","seq");--> statement-breakpoint
+CREATE INDEX "request_events_by_photo" ON "request_events" USING btree ("photo_id") WHERE "request_events"."photo_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "service_requests_number" ON "service_requests" USING btree ("number");--> statement-breakpoint
+CREATE INDEX "service_requests_by_creator" ON "service_requests" USING btree ("created_by","number");--> statement-breakpoint
+CREATE INDEX "service_requests_by_company" ON "service_requests" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "service_requests_open" ON "service_requests" USING btree ("due_at","number") WHERE "service_requests"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "service_requests_closed" ON "service_requests" USING btree ("closed_at","number") WHERE "service_requests"."closed_at" is not null;--> statement-breakpoint
+CREATE INDEX "service_requests_search" ON "service_requests" USING gin ("title_terms");--> statement-breakpoint
+CREATE INDEX "service_requests_follow_ups" ON "service_requests" USING btree ("follow_up_of_id") WHERE "service_requests"."follow_up_of_id" is not null;--> statement-breakpoint
+CREATE INDEX "service_requests_by_photo" ON "service_requests" USING btree ("photo_id") WHERE "service_requests"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_by_start" ON "bookings" USING btree ("start","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_user" ON "bookings" USING btree ("user_id","start","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_company" ON "bookings" USING btree ("company_id","start","id");--> statement-breakpoint
