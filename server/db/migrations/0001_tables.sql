@@ -125,6 +125,61 @@ CREATE TABLE "staff_notes" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "billed_items" (
+	"source_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	CONSTRAINT "billed_items_source_id_month_pk" PRIMARY KEY("source_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"description" text NOT NULL,
+	"net_cents" integer NOT NULL,
+	"vat_basis_points" integer NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"created_by" uuid NOT NULL,
+	CONSTRAINT "charges_end_not_before_start" CHECK ("charges"."end_date" >= "charges"."start_date")
+);
+--> statement-breakpoint
+CREATE TABLE "document_counters" (
+	"series" text PRIMARY KEY NOT NULL,
+	"last_value" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_documents" (
+	"invoice_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "invoice_documents_invoice_id_kind_pk" PRIMARY KEY("invoice_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"number" text DEFAULT '' NOT NULL,
+	"state" text DEFAULT 'draft' NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"issue_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"paid_cents" bigint DEFAULT 0 NOT NULL,
+	"lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"parties" jsonb,
+	"is_external" boolean DEFAULT false NOT NULL,
+	"covers_monthly_charges" boolean NOT NULL,
+	"credit_note" jsonb,
+	"last_reminder" text,
+	"created_by" uuid NOT NULL,
+	CONSTRAINT "invoices_issued_has_number" CHECK (("invoices"."state" = 'draft') = ("invoices"."number" = '')),
+	CONSTRAINT "invoices_credited_has_note" CHECK (("invoices"."state" = 'credited') = ("invoices"."credit_note" is not null)),
+	CONSTRAINT "invoices_paid_within_amount" CHECK ("invoices"."paid_cents" between 0 and "invoices"."amount_cents")
+);
+--> statement-breakpoint
 CREATE TABLE "membership_charges" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"serial_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "membership_charges_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
@@ -312,6 +367,28 @@ CREATE TABLE "verandas" (
 	"unit_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"area_m2" numeric(9, 2) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"invoice_id" uuid,
+	"membership_charge_id" uuid,
+	"method" text NOT NULL,
+	"status" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"excess_cents" bigint DEFAULT 0 NOT NULL,
+	"refunded_cents" bigint DEFAULT 0 NOT NULL,
+	"description" text NOT NULL,
+	"reference" text NOT NULL,
+	"checkout_url" text,
+	"return_path" text,
+	"card_last4" text,
+	"expires_at" timestamp (3) with time zone,
+	"needs_reconciliation" boolean DEFAULT false NOT NULL,
+	"created_by" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_one_payable" CHECK (num_nonnulls("payments"."invoice_id", "payments"."membership_charge_id") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "companies" (
@@ -515,6 +592,12 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN K
 ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "billed_items" ADD CONSTRAINT "billed_items_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_documents" ADD CONSTRAINT "invoice_documents_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_charges" ADD CONSTRAINT "membership_charges_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_plans" ADD CONSTRAINT "membership_plans_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -544,6 +627,8 @@ ALTER TABLE "unit_status_changes" ADD CONSTRAINT "unit_status_changes_by_user_id
 ALTER TABLE "units" ADD CONSTRAINT "units_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verandas" ADD CONSTRAINT "verandas_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -584,6 +669,13 @@ CREATE INDEX "messages_by_time" ON "messages" USING btree ("at");--> statement-b
 CREATE INDEX "messages_replies" ON "messages" USING btree ("at") WHERE "messages"."reply_seconds" is not null;--> statement-breakpoint
 CREATE INDEX "messages_by_photo" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "staff_notes_by_conversation" ON "staff_notes" USING btree ("conversation_id","at","id");--> statement-breakpoint
+CREATE INDEX "billed_items_by_invoice" ON "billed_items" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "charges_by_company" ON "charges" USING btree ("company_id","start_date");--> statement-breakpoint
+CREATE INDEX "invoices_by_period" ON "invoices" USING btree ("period_start","number");--> statement-breakpoint
+CREATE INDEX "invoices_by_company" ON "invoices" USING btree ("company_id","period_start","number");--> statement-breakpoint
+CREATE INDEX "invoices_unsettled" ON "invoices" USING btree ("state","company_id") WHERE "invoices"."state" not in ('paid', 'credited');--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_number" ON "invoices" USING btree (lower("number")) WHERE "invoices"."state" <> 'draft';--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_one_draft" ON "invoices" USING btree ("company_id","period_start") WHERE "invoices"."state" = 'draft';--> statement-breakpoint
 CREATE INDEX "membership_charges_by_membership" ON "membership_charges" USING btree ("membership_id","serial_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "membership_charges_open" ON "membership_charges" USING btree ("membership_id") WHERE "membership_charges"."status" not in ('paid', 'cancelled');--> statement-breakpoint
 CREATE UNIQUE INDEX "membership_charges_month" ON "membership_charges" USING btree ("membership_id","period_end") WHERE "membership_charges"."status" <> 'cancelled';--> statement-breakpoint
@@ -610,6 +702,13 @@ CREATE UNIQUE INDEX "unit_status_changes_version" ON "unit_status_changes" USING
 CREATE INDEX "units_by_company" ON "units" USING btree ("company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_active_number" ON "units" USING btree (lower("unit_number")) WHERE "units"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "verandas_by_unit" ON "verandas" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("invoice_id","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_membership_charge" ON "payments" USING btree ("membership_charge_id","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_creator" ON "payments" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "payments_to_reconcile" ON "payments" USING btree ("seq") WHERE "payments"."needs_reconciliation";--> statement-breakpoint
+CREATE INDEX "payments_to_refund" ON "payments" USING btree ("at","id") WHERE "payments"."excess_cents" > "payments"."refunded_cents";--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_provider_id" ON "payments" USING btree ("reference") WHERE "payments"."method" = 'card';--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_live_attempt" ON "payments" USING btree (coalesce("invoice_id", "membership_charge_id")) WHERE "payments"."status" in ('pending', 'authorized');--> statement-breakpoint
 CREATE UNIQUE INDEX "companies_active_name" ON "companies" USING btree (lower("name")) WHERE "companies"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "users_by_company" ON "users" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ("name","id");--> statement-breakpoint

@@ -1,0 +1,137 @@
+import { CHARGE_KINDS } from '@oriel/contract/invoices/charges'
+import {
+  addMonths,
+  type DateRange,
+  getMonth,
+  getMonthRange,
+  getNetCents,
+  prorateCents
+} from '@oriel/contract/invoices/rules'
+import type { InvoiceLine } from '@oriel/contract/invoices/schemas'
+import { and, eq, gte, isNull, lte, ne, notExists, or, sql } from 'drizzle-orm'
+
+import type { Context } from '../../context'
+import { isAnyId } from '../../db/queries'
+import { billedItems, charges, invoices } from '../../db/schema/invoices'
+import {
+  type BillableMembership,
+  listBillableMemberships
+} from '../memberships/billableMemberships'
+import { getTower } from '../tower/tower'
+
+export type BillableItem = {
+  companyId: string
+  sourceId: string
+  month: string
+  isMonthlyCharge: boolean
+  line: InvoiceLine
+}
+
+type ChargeRow = typeof charges.$inferSelect
+
+/** A run also bills memberships of this many earlier months, if no invoice has billed them yet. */
+const MEMBERSHIP_LOOKBACK_MONTHS = 6
+
+export const chargeKindOrder = sql`array_position(${sql.param(CHARGE_KINDS)}::text[], ${charges.kind})`
+
+function toChargeItem(charge: ChargeRow, month: DateRange): BillableItem {
+  const { companyId, description, netCents, vatBasisPoints, startDate, endDate } = charge
+  const isMonthlyCharge = charge.kind !== 'one_off'
+  const range = isMonthlyCharge
+    ? {
+        startDate: startDate > month.startDate ? startDate : month.startDate,
+        endDate: endDate !== null && endDate < month.endDate ? endDate : month.endDate
+      }
+    : { startDate, endDate: startDate }
+  return {
+    companyId,
+    sourceId: charge.id,
+    month: getMonth(range.startDate),
+    isMonthlyCharge,
+    line: {
+      ...range,
+      description,
+      netCents: isMonthlyCharge ? prorateCents(netCents, range, month) : netCents,
+      vatBasisPoints,
+      grossCents: null
+    }
+  }
+}
+
+async function listChargeItems({ database }: Context, month: string): Promise<BillableItem[]> {
+  const range = getMonthRange(month)
+  const isOneOff = eq(charges.kind, 'one_off')
+  const billedItem = database
+    .select({ sourceId: billedItems.sourceId })
+    .from(billedItems)
+    .where(and(eq(billedItems.sourceId, charges.id), or(isOneOff, eq(billedItems.month, month))))
+  const coveringInvoice = database
+    .select({ id: invoices.id })
+    .from(invoices)
+    .where(
+      and(
+        eq(invoices.companyId, charges.companyId),
+        eq(invoices.periodStart, range.startDate),
+        eq(invoices.isExternal, true),
+        eq(invoices.coversMonthlyCharges, true),
+        ne(invoices.state, 'credited')
+      )
+    )
+  const hasNotEnded = or(isNull(charges.endDate), gte(charges.endDate, range.startDate))
+  const rows = await database
+    .select()
+    .from(charges)
+    .where(
+      and(
+        lte(charges.startDate, range.endDate),
+        notExists(billedItem),
+        or(isOneOff, and(hasNotEnded, notExists(coveringInvoice)))
+      )
+    )
+    .orderBy(chargeKindOrder, charges.startDate, charges.description)
+  return rows.map((charge) => toChargeItem(charge, range))
+}
+
+async function listUnbilledMemberships(
+  context: Context,
+  month: string
+): Promise<BillableMembership[]> {
+  const memberships = await listBillableMemberships(context, month)
+  if (memberships.length === 0) return []
+  const ids = memberships.map(({ membershipId }) => membershipId)
+  const rows = await context.database
+    .select({ sourceId: billedItems.sourceId })
+    .from(billedItems)
+    .where(and(isAnyId(billedItems.sourceId, ids), eq(billedItems.month, month)))
+  const billedIds = new Set(rows.map(({ sourceId }) => sourceId))
+  return memberships.filter(({ membershipId }) => !billedIds.has(membershipId))
+}
+
+async function listMembershipItems(context: Context, runMonth: string): Promise<BillableItem[]> {
+  const { defaultVatBasisPoints: vatBasisPoints } = await getTower(context)
+  const grossSumsByCompany = new Map<string, number>()
+  const items: BillableItem[] = []
+  for (let offset = -MEMBERSHIP_LOOKBACK_MONTHS; offset <= 0; offset++) {
+    const month = addMonths(runMonth, offset)
+    const monthRange = getMonthRange(month)
+    for (const membership of await listUnbilledMemberships(context, month)) {
+      const { membershipId: sourceId, companyId, description, startDate, endDate } = membership
+      const grossCents = prorateCents(membership.grossMonthlyCents, membership, monthRange)
+      // VAT is taken out of the running sum, so that rounding does not accumulate over many lines.
+      const previousSum = grossSumsByCompany.get(companyId) ?? 0
+      const sum = previousSum + grossCents
+      grossSumsByCompany.set(companyId, sum)
+      const netCents = getNetCents(sum, vatBasisPoints) - getNetCents(previousSum, vatBasisPoints)
+      const line = { description, startDate, endDate, netCents, vatBasisPoints, grossCents }
+      items.push({ companyId, sourceId, month, isMonthlyCharge: false, line })
+    }
+  }
+  return items
+}
+
+/** Returns what a run of `month` bills and no invoice or draft holds yet, in line order. */
+export async function listBillableItems(context: Context, month: string): Promise<BillableItem[]> {
+  const chargeItems = await listChargeItems(context, month)
+  const membershipItems = await listMembershipItems(context, month)
+  return [...chargeItems, ...membershipItems].filter(({ line }) => line.netCents > 0)
+}
