@@ -1,12 +1,12 @@
 import { createServer } from './createServer'
 import { assertNotDemoDatabase } from './features/tower/demoGuard'
 import { WEB_APP_DIRECTORY } from './lib/paths'
-import { parseSettings } from './lib/settings'
+import { loadSettings } from './lib/settings'
 import { runUntilSignal } from './lib/startup'
 import { createServices } from './services'
 
 await runUntilSignal(async () => {
-  const settings = parseSettings(process.env)
+  const settings = loadSettings()
   await assertNotDemoDatabase(settings.DATABASE_URL)
   const server = await createServer({
     settings,

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs'
+
 import { APP_VERSION_PATTERN } from '@oriel/contract/appVersion'
 import { z } from 'zod'
 
@@ -71,4 +73,10 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   throw new StartupError(
     ['Oriel cannot start. Fix these settings (see .env.example):', ...problems].join('\n')
   )
+}
+
+/** Reads the environment, completed by the file `.env` in the working directory if there is one. */
+export function loadSettings(): Settings {
+  if (existsSync('.env')) process.loadEnvFile()
+  return parseSettings(process.env)
 }

@@ -3,6 +3,11 @@ export class StartupError extends Error {}
 
 export type Stop = () => Promise<void>
 
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error)
+  process.exit(1)
+}
+
 /** Runs an entry point, and calls the function that it returns on SIGINT or SIGTERM. */
 export async function runUntilSignal(start: () => Promise<Stop>): Promise<void> {
   try {
@@ -11,7 +16,6 @@ export async function runUntilSignal(start: () => Promise<Stop>): Promise<void> 
     await stop()
     process.exit(0)
   } catch (error) {
-    console.error(error instanceof StartupError ? error.message : error)
-    process.exit(1)
+    exitWithError(error)
   }
 }

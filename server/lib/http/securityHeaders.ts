@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify'
 
 import type { Settings } from '../settings'
 
-function getPaymentFrameSources(settings: Settings & { HYPERSWITCH_URL?: string }): string[] {
+function getPaymentFrameSources(settings: Settings): string[] {
   // The card page is framed, and 3-D Secure navigates that frame to the cardholder's bank.
   return settings.HYPERSWITCH_URL ? [new URL(settings.HYPERSWITCH_URL).origin, 'https:'] : []
 }
