@@ -31,6 +31,10 @@ export function validateBookingPeriod(
   return isValidDuration ? {} : { end: 'booking_duration' }
 }
 
+export function validateAttendees(attendees: number, capacity: number): FieldErrors {
+  return attendees > capacity ? { attendees: `over_capacity:${capacity}` } : {}
+}
+
 /** The rules that depend on the room. `booking` must have a valid period. */
 export function validateRoomFit(
   booking: Period & { attendees: number },
@@ -41,7 +45,7 @@ export function validateRoomFit(
   const isOpen = openMinutes >= getMinutesBetween(booking.start, booking.end)
   return {
     ...(!isOpen && { start: 'outside_room_hours' }),
-    ...(booking.attendees > room.capacity && { attendees: `over_capacity:${room.capacity}` })
+    ...validateAttendees(booking.attendees, room.capacity)
   }
 }
 

@@ -1,5 +1,73 @@
+import { ALL_ROLES, STAFF_ROLES, TENANT_ROLES } from '@oriel/contract/roles'
+
+import { ROOM_ICON } from '@/constants/rooms'
+
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
-export type RoomParamList = Record<never, undefined>
+export type RoomParamList = {
+  Room: { roomId: string; date?: string }
+  NewBooking: { roomId: string; start: string; end: string }
+  Booking: { bookingId: string }
+  RoomSchedule: { date?: string } | undefined
+  CloseRoom: undefined
+  RoomCatalog: undefined
+  RoomEditor: { roomId?: string } | undefined
+}
 
-export const roomScreens: ScreenDefinitions<RoomParamList> = {}
+export const roomScreens: ScreenDefinitions<RoomParamList> = {
+  Room: {
+    path: 'rooms/:roomId',
+    tab: 'Bookings',
+    roles: TENANT_ROLES,
+    load: () => import('./RoomScreen')
+  },
+  NewBooking: {
+    path: 'rooms/:roomId/book',
+    tab: 'Bookings',
+    roles: TENANT_ROLES,
+    load: () => import('./NewBookingScreen')
+  },
+  Booking: {
+    path: 'bookings/:bookingId',
+    tab: 'Bookings',
+    staffTab: 'Services',
+    roles: ALL_ROLES,
+    load: () => import('./BookingScreen')
+  },
+  RoomSchedule: {
+    path: 'room-schedule',
+    tab: 'Services',
+    roles: STAFF_ROLES,
+    menuEntry: {
+      menu: 'services',
+      icon: ROOM_ICON,
+      title: 'rooms.schedule.title',
+      subtitle: 'rooms.schedule.subtitle'
+    },
+    load: () => import('./RoomScheduleScreen')
+  },
+  CloseRoom: {
+    path: 'room-schedule/close',
+    tab: 'Services',
+    roles: STAFF_ROLES,
+    load: () => import('./CloseRoomScreen')
+  },
+  RoomCatalog: {
+    path: 'manage/rooms',
+    tab: 'More',
+    roles: ['management'],
+    menuEntry: {
+      menu: 'building',
+      icon: ROOM_ICON,
+      title: 'rooms.catalog.title',
+      subtitle: 'rooms.catalog.subtitle'
+    },
+    load: () => import('./RoomCatalogScreen')
+  },
+  RoomEditor: {
+    path: 'manage/rooms/edit',
+    tab: 'More',
+    roles: ['management'],
+    load: () => import('./RoomEditorScreen')
+  }
+}
