@@ -93,7 +93,6 @@ export const visitGroupInputSchema = invitationSchema.extend({
   visitors: z.array(visitorSchema).min(1).max(MAX_GROUP_SIZE)
 })
 export type VisitGroupInput = z.output<typeof visitGroupInputSchema>
-export type VisitGroupFormValues = z.input<typeof visitGroupInputSchema>
 
 export const walkInInputSchema = visitorSchema
   .omit({ visitorEmail: true })

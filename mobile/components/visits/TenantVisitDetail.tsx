@@ -1,0 +1,83 @@
+import { getPassState } from '@oriel/contract/visits/rules'
+import type { Visit } from '@oriel/contract/visits/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/common/Button'
+import { Callout } from '@/components/common/Callout'
+import { Columns } from '@/components/common/Columns'
+import { IconButton } from '@/components/common/IconButton'
+import type { QueryState } from '@/components/common/QueryView'
+import { Screen } from '@/components/common/Screen'
+import { TowerTimeNote } from '@/components/common/TowerTimeNote'
+import { useOpenDeskChat } from '@/hooks/chat/conversations'
+import { useAppNavigation } from '@/hooks/navigation'
+import { useNow } from '@/hooks/runtime'
+import { useIsWideLayout } from '@/hooks/theme'
+import { useTower } from '@/hooks/tower'
+import { useVisitStatus } from '@/hooks/visits/labels'
+
+import { CancelVisitButton } from './CancelVisitButton'
+import { GroupPassChips } from './GroupPassChips'
+import { PassCard } from './PassCard'
+import { PassCode } from './PassCode'
+import { SharePassButton } from './SharePassButton'
+import { VisitTimeline } from './VisitTimeline'
+
+type Props = { visit: Visit; query: QueryState; sharesOnOpen: boolean }
+
+export function TenantVisitDetail({ visit, query, sharesOnOpen }: Props): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const openDeskChat = useOpenDeskChat()
+  const isWide = useIsWideLayout()
+  const isExpected = useVisitStatus(visit) === 'expected'
+  const isLate = getPassState(visit, useNow(), useTower().timeZone) === 'late'
+  const { id, groupId, erasedAt } = visit
+  const cancelButton = isExpected && <CancelVisitButton visit={visit} />
+  const inviteAgainButton = !erasedAt && (
+    <Button
+      icon="repeat"
+      label={t('visits.invite.again')}
+      onPress={() => navigation.navigate('InviteVisitor', { visitId: id })}
+    />
+  )
+  return (
+    <Screen
+      title={t('visits.pass.title')}
+      width="wide"
+      query={query}
+      actions={
+        <IconButton
+          icon="chatbubbles-outline"
+          label={t('visits.pass.askReception')}
+          onPress={() => openDeskChat('reception', { type: 'visit', id })}
+        />
+      }
+      toolbar={groupId && !erasedAt && <GroupPassChips groupId={groupId} selectedId={id} />}
+      footer={
+        isExpected ? (
+          <SharePassButton visit={visit} sharesOnOpen={sharesOnOpen} />
+        ) : (
+          inviteAgainButton
+        )
+      }>
+      {isLate && <Callout icon="time-outline" text={t('visits.pass.late')} />}
+      <Columns
+        first={
+          <PassCard visit={visit}>
+            <PassCode visit={visit} />
+          </PassCard>
+        }
+        second={
+          <>
+            {!isWide && cancelButton}
+            <VisitTimeline visit={visit} />
+            <TowerTimeNote />
+            {isWide && cancelButton}
+          </>
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,14 @@
+import type { VisitStatus } from '@oriel/contract/visits/schemas'
+
+import type { Tone } from './theme'
+
+/** A checked-out visit keeps the status `arrived`, and has its own badge. */
+export type VisitDisplayStatus = VisitStatus | 'checked_out'
+
+export const VISIT_STATUS_TONES: Record<VisitDisplayStatus, Tone> = {
+  expected: 'info',
+  arrived: 'good',
+  checked_out: 'neutral',
+  cancelled: 'bad',
+  expired: 'neutral'
+}
