@@ -46,10 +46,6 @@ export function coversUnit(
   return notice.scope === 'tower' || notice.units.some(({ id }) => id === unitId)
 }
 
-export function isOpenDisruption(notice: Pick<NoticeSummary, 'kind' | 'resolvedAt'>): boolean {
-  return notice.kind === 'disruption' && notice.resolvedAt === null
-}
-
 /** "Working again?" is asked about disruptions that were resolved after the returned instant. */
 export function getFeedbackCutoff(now: string): string {
   return addMinutes(now, -FEEDBACK_WINDOW_MINUTES)

@@ -21,6 +21,7 @@ const STATUS_CHANGES: StatusChange[] = [
   ['15B', 'fit_out', 'Laboratory benches and cabling', -12, 16],
   ['13A', 'vacating', 'Moving out at the end of the month', -9, 21],
   ['8C', 'fit_out', 'Partition walls and flooring', -4, 9],
+  ['17A', 'maintenance', 'Blinds being repaired', -2, -1],
   ['15A', 'maintenance', 'Air handling unit being replaced', -1, 1]
 ]
 

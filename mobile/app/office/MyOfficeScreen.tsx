@@ -7,6 +7,8 @@ import { Columns } from '@/components/common/Columns'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
+import { DisruptionCallout } from '@/components/notices/DisruptionCallout'
+import { UnitNoticesSection } from '@/components/notices/UnitNoticesSection'
 import { AccessSection } from '@/components/office/AccessSection'
 import { LeaseSection } from '@/components/office/LeaseSection'
 import { LiveBadge } from '@/components/office/LiveBadge'
@@ -15,6 +17,7 @@ import { SpaceSection } from '@/components/office/SpaceSection'
 import { UnitCard } from '@/components/office/UnitCard'
 import { UnitStatusCard } from '@/components/office/UnitStatusCard'
 import { UnitSwitcher } from '@/components/office/UnitSwitcher'
+import { UpcomingChangesSection } from '@/components/plannedChanges/UpcomingChangesSection'
 import { useOpenDeskChat } from '@/hooks/chat/conversations'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useUnits } from '@/hooks/office'
@@ -52,14 +55,17 @@ export default function MyOfficeScreen({ unitId }: Props): ReactNode {
                       selectedId={unit.id}
                       onSelect={(id) => navigation.setParams({ unitId: id })}
                     />
-                    <UnitCard unit={unit} />
+                    <UnitCard unit={unit} showsAlerts={false} />
                     <UnitStatusCard unit={unit} />
+                    <DisruptionCallout unitId={unit.id} asksForFeedback />
                   </View>
-                  <SpaceSection unit={unit} />
+                  <UpcomingChangesSection unitIds={[unit.id]} />
+                  <UnitNoticesSection unitId={unit.id} />
                 </>
               }
               second={
                 <>
+                  <SpaceSection unit={unit} />
                   <AccessSection level={unit.level} />
                   <LeaseSection unit={unit} />
                 </>

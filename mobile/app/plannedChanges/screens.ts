@@ -1,5 +1,14 @@
+import { STAFF_ROLES } from '@oriel/contract/roles'
+
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
-export type PlannedChangeParamList = Record<never, undefined>
+export type PlannedChangeParamList = { PlannedChanges: undefined }
 
-export const plannedChangeScreens: ScreenDefinitions<PlannedChangeParamList> = {}
+export const plannedChangeScreens: ScreenDefinitions<PlannedChangeParamList> = {
+  PlannedChanges: {
+    path: 'planned-changes',
+    tab: 'Home',
+    roles: STAFF_ROLES,
+    load: () => import('./PlannedChangesScreen')
+  }
+}

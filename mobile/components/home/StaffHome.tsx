@@ -3,15 +3,13 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Columns } from '@/components/common/Columns'
 import { Screen } from '@/components/common/Screen'
 import { StatTile } from '@/components/common/StatTile'
 import { SetupChecklist } from '@/components/management/SetupChecklist'
-import { StaffNoticesSection } from '@/components/notices/StaffNoticesSection'
 import { NotificationBell } from '@/components/notifications/NotificationBell'
-import { TowerSection } from '@/components/office/TowerSection'
+import { BuildingOverview } from '@/components/office/BuildingOverview'
+import { PasskeyOffer } from '@/components/passkeys/PasskeyOffer'
 import { OverdueWorksSection } from '@/components/plannedChanges/OverdueWorksSection'
-import { PlannedChangesSection } from '@/components/plannedChanges/PlannedChangesSection'
 import { OpenRequestsTile } from '@/components/requests/OpenRequestsTile'
 import { VisitorsDueTile } from '@/components/visits/VisitorsDueTile'
 import { useConversationCounts } from '@/hooks/chat/conversations'
@@ -33,7 +31,7 @@ export function StaffHome({ desk }: Props): ReactNode {
       title={t('home.today')}
       actions={<NotificationBell />}
       query={useUnits()}>
-      <SetupChecklist />{' '}
+      <SetupChecklist />
       <View className="flex-row flex-wrap gap-2">
         <StatTile
           value={useConversationCounts().data?.waitingCount}
@@ -44,15 +42,8 @@ export function StaffHome({ desk }: Props): ReactNode {
         <VisitorsDueTile />
       </View>
       <OverdueWorksSection />
-      <Columns
-        first={<TowerSection />}
-        second={
-          <>
-            <StaffNoticesSection />
-            <PlannedChangesSection />
-          </>
-        }
-      />
+      <PasskeyOffer />
+      <BuildingOverview />
     </Screen>
   )
 }

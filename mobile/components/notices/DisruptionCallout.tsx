@@ -1,7 +1,19 @@
 import type { ReactNode } from 'react'
 
-type Props = { unitId: string }
+import { useUnitNotices } from '@/hooks/notices'
 
-export function DisruptionCallout(_props: Props): ReactNode {
-  return null
+import { DisruptionCard } from './DisruptionCard'
+
+type Props = {
+  unitId: string
+  /** Also shows the resolved disruptions that wait for the tenant's "Working again?". */
+  asksForFeedback?: boolean
+}
+
+/** A card for each open disruption that covers the unit. */
+export function DisruptionCallout({ unitId, asksForFeedback }: Props): ReactNode {
+  return useUnitNotices(unitId)
+    .filter(({ kind }) => kind === 'disruption')
+    .filter(({ resolvedAt }) => resolvedAt === null || asksForFeedback)
+    .map((notice) => <DisruptionCard key={notice.id} notice={notice} unitId={unitId} />)
 }

@@ -1,59 +1,80 @@
 import type { Unit } from '@oriel/contract/office/schemas'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
-import { UNIT_STATUS_STYLES } from '@/constants/office'
-import { TONE_STYLES } from '@/constants/theme'
+import { getLevels } from '@/lib/office/units'
 
-type Props = { units: Unit[]; onSelect: (unit: Unit) => void }
+import { UnitBlock } from './UnitBlock'
 
-function UnitBlock({ unit, onPress }: { unit: Unit; onPress: () => void }): ReactNode {
+type Props = {
+  units: Unit[]
+  onSelect: (unit: Unit) => void
+  reportCounts?: Map<string, number>
+  /** Makes the units checkboxes, and the level numbers buttons that select a whole floor. */
+  selection?: { unitIds: string[]; onSelectFloor: (units: Unit[]) => void }
+}
+
+type FloorProps = Props & { level: number; width: number }
+
+// The widths from which a block has room for its unit number beside the company's name.
+const NUMBERED_BLOCK_MIN_WIDTH = 160
+const NUMBERED_BLOCK_WITH_BADGE_MIN_WIDTH = 230
+
+function Floor({ level, width, units, onSelect, reportCounts, selection }: FloorProps): ReactNode {
   const { t } = useTranslation()
-  const { tone, icon } = UNIT_STATUS_STYLES[unit.status]
-  const isActive = unit.status === 'active'
-  const { background, color } = TONE_STYLES[isActive && !unit.companyId ? 'neutral' : tone]
-  const occupant = unit.companyName ?? t('office.vacant')
+  const floorArea = units.reduce((total, { areaM2 }) => total + areaM2, 0)
+  const hasRoomForNumber = ({ id, areaM2 }: Unit): boolean =>
+    (width * areaM2) / floorArea >=
+    (reportCounts?.has(id) ? NUMBERED_BLOCK_WITH_BADGE_MIN_WIDTH : NUMBERED_BLOCK_MIN_WIDTH)
   return (
-    <Pressable
-      role="button"
-      aria-label={[
-        t('office.unit', { number: unit.unitNumber }),
-        occupant,
-        t(`office.status.${unit.status}`)
-      ].join(', ')}
-      onPress={onPress}
-      className={`min-h-11 min-w-16 basis-0 flex-row items-center gap-1.5 rounded-lg px-2.5 active:opacity-60 ${background}`}
-      style={{ flexGrow: unit.areaM2 }}>
-      {!isActive && <Icon name={icon} size={15} color={color} />}
-      <Text variant="tag" color={color} numberOfLines={1} className="flex-1">
-        {occupant}
-      </Text>
-    </Pressable>
+    <View className="flex-row items-center">
+      {selection ? (
+        <Pressable
+          role="button"
+          aria-label={t('office.picker.wholeLevel', { level })}
+          onPress={() => selection.onSelectFloor(units)}
+          className="mr-1 min-h-11 min-w-11 items-center justify-center rounded-lg border border-line active:opacity-60">
+          <Text variant="tag">{level}</Text>
+        </Pressable>
+      ) : (
+        <Text variant="caption" color="muted" className="min-w-[26px]">
+          {level}
+        </Text>
+      )}
+      <View className="flex-1 flex-row flex-wrap gap-1">
+        {units.map((unit) => (
+          <UnitBlock
+            key={unit.id}
+            unit={unit}
+            showsNumber={hasRoomForNumber(unit)}
+            reportCount={reportCounts?.get(unit.id)}
+            isSelected={selection?.unitIds.includes(unit.id)}
+            onPress={() => onSelect(unit)}
+          />
+        ))}
+      </View>
+    </View>
   )
 }
 
 /** The tower's units by level, top floor first, each as wide as its share of the floor. */
-export function StackingPlan({ units, onSelect }: Props): ReactNode {
-  const levels = [...new Set(units.map(({ level }) => level))].sort((a, b) => b - a)
+export function StackingPlan({ units, ...floorProps }: Props): ReactNode {
+  const [width, setWidth] = useState(0)
   return (
-    <View className="gap-1">
-      {levels.map((level) => (
-        <View key={level} className="flex-row items-center">
-          <Text variant="caption" color="muted" className="min-w-[26px]">
-            {level}
-          </Text>
-          <View className="flex-1 flex-row flex-wrap gap-1">
-            {units
-              .filter((unit) => unit.level === level)
-              .map((unit) => (
-                <UnitBlock key={unit.id} unit={unit} onPress={() => onSelect(unit)} />
-              ))}
-          </View>
-        </View>
-      ))}
+    <View className="gap-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {getLevels(units)
+        .reverse()
+        .map((level) => (
+          <Floor
+            key={level}
+            {...floorProps}
+            level={level}
+            width={width}
+            units={units.filter((unit) => unit.level === level)}
+          />
+        ))}
     </View>
   )
 }

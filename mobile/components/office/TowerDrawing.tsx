@@ -5,7 +5,8 @@ import { type ColorToken, PALETTES } from '@/constants/theme'
 
 type Props = {
   floorCount: number
-  litLevel: number
+  /** One level or several. */
+  litLevel: number | number[]
   litColor: ColorToken
   proportion?: 'card' | 'tall'
 }
@@ -19,7 +20,36 @@ const ROW_COUNT = { min: 12, max: 24 }
 // The drawing always stands on the dark hero colour.
 const PALETTE = PALETTES.dark
 
-/** The tower with one lit floor. A tower with more floors than rows is drawn to scale. */
+type FloorMarkerProps = { top: number; height: number; color: string }
+
+/** The glow and the leader line of a single lit floor. */
+function FloorMarker({ top, height, color }: FloorMarkerProps): ReactNode {
+  const middle = top + height / 2
+  return (
+    <>
+      <Rect
+        x={FACADE.left - 3}
+        y={top - 3.5}
+        width={80}
+        height={height + 7}
+        rx={5}
+        fill={color}
+        opacity={0.24}
+      />
+      <Line
+        x1={1}
+        y1={middle}
+        x2={24}
+        y2={middle}
+        stroke={color}
+        strokeWidth={1}
+        strokeDasharray="2 3"
+      />
+    </>
+  )
+}
+
+/** The tower with lit floors. A tower with more floors than rows is drawn to scale. */
 export const TowerDrawing = memo(function TowerDrawing({
   floorCount,
   litLevel,
@@ -30,10 +60,11 @@ export const TowerDrawing = memo(function TowerDrawing({
   const rowCount = Math.min(ROW_COUNT.max, Math.max(ROW_COUNT.min, floorCount))
   const rowPitch = (height - FACADE.firstRowTop - FACADE.baseHeight) / rowCount
   const windowHeight = rowPitch - 2.6
-  const litRowFromBottom = Math.round((litLevel / Math.max(floorCount, litLevel)) * rowCount)
-  const litRow = rowCount - Math.max(1, litRowFromBottom)
-  const litTop = FACADE.firstRowTop + litRow * rowPitch
-  const litMiddle = litTop + windowHeight / 2
+  const litRows = [litLevel].flat().map((level) => {
+    const rowFromBottom = Math.round((level / Math.max(floorCount, level)) * rowCount)
+    return rowCount - Math.max(1, rowFromBottom)
+  })
+  const markedRow = litRows.length === 1 ? litRows[0] : undefined
 
   function getWindowPath(includesWindow: (row: number, column: number) => boolean): string {
     return Array.from({ length: rowCount }, (_, row) =>
@@ -81,25 +112,16 @@ export const TowerDrawing = memo(function TowerDrawing({
         strokeWidth={2}
         strokeLinecap="round"
       />
-      <Rect
-        x={FACADE.left - 3}
-        y={litTop - 3.5}
-        width={80}
-        height={windowHeight + 7}
-        rx={5}
-        fill={light}
-        opacity={0.24}
-      />
-      <Path d={getWindowPath((row) => row === litRow)} fill={light} />
-      <Line
-        x1={1}
-        y1={litMiddle}
-        x2={24}
-        y2={litMiddle}
-        stroke={light}
-        strokeWidth={1}
-        strokeDasharray="2 3"
-      />
+      {markedRow !== undefined && (
+        <FloorMarker
+          top={FACADE.firstRowTop + markedRow * rowPitch}
+          height={windowHeight}
+          color={light}
+        />
+      )}
+      {litRows.length > 0 && (
+        <Path d={getWindowPath((row) => litRows.includes(row))} fill={light} />
+      )}
     </Svg>
   )
 })

@@ -1,26 +1,33 @@
+import type { Unit } from '@oriel/contract/office/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/EmptyState'
 import { QueryView } from '@/components/common/QueryView'
 import { Section } from '@/components/common/Section'
+import { useReportCounts } from '@/hooks/notices'
 import { useUnits } from '@/hooks/office'
 
 import { StackingPlan } from './StackingPlan'
 import { UnitStatusSheet } from './UnitStatusSheet'
 
-/** The live stacking plan, from which staff edit a unit's status. */
+/** The live stacking plan, from which staff edit the status of units. */
 export function TowerSection(): ReactNode {
   const { t } = useTranslation()
   const query = useUnits()
-  const [editedUnitId, setEditedUnitId] = useState<string>()
-  const editedUnit = query.data?.find(({ id }) => id === editedUnitId)
+  const reportCounts = useReportCounts()
+  const [sheet, setSheet] = useState<{ unit?: Unit }>()
+  const action = { label: t('office.tower.changeSeveral'), onPress: () => setSheet({}) }
   return (
-    <Section title={t('office.tower.title')}>
+    <Section title={t('office.tower.title')} action={query.data?.length ? action : undefined}>
       <QueryView query={query}>
         {(units) =>
           units.length > 0 ? (
-            <StackingPlan units={units} onSelect={({ id }) => setEditedUnitId(id)} />
+            <StackingPlan
+              units={units}
+              reportCounts={reportCounts}
+              onSelect={(unit) => setSheet({ unit })}
+            />
           ) : (
             <EmptyState
               icon="business-outline"
@@ -30,9 +37,7 @@ export function TowerSection(): ReactNode {
           )
         }
       </QueryView>
-      {editedUnit && (
-        <UnitStatusSheet unit={editedUnit} onClose={() => setEditedUnitId(undefined)} />
-      )}
+      {sheet && <UnitStatusSheet unit={sheet.unit} onClose={() => setSheet(undefined)} />}
     </Section>
   )
 }

@@ -16,7 +16,7 @@ const KIND_SUMMARIES: Record<NoticeKind, Record<Locale, string>> = {
 /** The body of the chat message that a negative answer to "Working again?" sends. */
 export const STILL_BROKEN_MESSAGES: Record<Locale, string> = {
   en: 'Still broken',
-  de: 'Weiterhin gestört'
+  de: 'Noch gestört'
 }
 
 function getPreview(text: string): string {

@@ -1,0 +1,45 @@
+import { formatUnitNumbers } from '@oriel/contract/office/rules'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { PickerField } from '@/components/common/PickerField'
+import { TextLink } from '@/components/common/TextLink'
+import { useSelectedUnits } from '@/hooks/office'
+
+import { UnitPickerSheet } from './UnitPickerSheet'
+
+type Props = {
+  unitIds: string[]
+  onChange: (unitIds: string[]) => void
+  error?: string
+  /** Draws a link instead of a field, for a form whose title already names its one unit. */
+  isCollapsed?: boolean
+}
+
+export function UnitsField({ unitIds, onChange, error, isCollapsed }: Props): ReactNode {
+  const { t } = useTranslation()
+  const selectedUnits = useSelectedUnits(unitIds)
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <>
+      {isCollapsed ? (
+        <View className="items-start">
+          <TextLink label={t('office.picker.addUnits')} onPress={() => setIsOpen(true)} />
+        </View>
+      ) : (
+        <PickerField
+          label={t('office.units')}
+          icon="business-outline"
+          valueText={formatUnitNumbers(selectedUnits)}
+          placeholder={t('common.choose')}
+          error={error}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      {isOpen && (
+        <UnitPickerSheet unitIds={unitIds} onChange={onChange} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  )
+}
