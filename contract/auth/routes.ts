@@ -1,12 +1,15 @@
 import { z } from 'zod'
 
-import { localeSchema, requiredTextSchema } from '../fields'
+import { idParamsSchema, localeSchema, requiredTextSchema } from '../fields'
+import { pageSchema } from '../pagination'
 import { ALL_ROLES } from '../roles'
 import { defineRoutes } from '../route'
 import {
+  codeConfirmationSchema,
   codeRequestSchema,
   codeVerificationSchema,
   currentUserSchema,
+  deviceSchema,
   sessionGrantSchema
 } from './schemas'
 
@@ -28,6 +31,13 @@ export const authRoutes = defineRoutes({
     access: 'public',
     body: codeVerificationSchema,
     response: sessionGrantSchema
+  },
+  confirmCode: {
+    method: 'POST',
+    path: '/auth/code/confirm',
+    summary: 'Re-authenticate this session with a new sign-in code, so that it can add a passkey',
+    access: ALL_ROLES,
+    body: codeConfirmationSchema
   },
   refreshSession: {
     method: 'POST',
@@ -58,5 +68,25 @@ export const authRoutes = defineRoutes({
     access: ALL_ROLES,
     body: z.object({ name: requiredTextSchema(80), locale: localeSchema }).partial(),
     response: currentUserSchema
+  },
+  listDevices: {
+    method: 'GET',
+    path: '/devices',
+    summary: "List the signed-in user's sessions",
+    access: ALL_ROLES,
+    response: pageSchema(deviceSchema)
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/devices/:id',
+    summary: "Revoke one of the signed-in user's sessions",
+    access: ALL_ROLES,
+    params: idParamsSchema
+  },
+  signOutOtherDevices: {
+    method: 'POST',
+    path: '/devices/sign-out-others',
+    summary: 'Revoke every session of the signed-in user except this one',
+    access: ALL_ROLES
   }
 })

@@ -1,12 +1,13 @@
 import { z } from 'zod'
 
 import { defineErrors } from '../errors'
-import { emailSchema, localeSchema } from '../fields'
+import { emailSchema, localeSchema, textSchema } from '../fields'
 import { deskSchema, USER_ROLES } from '../roles'
 
 export const CODE_LENGTH = 6
 export const CODE_LIFETIME_MINUTES = 10
 export const CODE_MAX_ATTEMPTS = 5
+export const DEVICE_NAME_MAX_LENGTH = 80
 
 export const authErrors = defineErrors({
   not_registered: [403, 'Not registered with a tenant company; contact reception'],
@@ -36,12 +37,24 @@ export type TokenTransport = z.output<typeof tokenTransportSchema>
 
 export const codeRequestSchema = z.object({ email: emailSchema })
 
-export const codeVerificationSchema = codeRequestSchema.extend({
+export const codeConfirmationSchema = z.object({
   code: z
     .string()
     .trim()
-    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'invalid_code'),
-  tokenTransport: tokenTransportSchema
+    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'invalid_code')
+})
+
+/** The fields that every way of signing in takes. */
+export const signInOptionsSchema = z.object({
+  tokenTransport: tokenTransportSchema,
+  /** The phone's model, for the list of signed-in devices. */
+  deviceName: textSchema(DEVICE_NAME_MAX_LENGTH).optional()
+})
+
+export const codeVerificationSchema = z.object({
+  ...codeRequestSchema.shape,
+  ...codeConfirmationSchema.shape,
+  ...signInOptionsSchema.shape
 })
 
 export const sessionGrantSchema = z.object({
@@ -52,3 +65,13 @@ export const sessionGrantSchema = z.object({
   user: currentUserSchema
 })
 export type SessionGrant = z.infer<typeof sessionGrantSchema>
+
+/** A session, as its user sees it. */
+export const deviceSchema = z.object({
+  id: z.string(),
+  name: z.string().nullable(),
+  type: z.enum(['phone', 'computer']),
+  lastActiveAt: z.string(),
+  isCurrent: z.boolean()
+})
+export type Device = z.infer<typeof deviceSchema>

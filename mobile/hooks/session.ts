@@ -7,6 +7,7 @@ import type { UseMutationResult } from '@tanstack/react-query'
 import { createContext, use } from 'react'
 
 import { isTransientError } from '@/lib/api/request'
+import { getDeviceName } from '@/lib/device/deviceInfo'
 import { preferenceActions } from '@/lib/store/preferencesSlice'
 import { sessionActions } from '@/lib/store/sessionSlice'
 
@@ -36,15 +37,15 @@ export function useLocale(): Locale {
 type RefusalHandler = (errorCode: string) => void
 
 /** Passes a refusal to the sign-in form, and leaves a transient error to the retry toast. */
-function reportRefusal(error: Error, onRefused: RefusalHandler): boolean {
-  if (!(error instanceof ApiError) || isTransientError(error)) return false
+function reportRefusal(error: Error, onRefused?: RefusalHandler): boolean {
+  if (!onRefused || !(error instanceof ApiError) || isTransientError(error)) return false
   onRefused(error.code)
   return true
 }
 
 export function useRequestCode(
   onSent: (email: string) => void,
-  onRefused: RefusalHandler
+  onRefused?: RefusalHandler
 ): UseMutationResult<void, Error, string> {
   const { authApi } = useRuntime().services
   return useAction((email: string) => authApi.requestCode(email), {
@@ -53,14 +54,22 @@ export function useRequestCode(
   })
 }
 
-export function useVerifyCode(
-  email: string,
+export function useSubmitCode(
+  submitCode: (code: string) => Promise<void>,
   onRefused: RefusalHandler
 ): UseMutationResult<void, Error, string> {
+  return useAction(submitCode, { onError: (error) => reportRefusal(error, onRefused) })
+}
+
+export function useCodeSignIn(email: string): (code: string) => Promise<void> {
   const { session } = useRuntime()
-  return useAction((code: string) => session.signIn((authApi) => authApi.verifyCode(email, code)), {
-    onError: (error) => reportRefusal(error, onRefused)
-  })
+  return (code) => session.signIn((authApi) => authApi.verifyCode(email, code, getDeviceName()))
+}
+
+/** Re-authenticates the current session. */
+export function useConfirmCode(): (code: string) => Promise<void> {
+  const { api } = useRuntime()
+  return (code) => api.call(authRoutes.confirmCode, { body: { code } })
 }
 
 export function useUpdateProfile({

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
 import { enableScreens } from 'react-native-screens'
 
+import { NotificationListener } from '@/components/notifications/NotificationListener'
 import { preloadLazyComponents } from '@/components/shell/createLazyComponent'
 import { SideRail } from '@/components/shell/SideRail'
 import { useConversationCounts, useDeskConversations } from '@/hooks/chat/conversations'
@@ -11,7 +12,13 @@ import { useCurrentUser } from '@/hooks/session'
 import { useIsWideLayout, usePalette } from '@/hooks/theme'
 import { joinDetails } from '@/lib/text'
 
-import { createLinkingOptions, getScreenTab, navigationRef, resetBrowserAddress } from './linking'
+import {
+  createLinkingOptions,
+  getScreenTab,
+  navigationRef,
+  resetBrowserAddress,
+  type ScreenRoute
+} from './linking'
 import { StackNavigator } from './StackNavigator'
 import { useTabItems } from './useTabItems'
 
@@ -31,7 +38,8 @@ export function AppNavigator(): ReactNode {
   const isWide = useIsWideLayout()
   const isStaff = useCurrentUser().role === 'staff'
   const unreadCount = useConversationCounts().data?.unreadCount ?? 0
-  const [routeName, setRouteName] = useState('')
+  const [route, setRoute] = useState<ScreenRoute>()
+  const routeName = route?.name ?? ''
   const linking = useMemo(() => createLinkingOptions(isStaff), [isStaff])
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
@@ -45,8 +53,8 @@ export function AppNavigator(): ReactNode {
     return resetBrowserAddress
   }, [])
 
-  function updateRouteName(): void {
-    setRouteName(navigationRef.getCurrentRoute()?.name ?? '')
+  function updateRoute(): void {
+    setRoute(navigationRef.getCurrentRoute())
   }
 
   function formatDocumentTitle(options?: { title?: string }): string {
@@ -62,14 +70,15 @@ export function AppNavigator(): ReactNode {
       linking={linking}
       theme={theme}
       documentTitle={{ formatter: formatDocumentTitle }}
-      onReady={updateRouteName}
-      onStateChange={updateRouteName}>
+      onReady={updateRoute}
+      onStateChange={updateRoute}>
       <View className="flex-1 flex-row">
         {isWide && <Rail selectedTab={getScreenTab(routeName, isStaff) ?? routeName} />}
         <View role="main" className="flex-1">
           {STACK}
         </View>
       </View>
+      {route && <NotificationListener route={route} />}
     </NavigationContainer>
   )
 }

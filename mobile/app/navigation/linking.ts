@@ -1,7 +1,10 @@
 import {
+  CommonActions,
   createNavigationContainerRef,
+  findFocusedRoute,
   getStateFromPath,
-  type LinkingOptions
+  type LinkingOptions,
+  StackActions
 } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 import { Platform } from 'react-native'
@@ -13,6 +16,15 @@ import { TABS } from './tabs'
 /** The path under which the browser app is served. Empty on phones and in the dev bundler. */
 const BASE_PATH = process.env.EXPO_BASE_URL ?? ''
 
+const PATH_CONFIG = {
+  screens: {
+    Tabs: { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) },
+    ...Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path]))
+  }
+}
+
+export type ScreenRoute = { name: string; params?: object }
+
 export const navigationRef = createNavigationContainerRef<AppParamList>()
 
 export function getScreenTab(screenName: string, isStaff: boolean): TabName | undefined {
@@ -23,13 +35,7 @@ export function getScreenTab(screenName: string, isStaff: boolean): TabName | un
 export function createLinkingOptions(isStaff: boolean): LinkingOptions<AppParamList> {
   return {
     prefixes: [createURL('/')],
-    config: {
-      path: BASE_PATH || undefined,
-      screens: {
-        Tabs: { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) },
-        ...Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path]))
-      }
-    },
+    config: { ...PATH_CONFIG, path: BASE_PATH || undefined },
     // Puts the screen's tab below it, so that Back works after a reload or a link.
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config)
@@ -40,6 +46,36 @@ export function createLinkingOptions(isStaff: boolean): LinkingOptions<AppParamL
         routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, ...state.routes]
       }
     }
+  }
+}
+
+function getPathRoute(path: string): ScreenRoute | undefined {
+  const state = getStateFromPath<AppParamList>(path, PATH_CONFIG)
+  return state && findFocusedRoute(state)
+}
+
+/** True if `route` is the screen of the app address `path`, with at least its parameters. */
+export function isPathOfRoute(path: string, route: ScreenRoute): boolean {
+  const target = getPathRoute(path)
+  const params: Record<string, unknown> = { ...route.params }
+  return (
+    target?.name === route.name &&
+    Object.entries(target.params ?? {}).every(([name, value]) => params[name] === value)
+  )
+}
+
+/** Opens the app address `path`. One that only a newer version knows opens the notifications. */
+export function openPath(path: string): void {
+  const currentRoute = navigationRef.isReady() && navigationRef.getCurrentRoute()
+  if (!currentRoute || isPathOfRoute(path, currentRoute)) return
+  const target = getPathRoute(path)
+  if (!target) {
+    navigationRef.navigate('Notifications')
+  } else if (target.name in SCREENS) {
+    navigationRef.dispatch(StackActions.push(target.name, target.params))
+  } else {
+    const tab = { screen: target.name, params: target.params }
+    navigationRef.dispatch(CommonActions.navigate('Tabs', tab, { pop: true }))
   }
 }
 

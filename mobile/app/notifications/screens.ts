@@ -1,5 +1,21 @@
+import { ALL_ROLES } from '@oriel/contract/roles'
+
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
-export type NotificationParamList = Record<never, undefined>
+export type NotificationParamList = { Notifications: undefined; NotificationSettings: undefined }
 
-export const notificationScreens: ScreenDefinitions<NotificationParamList> = {}
+export const notificationScreens: ScreenDefinitions<NotificationParamList> = {
+  Notifications: {
+    path: 'notifications',
+    tab: 'Home',
+    roles: ALL_ROLES,
+    load: () => import('./NotificationsScreen')
+  },
+  NotificationSettings: {
+    path: 'notifications/settings',
+    tab: 'More',
+    roles: ALL_ROLES,
+    menuEntry: { menu: 'account', icon: 'notifications-outline', title: 'notifications.title' },
+    load: () => import('./NotificationSettingsScreen')
+  }
+}

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Text } from '@/components/common/Text'
+import { PasskeySignInButton } from '@/components/passkeys/PasskeySignInButton'
 import { useSchemaForm } from '@/hooks/forms'
 import { useAppSelector } from '@/hooks/runtime'
 import { useRequestCode } from '@/hooks/session'
@@ -43,6 +44,7 @@ export function EmailForm({ initialEmail, onCodeSent }: Props): ReactNode {
       />
       <View className="gap-2.5">
         <Button label={t('auth.sendCode')} isLoading={codeRequest.isPending} onPress={submitForm} />
+        <PasskeySignInButton />
       </View>
       <Text variant="small" color="muted" className="max-w-[300px] self-center pt-1 text-center">
         {t('auth.newHere')}

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 
 import { instant, primaryId } from '../columns'
@@ -20,6 +21,11 @@ export const sessions = pgTable(
     token: text().notNull().unique(),
     ipAddress: text(),
     userAgent: text(),
+    deviceName: text(),
+    /** The time at which the last access token was issued. */
+    lastActiveAt: instant()
+      .notNull()
+      .default(sql`now()`),
     ...betterAuthTimestamps
   },
   (table) => [index('sessions_by_user').on(table.userId)]

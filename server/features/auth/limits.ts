@@ -16,3 +16,8 @@ export const FAILURES_PER_CLIENT: RateLimit = {
   maxCount: 1000,
   windowMinutes: 15
 }
+export const CHALLENGES_PER_CLIENT: RateLimit = {
+  name: 'client-passkey-challenges',
+  maxCount: 6000,
+  windowMinutes: 15
+}

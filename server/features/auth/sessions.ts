@@ -1,5 +1,6 @@
 import { authErrors, type SessionGrant } from '@oriel/contract/auth/schemas'
-import { ApiError } from '@oriel/contract/errors'
+import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { makeSignature } from 'better-auth/crypto'
 import { eq, lt, type SQL, sql } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
@@ -27,14 +28,30 @@ export function getIssuedRefreshToken(headers: Headers): string {
   return refreshToken
 }
 
+/** Returns headers with which Better Auth's API acts for the session `sessionId`. */
+export async function createSessionHeaders(
+  { database, settings }: Context,
+  sessionId: string
+): Promise<Headers> {
+  const [session] = await database.select().from(sessions).where(eq(sessions.id, sessionId))
+  if (!session) throw new ApiError(commonErrors.unauthenticated)
+  const signature = await makeSignature(session.token, settings.AUTH_SECRET)
+  return new Headers({ authorization: `Bearer ${session.token}.${signature}` })
+}
+
 /** Extends the session of `refreshToken` and issues an access token for it. */
 export async function createSessionGrant(
   context: Context,
-  refreshToken?: string
+  refreshToken?: string,
+  device: { deviceName?: string; userAgent?: string } = {}
 ): Promise<SessionGrant> {
   const session = await findSession(context, refreshToken)
   const viewer = session && (await context.auth.loadSessionViewer(session.id))
   if (!viewer) throw new ApiError(authErrors.session_expired)
+  await context.database
+    .update(sessions)
+    .set({ ...device, lastActiveAt: context.clock.now() })
+    .where(eq(sessions.id, session.id))
   return {
     accessToken: await signAccessToken(context, session),
     expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS,

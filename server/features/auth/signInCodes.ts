@@ -6,15 +6,18 @@ import { and, eq, isNull } from 'drizzle-orm'
 import type { FastifyRequest } from 'fastify'
 
 import type { Context } from '../../context'
+import { sessions } from '../../db/schema/auth'
 import { users } from '../../db/schema/people'
 import { assertBelowRateLimit, consumeRateLimit, resetRateLimit } from '../../lib/rateLimit'
+import type { SessionViewer } from '../../lib/viewer'
+import { getCurrentUser } from './currentUser'
 import {
   ATTEMPTS_PER_ADDRESS,
   CODES_PER_ADDRESS,
   CODES_PER_CLIENT,
   FAILURES_PER_CLIENT
 } from './limits'
-import { getIssuedRefreshToken } from './sessions'
+import { getIssuedRefreshToken, signOut } from './sessions'
 import { getSignInCodeMail } from './texts'
 
 export type SignInClient = { ip: string; userAgent: string }
@@ -84,4 +87,19 @@ export async function verifySignInCode(
     await consumeRateLimit(context, FAILURES_PER_CLIENT, client.ip)
     throw new ApiError(definition)
   }
+}
+
+/** Consumes the code, and makes the viewer's session fresh again. */
+export async function confirmSignInCode(
+  context: Context,
+  client: SignInClient,
+  { viewer, code }: { viewer: SessionViewer; code: string }
+): Promise<void> {
+  const { email } = await getCurrentUser(context, viewer)
+  // Better Auth consumes a code only by creating a session, which is not needed here.
+  await signOut(context, { refreshToken: await verifySignInCode(context, client, { email, code }) })
+  await context.database
+    .update(sessions)
+    .set({ createdAt: new Date() })
+    .where(eq(sessions.id, viewer.sessionId))
 }

@@ -1,6 +1,7 @@
 import { idSchema, instantSchema } from '@oriel/contract/fields'
 import {
   MAX_UNREAD_ITEMS,
+  NOTIFICATION_KINDS_BY_ROLE,
   NOTIFICATION_RETENTION_DAYS,
   type ReadSelection,
   type UnreadNotifications,
@@ -8,7 +9,7 @@ import {
 } from '@oriel/contract/notifications/schemas'
 import type { Page, PageQuery } from '@oriel/contract/pagination'
 import { addMinutes } from '@oriel/contract/time'
-import { and, desc, eq, inArray, isNull, lt, lte, type SQL } from 'drizzle-orm'
+import { and, desc, eq, inArray, isNull, lt, lte, ne, type SQL } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
 import { createKeyset } from '../../db/pagination'
@@ -28,8 +29,13 @@ export const notificationColumns = {
   readAt: notifications.readAt
 }
 
-export function getNotificationFilter(viewer: Viewer): SQL {
-  return eq(notifications.userId, viewer.userId)
+/** A user who loses access to invoices also loses the earlier notifications about them. */
+export function getNotificationFilter(viewer: Viewer): SQL | undefined {
+  const seesInvoices = NOTIFICATION_KINDS_BY_ROLE[viewer.accessRole].includes('invoices')
+  return and(
+    eq(notifications.userId, viewer.userId),
+    seesInvoices ? undefined : ne(notifications.kind, 'invoices')
+  )
 }
 
 export function getUserTopics(rows: { userId: string }[]): Topic[] {
