@@ -2,22 +2,23 @@ import { z } from 'zod'
 
 import { idParamsSchema, idSchema, requiredTextSchema } from '../fields'
 import { pageQuerySchema, pageSchema } from '../pagination'
+import { paymentSchema } from '../payments/schemas'
 import { type AccessRole, ALL_ROLES, STAFF_ROLES, TENANT_ROLES } from '../roles'
 import { defineRoutes } from '../route'
 import {
   declineInputSchema,
   joinInputSchema,
   membershipChangeSchema,
+  membershipChargeSchema,
   membershipFilterSchema,
   membershipOverviewSchema,
-  membershipReceiptSchema,
   membershipSchema,
   passHolderSchema,
   planInputSchema,
   planSchema
 } from './schemas'
 
-export const MEMBERSHIP_MANAGER_ROLES: readonly AccessRole[] = ['admin', 'management']
+const MEMBERSHIP_MANAGER_ROLES: readonly AccessRole[] = ['admin', 'management']
 
 const planRoutes = defineRoutes({
   listPlans: {
@@ -105,21 +106,20 @@ const memberRoutes = defineRoutes({
     body: z.object({ receipt: requiredTextSchema(20_000) }),
     response: membershipSchema
   },
+  payMembership: {
+    method: 'POST',
+    path: '/me/membership/pay',
+    summary: "Start the card payment that is due for the signed-in tenant's membership",
+    access: TENANT_ROLES,
+    response: paymentSchema
+  },
   listMembershipReceipts: {
     method: 'GET',
-    path: '/membership-receipts',
-    summary: "List the receipts of the signed-in tenant's card payments, newest first",
+    path: '/me/membership/receipts',
+    summary: "List the signed-in tenant's paid card charges, newest first",
     access: TENANT_ROLES,
     query: pageQuerySchema,
-    response: pageSchema(membershipReceiptSchema)
-  },
-  getMembershipReceipt: {
-    method: 'GET',
-    path: '/membership-receipts/:id',
-    summary: 'Read the receipt of a paid card charge',
-    access: TENANT_ROLES,
-    params: idParamsSchema,
-    response: membershipReceiptSchema
+    response: pageSchema(membershipChargeSchema)
   }
 })
 

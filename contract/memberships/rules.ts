@@ -1,7 +1,6 @@
-import { Temporal } from 'temporal-polyfill'
-
 import type { MemberFacility } from '../amenities/schemas'
-import { addDays, getDaysBetween } from '../time'
+import { getMonth, getMonthRange, prorateCents } from '../invoices/rules'
+import { addDays } from '../time'
 import type { BillingMethod, BillingPeriod, Membership, ScheduledChange } from './schemas'
 
 /** A card or store membership pauses when its payment is this many days late. */
@@ -29,24 +28,19 @@ export type MembershipTimeline = {
   terms: [MembershipTerm, ...MembershipTerm[]]
 }
 
-export function getNextMonthStart(date: string): string {
-  return Temporal.PlainDate.from(date).with({ day: 1 }).add({ months: 1 }).toString()
+export function getLastDayOfMonth(date: string): string {
+  return getMonthRange(getMonth(date)).endDate
 }
 
-export function getLastDayOfMonth(date: string): string {
-  return addDays(getNextMonthStart(date), -1)
+export function getNextMonthStart(date: string): string {
+  return addDays(getLastDayOfMonth(date), 1)
 }
 
 /** Returns the days from `periodStart` to the end of its month, priced by the day. */
 export function getRestOfMonth(periodStart: string, monthlyCents: number): BillingPeriod {
-  const periodEnd = getLastDayOfMonth(periodStart)
-  const dayCount = getDaysBetween(periodStart, periodEnd) + 1
-  const { daysInMonth } = Temporal.PlainDate.from(periodStart)
-  return {
-    periodStart,
-    periodEnd,
-    amountCents: Math.round((monthlyCents * dayCount) / daysInMonth)
-  }
+  const month = getMonthRange(getMonth(periodStart))
+  const amountCents = prorateCents(monthlyCents, { ...month, startDate: periodStart }, month)
+  return { periodStart, periodEnd: month.endDate, amountCents }
 }
 
 export function getTerm({ terms }: MembershipTimeline, date: string): MembershipTerm {
@@ -127,9 +121,4 @@ export function getLastActiveDate(timeline: MembershipTimeline, today: string): 
     (date) => getMembershipState(timeline, date).status !== 'active'
   )
   return firstInactiveDate ? addDays(firstInactiveDate, -1) : null
-}
-
-/** Returns the VAT that a gross amount includes, rounded half up. */
-export function getIncludedVatCents(grossCents: number, vatBasisPoints: number): number {
-  return Math.round((grossCents * vatBasisPoints) / (10_000 + vatBasisPoints))
 }

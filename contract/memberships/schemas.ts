@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { MEMBER_FACILITIES, memberFacilitySchema } from '../amenities/schemas'
 import { defineErrors } from '../errors'
 import { idSchema, requiredTextSchema, textSchema } from '../fields'
+import { paymentSchema } from '../payments/schemas'
 
 export const MEMBERSHIP_STATUSES = ['pending', 'active', 'paused', 'ended'] as const
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number]
@@ -18,7 +19,7 @@ export type BillingMethod = z.infer<typeof billingMethodSchema>
 export const END_REASONS = ['withdrawn', 'declined', 'cancelled', 'revoked', 'left'] as const
 export type EndReason = (typeof END_REASONS)[number]
 
-export const CHARGE_STATUSES = ['unpaid', 'processing', 'failed', 'paid', 'cancelled'] as const
+export const CHARGE_STATUSES = ['unpaid', 'processing', 'paid', 'cancelled'] as const
 export type MembershipChargeStatus = (typeof CHARGE_STATUSES)[number]
 
 export const GYM_PASS_PREFIX = 'gym:'
@@ -30,7 +31,6 @@ export const membershipErrors = defineErrors({
   membership_changed: [409, 'The membership has changed in the meantime'],
   membership_revoked: [409, 'An admin or management has ended this membership'],
   membership_payment_open: [409, 'A card payment for this membership is in progress'],
-  membership_nothing_due: [409, 'No card payment is due'],
   store_receipt_rejected: [422, 'The store receipt was not accepted'],
   store_receipt_in_use: [409, 'This store purchase belongs to another membership'],
   store_purchase_required: [409, 'A store membership changes its plan through a store purchase'],
@@ -39,7 +39,7 @@ export const membershipErrors = defineErrors({
   facilities_closed: [409, 'Pass not valid now']
 })
 
-const PLAN_PRICE_CENTS = { min: 100, max: 100_000 }
+const PLAN_PRICE_CENTS = { min: 100, max: 99_999 }
 
 export const planInputSchema = z.object({
   name: requiredTextSchema(40),
@@ -124,19 +124,10 @@ export const membershipChargeSchema = billingPeriodSchema.extend({
   membershipId: z.string(),
   planName: z.string(),
   status: z.enum(CHARGE_STATUSES),
-  paidAt: z.string().nullable()
+  /** The payment that settled the charge. Its receipt is at `/payments/:id`. */
+  paymentId: z.string().nullable()
 })
 export type MembershipCharge = z.infer<typeof membershipChargeSchema>
-
-export const membershipReceiptSchema = membershipChargeSchema.extend({
-  number: z.string(),
-  paidAt: z.string(),
-  vatBasisPoints: z.int(),
-  /** The VAT that `amountCents` includes. */
-  vatCents: z.int(),
-  seller: z.object({ name: z.string(), address: z.string(), vatId: z.string() })
-})
-export type MembershipReceipt = z.infer<typeof membershipReceiptSchema>
 
 /** A membership with the fields that only its member sees. */
 export const ownMembershipSchema = membershipSchema.extend({
@@ -146,8 +137,8 @@ export const ownMembershipSchema = membershipSchema.extend({
   paymentDue: billingPeriodSchema.nullable(),
   /** The day on which an unpaid month pauses, or paused, the membership. */
   lapseDate: z.string().nullable(),
-  /** The card charge of an unfinished or failed payment. */
-  openCharge: membershipChargeSchema.nullable()
+  /** The newest attempt to pay `paymentDue`. */
+  latestPayment: paymentSchema.nullable()
 })
 export type OwnMembership = z.infer<typeof ownMembershipSchema>
 

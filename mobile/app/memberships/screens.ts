@@ -1,5 +1,55 @@
+import { TENANT_ROLES } from '@oriel/contract/roles'
+
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
-export type MembershipParamList = Record<never, undefined>
+export type MembershipParamList = {
+  Membership: undefined
+  MembershipReceipts: undefined
+  CompanyMemberships: { group?: string } | undefined
+  TowerMemberships: { group?: string } | undefined
+}
 
-export const membershipScreens: ScreenDefinitions<MembershipParamList> = {}
+export const membershipScreens: ScreenDefinitions<MembershipParamList> = {
+  Membership: {
+    path: 'membership',
+    tab: 'Services',
+    roles: TENANT_ROLES,
+    menuEntry: {
+      menu: 'account',
+      icon: 'id-card-outline',
+      title: 'memberships.title',
+      subtitle: 'memberships.menuSubtitle'
+    },
+    load: () => import('./MembershipScreen')
+  },
+  MembershipReceipts: {
+    path: 'membership/receipts',
+    tab: 'Services',
+    roles: TENANT_ROLES,
+    load: () => import('./MembershipReceiptsScreen')
+  },
+  CompanyMemberships: {
+    path: 'company/memberships',
+    tab: 'More',
+    roles: ['admin'],
+    menuEntry: {
+      menu: 'company',
+      icon: 'barbell-outline',
+      title: 'memberships.list.title',
+      subtitle: 'memberships.list.adminSubtitle'
+    },
+    load: () => import('./MembershipListScreen')
+  },
+  TowerMemberships: {
+    path: 'manage/memberships',
+    tab: 'More',
+    roles: ['management'],
+    menuEntry: {
+      menu: 'building',
+      icon: 'barbell-outline',
+      title: 'memberships.list.title',
+      subtitle: 'memberships.list.managerSubtitle'
+    },
+    load: () => import('./MembershipListScreen')
+  }
+}

@@ -184,16 +184,13 @@ CREATE TABLE "invoices" (
 --> statement-breakpoint
 CREATE TABLE "membership_charges" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"serial_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "membership_charges_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"membership_id" uuid NOT NULL,
 	"period_start" date NOT NULL,
 	"period_end" date NOT NULL,
 	"plan_name" text NOT NULL,
 	"amount_cents" integer NOT NULL,
-	"vat_basis_points" integer NOT NULL,
-	"seller" jsonb NOT NULL,
 	"status" text DEFAULT 'unpaid' NOT NULL,
-	"paid_at" timestamp (3) with time zone
+	"payment_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "membership_plans" (
@@ -621,6 +618,7 @@ ALTER TABLE "invoice_documents" ADD CONSTRAINT "invoice_documents_invoice_id_inv
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_charges" ADD CONSTRAINT "membership_charges_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "membership_charges" ADD CONSTRAINT "membership_charges_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_plans" ADD CONSTRAINT "membership_plans_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "membership_terms" ADD CONSTRAINT "membership_terms_plan_id_membership_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."membership_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -700,7 +698,7 @@ CREATE INDEX "invoices_by_company" ON "invoices" USING btree ("company_id","peri
 CREATE INDEX "invoices_unsettled" ON "invoices" USING btree ("state","company_id") WHERE "invoices"."state" not in ('paid', 'credited');--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_number" ON "invoices" USING btree (lower("number")) WHERE "invoices"."state" <> 'draft';--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_draft" ON "invoices" USING btree ("company_id","period_start") WHERE "invoices"."state" = 'draft';--> statement-breakpoint
-CREATE INDEX "membership_charges_by_membership" ON "membership_charges" USING btree ("membership_id","serial_number");--> statement-breakpoint
+CREATE INDEX "membership_charges_by_membership" ON "membership_charges" USING btree ("membership_id","period_start");--> statement-breakpoint
 CREATE UNIQUE INDEX "membership_charges_open" ON "membership_charges" USING btree ("membership_id") WHERE "membership_charges"."status" not in ('paid', 'cancelled');--> statement-breakpoint
 CREATE UNIQUE INDEX "membership_charges_month" ON "membership_charges" USING btree ("membership_id","period_end") WHERE "membership_charges"."status" <> 'cancelled';--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_open_per_user" ON "memberships" USING btree ("user_id") WHERE "memberships"."closed_at" is null;--> statement-breakpoint

@@ -1,17 +1,11 @@
 import { MEMBER_FACILITIES } from '@oriel/contract/amenities/schemas'
-import {
-  BILLING_METHODS,
-  CHARGE_STATUSES,
-  END_REASONS,
-  type MembershipReceipt
-} from '@oriel/contract/memberships/schemas'
+import { BILLING_METHODS, CHARGE_STATUSES, END_REASONS } from '@oriel/contract/memberships/schemas'
 import { sql } from 'drizzle-orm'
 import {
   boolean,
   date,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -20,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core'
 
 import { instant, primaryId } from '../columns'
+import { payments } from './payments'
 import { companies, users } from './people'
 
 export const membershipPlans = pgTable('membership_plans', {
@@ -96,12 +91,11 @@ export const membershipTerms = pgTable(
   (table) => [primaryKey({ columns: [table.membershipId, table.startDate] })]
 )
 
-/** A member's personal card charge for one month. A paid row is its receipt. */
+/** A member's personal card charge for one month. It is created by the first attempt to pay. */
 export const membershipCharges = pgTable(
   'membership_charges',
   {
     id: primaryId(),
-    serialNumber: integer().notNull().generatedAlwaysAsIdentity(),
     membershipId: uuid()
       .notNull()
       .references(() => memberships.id),
@@ -109,13 +103,11 @@ export const membershipCharges = pgTable(
     periodEnd: date().notNull(),
     planName: text().notNull(),
     amountCents: integer().notNull(),
-    vatBasisPoints: integer().notNull(),
-    seller: jsonb().$type<MembershipReceipt['seller']>().notNull(),
     status: text({ enum: CHARGE_STATUSES }).notNull().default('unpaid'),
-    paidAt: instant()
+    paymentId: uuid().references(() => payments.id)
   },
   (table) => [
-    index('membership_charges_by_membership').on(table.membershipId, table.serialNumber),
+    index('membership_charges_by_membership').on(table.membershipId, table.periodStart),
     uniqueIndex('membership_charges_open')
       .on(table.membershipId)
       .where(sql`${table.status} not in ('paid', 'cancelled')`),

@@ -9,13 +9,13 @@ import {
   listMemberships,
   setMembershipRevoked
 } from './administration'
+import { listPaidCharges, payMembership } from './cardCharges'
 import { setScheduledChange } from './changes'
 import { scanGymPass } from './facilities'
 import { renewStoreMembershipsJob, reviewMembershipsJob } from './jobs'
 import { joinPlan, withdrawMembership } from './join'
 import { getMembershipOverview } from './overview'
 import { createPlan, listPlans, setPlanArchived, updatePlan } from './plans'
-import { getReceipt, listReceipts } from './receipts'
 import { submitStoreReceipt } from './storePurchases'
 import { membershipUserData } from './userData'
 
@@ -36,8 +36,8 @@ export const membershipFeature: Feature = {
       setScheduledChange(context, viewer, params.id, null),
     submitStoreReceipt: ({ context, viewer, params, body }) =>
       submitStoreReceipt(context, viewer, params.id, body.receipt),
-    listMembershipReceipts: ({ context, viewer, query }) => listReceipts(context, viewer, query),
-    getMembershipReceipt: ({ context, viewer, params }) => getReceipt(context, viewer, params.id),
+    payMembership: ({ context, viewer }) => payMembership(context, viewer),
+    listMembershipReceipts: ({ context, viewer, query }) => listPaidCharges(context, viewer, query),
     listMemberships: ({ context, viewer, query }) => listMemberships(context, viewer, query),
     approveMembership: ({ context, viewer, params, query }) =>
       approveMembership(context, viewer, params.id, query.planId),

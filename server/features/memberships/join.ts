@@ -8,7 +8,7 @@ import {
   membershipErrors,
   type MembershipPlan
 } from '@oriel/contract/memberships/schemas'
-import { and, eq, isNull, ne } from 'drizzle-orm'
+import { and, eq, ne } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
 import { acquireTransactionLock } from '../../db/queries'
@@ -19,13 +19,14 @@ import { recordAuditEntry } from '../audit/recordAuditEntry'
 import { notifyUsers } from '../notifications/notifyUsers'
 import { listActiveUserIds } from '../people/people'
 import { getOwnerFilter } from './access'
-import { findOpenCharge, listBillingMethods } from './overview'
+import { listBillingMethods } from './overview'
 import { getOfferedPlan } from './plans'
 import {
   assertStatus,
   getRecord,
   getTowerDate,
   listRecords,
+  lockOpenRecord,
   lockRecord,
   type MembershipRecord
 } from './records'
@@ -33,6 +34,7 @@ import { getApprovalRequestText } from './texts'
 import {
   cancelOpenCharge,
   closeMembership,
+  findOpenCharge,
   finishWrite,
   getApprovalCollapseKey,
   getAuditLabel,
@@ -48,13 +50,8 @@ async function lockCurrentRecord(
   context: Context,
   viewer: Viewer
 ): Promise<MembershipRecord | undefined> {
-  const [open] = await context.database
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(and(getOwnerFilter(viewer), isNull(memberships.closedAt)))
-  if (!open) return undefined
-  const record = await lockRecord(context, open.id)
-  if (record.status !== 'ended') return record
+  const record = await lockOpenRecord(context, viewer.userId)
+  if (record?.status !== 'ended') return record
   await closeMembership(context, record)
   await finishWrite(context, record, null)
   return undefined

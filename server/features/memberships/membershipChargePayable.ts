@@ -5,16 +5,21 @@ import type { Context } from '../../context'
 import { getRowOrNotFound } from '../../db/queries'
 import { membershipCharges } from '../../db/schema/memberships'
 import type { Payable, PayablePayment } from '../payments/payable'
-import { findOpenCharge } from './overview'
 import { lockRecord, type MembershipRecord } from './records'
 import { getStatusText } from './texts'
-import { finishWrite, notifyMember, startMembership, updateMembership } from './writes'
+import {
+  findOpenCharge,
+  finishWrite,
+  notifyMember,
+  startMembership,
+  updateMembership
+} from './writes'
 
 const CHARGE_STATUS_BY_PAYMENT_STATUS: Record<PayablePayment['status'], MembershipChargeStatus> = {
   pending: 'processing',
   authorized: 'processing',
   captured: 'paid',
-  declined: 'failed',
+  declined: 'unpaid',
   cancelled: 'unpaid'
 }
 
@@ -47,7 +52,7 @@ export const membershipChargePayable: Payable = {
     const isPaid = status === 'paid'
     await context.database
       .update(membershipCharges)
-      .set({ status, paidAt: isPaid ? context.clock.now() : null })
+      .set({ status, paymentId: isPaid ? payment.id : null })
       .where(eq(membershipCharges.id, id))
     if (isPaid) {
       await updateMembership(context, record.id, { paidThrough: charge.periodEnd })

@@ -2,18 +2,18 @@ import { getLapseDate, getLastActiveDate, getPaymentDue } from '@oriel/contract/
 import {
   type BillingMethod,
   GYM_PASS_PREFIX,
-  type MembershipCharge,
   type MembershipOverview,
   type OwnMembership
 } from '@oriel/contract/memberships/schemas'
 import { desc } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { membershipCharges, memberships } from '../../db/schema/memberships'
+import { memberships } from '../../db/schema/memberships'
 import type { Viewer } from '../../lib/viewer'
+import { listPayments } from '../payments/payments'
 import { getOwnerFilter } from './access'
 import { listRecords, type MembershipRecord } from './records'
-import { getOpenChargeFilter } from './writes'
+import { findOpenCharge } from './writes'
 
 export function listBillingMethods(context: Context): BillingMethod[] {
   const methods: BillingMethod[] = ['invoice']
@@ -22,26 +22,21 @@ export function listBillingMethods(context: Context): BillingMethod[] {
   return methods
 }
 
-export async function findOpenCharge(
-  { database }: Context,
-  membershipId: string
-): Promise<MembershipCharge | undefined> {
-  const [charge] = await database
-    .select()
-    .from(membershipCharges)
-    .where(getOpenChargeFilter(membershipId))
-  return charge
-}
-
-async function toOwnMembership(context: Context, record: MembershipRecord): Promise<OwnMembership> {
+async function toOwnMembership(
+  context: Context,
+  viewer: Viewer,
+  record: MembershipRecord
+): Promise<OwnMembership> {
   const { id, status, passToken, today } = record
   const pass = { code: GYM_PASS_PREFIX + passToken, validThrough: getLastActiveDate(record, today) }
+  const charge = await findOpenCharge(context, id)
+  const attempts = charge && (await listPayments(context, viewer, 'membership_charge', [charge.id]))
   return {
     ...record,
     pass: status === 'active' ? pass : null,
     paymentDue: getPaymentDue(record, today),
     lapseDate: getLapseDate(record),
-    openCharge: (await findOpenCharge(context, id)) ?? null
+    latestPayment: attempts?.[0] ?? null
   }
 }
 
@@ -53,7 +48,7 @@ export async function getMembershipOverview(
   const ordering = { orderBy: [desc(memberships.closedAt)], limit: 1 }
   const [record] = await listRecords(context, getOwnerFilter(viewer), ordering)
   return {
-    membership: record ? await toOwnMembership(context, record) : null,
+    membership: record ? await toOwnMembership(context, viewer, record) : null,
     billingMethods: listBillingMethods(context)
   }
 }

@@ -11,7 +11,7 @@ import {
   type MembershipStatus
 } from '@oriel/contract/memberships/schemas'
 import { getLocalDate } from '@oriel/contract/time'
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { getRowOrNotFound } from '../../db/queries'
@@ -100,6 +100,18 @@ export async function lockRecord(
     .for('no key update')
   // The locking statement's snapshot predates the lock, so the terms need a second statement.
   return getRecord(context, getRowOrNotFound(lockedRows).id)
+}
+
+/** Locks the user's membership that is not closed. Its end date may have passed. */
+export async function lockOpenRecord(
+  context: Context,
+  userId: string
+): Promise<MembershipRecord | undefined> {
+  const [open] = await context.database
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), isNull(memberships.closedAt)))
+  return open && lockRecord(context, open.id)
 }
 
 export function assertStatus(record: MembershipRecord, ...expected: MembershipStatus[]): void {

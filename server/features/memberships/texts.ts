@@ -1,18 +1,32 @@
+import type { Locale } from '@oriel/contract/fields'
+import { getNetCents } from '@oriel/contract/invoices/rules'
 import { PAYMENT_GRACE_DAYS } from '@oriel/contract/memberships/rules'
-import type { BillingPeriod, Membership } from '@oriel/contract/memberships/schemas'
+import type {
+  BillingPeriod,
+  Membership,
+  MembershipCharge
+} from '@oriel/contract/memberships/schemas'
 import type { LocalizedNotificationText } from '@oriel/contract/notifications/schemas'
 import { addDays } from '@oriel/contract/time'
 
-function formatEuros(cents: number, locale: string): string {
-  return (cents / 100).toLocaleString(locale, { style: 'currency', currency: 'EUR' })
-}
+import { getFormats } from '../../lib/pdf/formats'
 
-function formatDay(date: string, locale: string): string {
-  return new Date(date).toLocaleDateString(locale, {
-    day: 'numeric',
-    month: 'long',
-    timeZone: 'UTC'
-  })
+const ENGLISH = getFormats('en')
+const GERMAN = getFormats('de')
+
+/** The text of a card charge on the provider's page and on the receipt. */
+export function getChargeDescription(
+  { planName, periodStart, periodEnd, amountCents }: MembershipCharge,
+  vatBasisPoints: number,
+  locale: Locale
+): string {
+  const { formatDateRange, formatMoney, formatRate } = getFormats(locale)
+  const period = formatDateRange(periodStart, periodEnd)
+  const rate = formatRate(vatBasisPoints)
+  const vat = formatMoney(amountCents - getNetCents(amountCents, vatBasisPoints))
+  return locale === 'de'
+    ? `Mitgliedschaft „${planName}“, ${period}, inklusive ${vat} MwSt. (${rate})`
+    : `${planName} membership, ${period}, including ${vat} VAT (${rate})`
 }
 
 export function getApprovalRequestText(membership: Membership): LocalizedNotificationText {
@@ -20,11 +34,11 @@ export function getApprovalRequestText(membership: Membership): LocalizedNotific
   return {
     en: {
       title: `${userName} asks for a membership`,
-      body: `${planName}, ${formatEuros(monthlyCents, 'en-GB')} a month on the company invoice.`
+      body: `${planName}, ${ENGLISH.formatMoney(monthlyCents)} a month on the company invoice.`
     },
     de: {
       title: `${userName} beantragt eine Mitgliedschaft`,
-      body: `${planName}, ${formatEuros(monthlyCents, 'de-DE')} im Monat auf der Firmenrechnung.`
+      body: `${planName}, ${GERMAN.formatMoney(monthlyCents)} im Monat auf der Firmenrechnung.`
     }
   }
 }
@@ -71,12 +85,12 @@ export function getPaymentDueText(
   const lastDate = addDays(periodStart, PAYMENT_GRACE_DAYS - 1)
   return {
     en: {
-      title: `${formatEuros(amountCents, 'en-GB')} is due for ${planName}`,
-      body: `Pay by ${formatDay(lastDate, 'en-GB')} to keep your access pass.`
+      title: `${ENGLISH.formatMoney(amountCents)} is due for ${planName}`,
+      body: `Pay by ${ENGLISH.formatDate(lastDate)} to keep your access pass.`
     },
     de: {
-      title: `${formatEuros(amountCents, 'de-DE')} für ${planName} sind fällig`,
-      body: `Zahlen Sie bis zum ${formatDay(lastDate, 'de-DE')}, damit Ihr Zugangspass gültig bleibt.`
+      title: `${GERMAN.formatMoney(amountCents)} für ${planName} sind fällig`,
+      body: `Zahlen Sie bis zum ${GERMAN.formatDate(lastDate)}, damit Ihr Zugangspass gültig bleibt.`
     }
   }
 }

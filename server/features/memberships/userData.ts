@@ -3,13 +3,12 @@ import { and, asc, eq, inArray, isNull } from 'drizzle-orm'
 
 import type { UserDataHooks } from '../../context'
 import { isAnyId } from '../../db/queries'
-import { auditEntries } from '../../db/schema/audit'
-import { memberships } from '../../db/schema/memberships'
+import { membershipCharges, memberships } from '../../db/schema/memberships'
 import { notifications } from '../../db/schema/notifications'
+import { expireLiveAttempts } from '../payments/reconciliation'
 import { getOwnerFilter } from './access'
-import { findReceipts } from './receipts'
 import { listRecords, lockRecord } from './records'
-import { closeMembership, finishWrite, getApprovalCollapseKey } from './writes'
+import { closeMembership, findOpenCharge, finishWrite, getApprovalCollapseKey } from './writes'
 
 export const membershipUserData: UserDataHooks = {
   name: 'memberships',
@@ -28,6 +27,8 @@ export const membershipUserData: UserDataHooks = {
       .orderBy(memberships.id)
     for (const { id } of openRows) {
       const record = await lockRecord(context, id)
+      const charge = await findOpenCharge(context, id)
+      if (charge) await expireLiveAttempts(context, { kind: 'membership_charge', id: charge.id })
       await closeMembership(context, record, 'left')
       await finishWrite(context, record, actor.userId)
     }
@@ -36,11 +37,15 @@ export const membershipUserData: UserDataHooks = {
   async exportData(context, viewer) {
     const ordering = { orderBy: [asc(memberships.requestedAt)] }
     const records = await listRecords(context, getOwnerFilter(viewer), ordering)
-    const receipts = await findReceipts(context, viewer)
+    const ids = records.map(({ id }) => id)
+    const charges = await context.database
+      .select()
+      .from(membershipCharges)
+      .where(inArray(membershipCharges.membershipId, ids))
     return records.map((record) => ({
       ...membershipSchema.parse(record),
       terms: record.terms,
-      receipts: receipts.filter(({ membershipId }) => membershipId === record.id)
+      charges: charges.filter(({ membershipId }) => membershipId === record.id)
     }))
   },
 
@@ -55,9 +60,5 @@ export const membershipUserData: UserDataHooks = {
     await database
       .delete(notifications)
       .where(inArray(notifications.collapseKey, ids.map(getApprovalCollapseKey)))
-    await database
-      .update(auditEntries)
-      .set({ label: '' })
-      .where(and(eq(auditEntries.entity, 'membership'), inArray(auditEntries.entityId, ids)))
   }
 }

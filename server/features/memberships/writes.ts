@@ -1,5 +1,5 @@
 import { listTransitionDates } from '@oriel/contract/memberships/rules'
-import type { EndReason } from '@oriel/contract/memberships/schemas'
+import type { EndReason, MembershipCharge } from '@oriel/contract/memberships/schemas'
 import type { LocalizedNotificationText } from '@oriel/contract/notifications/schemas'
 import { and, eq, gt, notInArray, type SQL } from 'drizzle-orm'
 
@@ -17,15 +17,26 @@ export function getApprovalCollapseKey(membershipId: string): string {
   return `membership-approval:${membershipId}`
 }
 
-export function isAwaitingApproval({ status, billing }: MembershipRecord): boolean {
+function isAwaitingApproval({ status, billing }: MembershipRecord): boolean {
   return status === 'pending' && billing === 'invoice'
 }
 
-export function getOpenChargeFilter(membershipId: string): SQL | undefined {
+function getOpenChargeFilter(membershipId: string): SQL | undefined {
   return and(
     eq(membershipCharges.membershipId, membershipId),
     notInArray(membershipCharges.status, ['paid', 'cancelled'])
   )
+}
+
+export async function findOpenCharge(
+  { database }: Context,
+  membershipId: string
+): Promise<MembershipCharge | undefined> {
+  const rows = await database
+    .select()
+    .from(membershipCharges)
+    .where(getOpenChargeFilter(membershipId))
+  return rows[0]
 }
 
 /** A payment that still arrives for a cancelled charge is shown to management to refund. */

@@ -1,0 +1,60 @@
+import type { Membership } from '@oriel/contract/memberships/schemas'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { QueryView } from '@/components/common/QueryView'
+import { Screen } from '@/components/common/Screen'
+import { Skeleton } from '@/components/common/Skeleton'
+import { JoinView } from '@/components/memberships/JoinView'
+import { MembershipView } from '@/components/memberships/MembershipView'
+import { useMembershipCardPayment } from '@/hooks/membershipCard'
+import { useMembershipOverview } from '@/hooks/memberships'
+import { useStorePurchase } from '@/hooks/membershipStore'
+
+export default function MembershipScreen(): ReactNode {
+  const { t } = useTranslation()
+  const query = useMembershipOverview()
+  const cardPayment = useMembershipCardPayment(query.data?.membership)
+  const storePurchase = useStorePurchase()
+  const [isEditingRequest, setIsEditingRequest] = useState(false)
+
+  function handleJoined({ id, planId, billing }: Membership): void {
+    setIsEditingRequest(false)
+    if (billing === 'card') cardPayment.pay()
+    if (billing === 'store') storePurchase.mutate({ membershipId: id, planId })
+  }
+
+  return (
+    <QueryView
+      query={query}
+      skeleton={<Skeleton hasHero />}
+      renderFallback={(state) => (
+        <Screen title={t('memberships.title')} width="wide">
+          {state}
+        </Screen>
+      )}>
+      {(overview) => {
+        const { membership } = overview
+        const isChoosingPlan =
+          !membership ||
+          membership.status === 'ended' ||
+          (membership.status === 'pending' && isEditingRequest)
+        return isChoosingPlan ? (
+          <JoinView
+            overview={overview}
+            onJoined={handleJoined}
+            onCancel={() => setIsEditingRequest(false)}
+          />
+        ) : (
+          <MembershipView
+            query={query}
+            membership={membership}
+            cardPayment={cardPayment}
+            storePurchase={storePurchase}
+            onEditRequest={() => setIsEditingRequest(true)}
+          />
+        )
+      }}
+    </QueryView>
+  )
+}

@@ -1,0 +1,98 @@
+import {
+  type Amenity,
+  AMENITY_LEVEL_RANGE,
+  amenityInputSchema
+} from '@oriel/contract/amenities/schemas'
+import type { ReactNode } from 'react'
+import { Controller } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/common/Button'
+import { Card } from '@/components/common/Card'
+import { FormTextField } from '@/components/common/FormTextField'
+import { Screen } from '@/components/common/Screen'
+import { SelectField } from '@/components/common/SelectField'
+import { SwitchRow } from '@/components/common/SwitchRow'
+import { WeeklyHoursField } from '@/components/common/WeeklyHoursField'
+import { useAmenityFormatter, useUpdateAmenity } from '@/hooks/amenities'
+import { useSchemaForm } from '@/hooks/forms'
+import { useAppNavigation } from '@/hooks/navigation'
+import { useTower } from '@/hooks/tower'
+import { showSuccessToast } from '@/lib/toast'
+
+type Props = { amenity: Amenity }
+
+export function AmenityForm({ amenity }: Props): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const { formatLevel } = useAmenityFormatter()
+  const { kind, level, description, hours, isOffered } = amenity
+  const form = useSchemaForm(amenityInputSchema, {
+    defaultValues: { level, description, hours, isOffered },
+    draftKey: `amenity.${kind}`
+  })
+  const update = useUpdateAmenity({
+    onSuccess() {
+      form.clearDraft()
+      navigation.goBack()
+      showSuccessToast(t('common.saved'))
+    },
+    onError: form.showServerErrors
+  })
+  const submitForm = form.handleSubmit((body) => update.mutate({ params: { kind }, body }))
+
+  const roofLevel = useTower().floorCount + 1
+  const levelOptions = Array.from(
+    { length: roofLevel - AMENITY_LEVEL_RANGE.min + 1 },
+    (_, index) => ({ value: roofLevel - index, title: formatLevel(roofLevel - index) })
+  )
+
+  return (
+    <Screen
+      title={t(`amenities.names.${kind}`)}
+      footer={
+        <Button label={t('common.save')} isLoading={update.isPending} onPress={submitForm} />
+      }>
+      <Card className="!py-1.5">
+        <Controller
+          control={form.control}
+          name="isOffered"
+          render={({ field }) => (
+            <SwitchRow
+              title={t('amenities.form.isOffered')}
+              subtitle={t('amenities.form.isOfferedHint')}
+              value={field.value ?? false}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Card>
+      <Controller
+        control={form.control}
+        name="level"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t('amenities.form.level')}
+            options={levelOptions}
+            value={Math.min(field.value, roofLevel)}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="hours"
+        render={({ field }) => <WeeklyHoursField value={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={form.control}
+        name="description"
+        multiline
+        label={t('amenities.form.description')}
+        placeholder={t(`amenities.descriptions.${kind}`)}
+        hint={t('amenities.form.descriptionHint')}
+      />
+    </Screen>
+  )
+}

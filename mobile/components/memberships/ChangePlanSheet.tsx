@@ -1,0 +1,44 @@
+import type { MembershipPlan } from '@oriel/contract/memberships/schemas'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/common/Button'
+import { Sheet } from '@/components/common/Sheet'
+
+import { PlanPicker } from './PlanPicker'
+
+type Props = {
+  plans: MembershipPlan[]
+  subtitle: string
+  isLoading: boolean
+  onConfirm: (planId: string) => void
+  onClose: () => void
+}
+
+export function ChangePlanSheet({
+  plans,
+  subtitle,
+  isLoading,
+  onConfirm,
+  onClose
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const [planId, setPlanId] = useState(plans[0]?.id)
+  return (
+    <Sheet
+      title={t('memberships.change.plan.title')}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={
+        planId !== undefined && (
+          <Button
+            label={t('memberships.change.plan.label')}
+            isLoading={isLoading}
+            onPress={() => onConfirm(planId)}
+          />
+        )
+      }>
+      <PlanPicker plans={plans} selectedId={planId} onSelect={setPlanId} />
+    </Sheet>
+  )
+}

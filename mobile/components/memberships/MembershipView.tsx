@@ -1,0 +1,73 @@
+import type { OwnMembership } from '@oriel/contract/memberships/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Columns } from '@/components/common/Columns'
+import type { QueryState } from '@/components/common/QueryView'
+import { Screen } from '@/components/common/Screen'
+import { CardPaymentActions } from '@/components/payments/CardPaymentActions'
+import type { StorePurchase } from '@/hooks/membershipStore'
+import type { CardPayment } from '@/hooks/payments'
+import { useRuntime } from '@/hooks/runtime'
+
+import { ChangeSection } from './ChangeSection'
+import { MembershipPass } from './MembershipPass'
+import { PaymentCallout } from './PaymentCallout'
+import { PendingSection } from './PendingSection'
+import { ReceiptsButton } from './ReceiptsButton'
+import { ScheduledChangeCallout } from './ScheduledChangeCallout'
+import { StorePurchaseActions } from './StorePurchaseActions'
+
+type Props = {
+  query: QueryState
+  membership: OwnMembership
+  cardPayment: CardPayment
+  storePurchase: StorePurchase
+  onEditRequest: () => void
+}
+
+/** A membership that is pending, active or paused. */
+export function MembershipView({
+  query,
+  membership,
+  cardPayment,
+  storePurchase,
+  onEditRequest
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const { storeBilling } = useRuntime().services
+  const { status, billing, paymentDue, pauseReason } = membership
+
+  function renderFooter(): ReactNode {
+    if (paymentDue) {
+      return <CardPaymentActions cardPayment={cardPayment} amountCents={paymentDue.amountCents} />
+    }
+    const isUnpaid = status === 'pending' || pauseReason === 'unpaid'
+    if (billing !== 'store' || !storeBilling || !isUnpaid) return undefined
+    return <StorePurchaseActions membership={membership} storePurchase={storePurchase} />
+  }
+
+  return (
+    <Screen
+      title={t('memberships.title')}
+      width="wide"
+      query={query}
+      actions={<ReceiptsButton />}
+      footer={renderFooter()}>
+      <PaymentCallout membership={membership} storeOutcome={storePurchase.data} />
+      <Columns
+        first={<MembershipPass membership={membership} />}
+        second={
+          status === 'pending' ? (
+            <PendingSection membership={membership} onEditRequest={onEditRequest} />
+          ) : (
+            <>
+              <ScheduledChangeCallout membership={membership} storePurchase={storePurchase} />
+              <ChangeSection membership={membership} storePurchase={storePurchase} />
+            </>
+          )
+        }
+      />
+    </Screen>
+  )
+}
