@@ -9,6 +9,7 @@ import { seedDirectory } from './directory'
 import { seedUnitStatuses } from './office'
 import { createSeed, MINUTES_PER_DAY, type Seed } from './seed'
 import { seedPlannedChanges } from './plannedChanges'
+import { seedNotifications } from './notifications'
 import { seedNotices } from './notices'
 import { seedRequests } from './requests'
 import { seedRooms } from './rooms'
@@ -27,7 +28,8 @@ const ACTIVITY_SEEDERS: ((seed: Seed) => Promise<void>)[] = [
   seedVisits,
   seedAmenities,
   seedMemberships,
-  seedInvoices
+  seedInvoices,
+  seedNotifications
 ]
 
 /** Adds history, dated from the clock's current time, to the directory of the demo tower. */
