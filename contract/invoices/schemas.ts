@@ -30,6 +30,7 @@ export const invoiceErrors = defineErrors({
     409,
     "Add the company's legal name and billing address before issuing"
   ],
+  drafts_outdated: [409, 'The drafts have changed since the run; review them and issue again'],
   invoice_not_issued: [409, 'This invoice is still a draft'],
   invoice_credited: [409, 'A credit note has cancelled this invoice'],
   invoice_number_taken: [409, 'An invoice with this number exists'],

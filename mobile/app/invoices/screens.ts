@@ -1,5 +1,74 @@
+import { type DocumentKind, INVOICE_READER_ROLES } from '@oriel/contract/invoices/schemas'
+
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
-export type InvoiceParamList = Record<never, undefined>
+export type InvoiceParamList = {
+  /** In a wide window, `invoiceId` is the invoice beside the list. */
+  Invoices: { invoiceId?: string } | undefined
+  Billing: { invoiceId?: string } | undefined
+  Invoice: { invoiceId: string }
+  InvoiceDocument: { invoiceId: string; kind?: DocumentKind }
+  BillingRun: { month?: string; invoiceId?: string } | undefined
+  BillingAccounts: undefined
+  CompanyCharges: { companyId: string }
+  ExternalInvoice: undefined
+}
 
-export const invoiceScreens: ScreenDefinitions<InvoiceParamList> = {}
+const READER_SCREEN = { tab: 'More', roles: INVOICE_READER_ROLES } as const
+const MANAGEMENT_SCREEN = { tab: 'More', roles: ['management'] } as const
+
+export const invoiceScreens: ScreenDefinitions<InvoiceParamList> = {
+  Invoices: {
+    path: 'invoices',
+    tab: 'More',
+    roles: ['admin'],
+    menuEntry: {
+      menu: 'company',
+      icon: 'document-text-outline',
+      title: 'invoices.title',
+      subtitle: 'invoices.menuSubtitle'
+    },
+    load: () => import('./InvoicesScreen')
+  },
+  Billing: {
+    ...MANAGEMENT_SCREEN,
+    path: 'billing',
+    menuEntry: {
+      menu: 'building',
+      icon: 'wallet-outline',
+      title: 'invoices.billing.title',
+      subtitle: 'invoices.billing.menuSubtitle'
+    },
+    load: () => import('./InvoicesScreen')
+  },
+  Invoice: {
+    ...READER_SCREEN,
+    path: 'invoices/:invoiceId',
+    load: () => import('./InvoicesScreen')
+  },
+  InvoiceDocument: {
+    ...READER_SCREEN,
+    path: 'invoices/:invoiceId/document',
+    load: () => import('./InvoiceDocumentScreen')
+  },
+  BillingRun: {
+    ...MANAGEMENT_SCREEN,
+    path: 'billing/run',
+    load: () => import('./BillingRunScreen')
+  },
+  BillingAccounts: {
+    ...MANAGEMENT_SCREEN,
+    path: 'billing/charges',
+    load: () => import('./BillingAccountsScreen')
+  },
+  CompanyCharges: {
+    ...MANAGEMENT_SCREEN,
+    path: 'billing/charges/:companyId',
+    load: () => import('./CompanyChargesScreen')
+  },
+  ExternalInvoice: {
+    ...MANAGEMENT_SCREEN,
+    path: 'billing/external',
+    load: () => import('./ExternalInvoiceScreen')
+  }
+}

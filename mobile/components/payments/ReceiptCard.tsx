@@ -1,5 +1,4 @@
 import type { Payment } from '@oriel/contract/payments/schemas'
-import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,14 +10,11 @@ import { Text } from '@/components/common/Text'
 import { PAYMENT_STATUS_STYLES } from '@/constants/payments'
 import { TONE_STYLES } from '@/constants/theme'
 import { useFormatter, useTower } from '@/hooks/tower'
+import { getPaymentMethodLabel } from '@/lib/invoiceText'
 
 import { ValueRow } from './ValueRow'
 
 type Props = { payment: Payment }
-
-export function getPaymentMethodLabel(t: TFunction, { method, cardLast4 }: Payment): string {
-  return cardLast4 ? t('payments.cardEnding', { cardLast4 }) : t(`payments.methods.${method}`)
-}
 
 export function ReceiptCard({ payment }: Props): ReactNode {
   const { t } = useTranslation()

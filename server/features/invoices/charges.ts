@@ -34,7 +34,7 @@ import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
 import { getTower } from '../tower/tower'
 import { chargeKindOrder } from './billableItems'
 import { runBillingTransaction } from './billingTransaction'
-import { refreshCompanyDrafts } from './drafts'
+import { refreshDrafts } from './drafts'
 import { getToday, isIssuedInvoice } from './invoices'
 
 /** An invoiced one-off leaves the list after this many days, which keeps the list short. */
@@ -136,7 +136,7 @@ async function recordChargeChange(
     entityId: charge.id,
     label: charge.description
   })
-  await refreshCompanyDrafts(context, viewer, charge.companyId)
+  await refreshDrafts(context, viewer, eq(invoices.companyId, charge.companyId))
 }
 
 export function createCharge(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { isDeepStrictEqual } from 'node:util'
 
 import { assertNoFieldErrors } from '@oriel/contract/errors'
 import {
@@ -8,9 +9,10 @@ import {
   getMonthRange
 } from '@oriel/contract/invoices/rules'
 import { addDays, getLocalDate } from '@oriel/contract/time'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, type SQL, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
+import { isAnyId } from '../../db/queries'
 import { billedItems, invoices } from '../../db/schema/invoices'
 import type { Viewer } from '../../lib/viewer'
 import { getTower } from '../tower/tower'
@@ -18,8 +20,8 @@ import { type BillableItem, listBillableItems } from './billableItems'
 import { runBillingTransaction } from './billingTransaction'
 import { getToday, isDraftInvoice, listDrafts } from './invoices'
 
-/** One company's draft of `month` or, without `companyId`, every company's. */
-type DraftScope = { month: string; companyId?: string }
+/** The drafts of `month` for some companies or, without `companyIds`, for all. */
+type DraftScope = { month: string; companyIds?: string[] }
 
 /** The dates of an invoice that is issued now. */
 export async function getIssueDates(
@@ -33,7 +35,7 @@ export async function getIssueDates(
 /** Also releases the drafts' billed items. Returns the deleted ids by company id. */
 async function deleteDrafts(
   { database }: Context,
-  { month, companyId }: DraftScope
+  { month, companyIds }: DraftScope
 ): Promise<Map<string, string>> {
   const rows = await database
     .delete(invoices)
@@ -41,7 +43,7 @@ async function deleteDrafts(
       and(
         isDraftInvoice,
         eq(invoices.periodStart, getMonthRange(month).startDate),
-        companyId ? eq(invoices.companyId, companyId) : undefined
+        companyIds && isAnyId(invoices.companyId, companyIds)
       )
     )
     .returning({ id: invoices.id, companyId: invoices.companyId })
@@ -62,7 +64,7 @@ function groupByCompany(items: BillableItem[]): [companyId: string, items: Billa
 async function rebuildDrafts(context: Context, viewer: Viewer, scope: DraftScope): Promise<number> {
   const previousIds = await deleteDrafts(context, scope)
   const drafts = groupByCompany(await listBillableItems(context, scope.month))
-    .filter(([companyId]) => !scope.companyId || companyId === scope.companyId)
+    .filter(([companyId]) => scope.companyIds?.includes(companyId) ?? true)
     .map(([companyId, items]) => ({
       id: previousIds.get(companyId) ?? randomUUID(),
       companyId,
@@ -97,15 +99,21 @@ async function rebuildDrafts(context: Context, viewer: Viewer, scope: DraftScope
   return drafts.length
 }
 
-/** Brings a company's existing drafts up to date. Call it in a billing transaction. */
-export async function refreshCompanyDrafts(
+/** Rebuilds the drafts that match `filter`, in a billing transaction. Returns true if any changed. */
+export async function refreshDrafts(
   context: Context,
   viewer: Viewer,
-  companyId: string
-): Promise<void> {
-  for (const draft of await listDrafts(context, viewer, eq(invoices.companyId, companyId))) {
-    await rebuildDrafts(context, viewer, { month: getMonth(draft.periodStart), companyId })
+  filter: SQL
+): Promise<boolean> {
+  const before = await listDrafts(context, viewer, filter)
+  for (const periodStart of new Set(before.map((draft) => draft.periodStart))) {
+    const companyIds = before
+      .filter((draft) => draft.periodStart === periodStart)
+      .map(({ companyId }) => companyId)
+    await rebuildDrafts(context, viewer, { month: getMonth(periodStart), companyIds })
   }
+  const after = await listDrafts(context, viewer, filter)
+  return before.some(({ lines }, index) => !isDeepStrictEqual(lines, after[index]?.lines))
 }
 
 export function runBilling(
@@ -120,6 +128,10 @@ export function runBilling(
   })
 }
 
-export async function discardDrafts(context: Context, scope: DraftScope): Promise<void> {
+export async function discardDrafts(
+  context: Context,
+  { month, companyId }: { month: string; companyId?: string }
+): Promise<void> {
+  const scope = { month, companyIds: companyId ? [companyId] : undefined }
   await runBillingTransaction(context, (context) => deleteDrafts(context, scope))
 }

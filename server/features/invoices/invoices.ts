@@ -111,7 +111,7 @@ export function listDrafts(
 ): Promise<InvoiceRecord[]> {
   return selectInvoices(context, viewer, {
     filter: and(isDraftInvoice, filter),
-    orderBy: [asc(invoices.periodStart), asc(companies.name)]
+    orderBy: [asc(invoices.periodStart), asc(companies.name), asc(invoices.id)]
   })
 }
 

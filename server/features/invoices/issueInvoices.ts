@@ -16,7 +16,7 @@ import type { Viewer } from '../../lib/viewer'
 import { recordAuditEntry } from '../audit/recordAuditEntry'
 import { notifyAdmins, publishInvoiceUpdated } from './announcements'
 import { runBillingTransaction } from './billingTransaction'
-import { getIssueDates, refreshCompanyDrafts } from './drafts'
+import { getIssueDates, refreshDrafts } from './drafts'
 import { getInvoiceDetail, getToday, type InvoiceRow, listDrafts } from './invoices'
 import { mailInvoiceJob } from './mailInvoice'
 import { allocateInvoiceNumber, isNumberTaken } from './numbers'
@@ -40,13 +40,19 @@ async function announceIssue(context: Context, viewer: Viewer, invoice: InvoiceR
 }
 
 /** Ids that are already issued are skipped, so a retry is safe. */
-export function issueDrafts(
+export async function issueDrafts(
   context: Context,
   viewer: Viewer,
   ids: string[]
 ): Promise<{ issuedCount: number }> {
+  const isSelected = isAnyId(invoices.id, ids)
+  // A membership can change after the run. The refresh commits, so that it can be reviewed.
+  const wasOutdated = await runBillingTransaction(context, (context) =>
+    refreshDrafts(context, viewer, isSelected)
+  )
+  if (wasOutdated) throw new ApiError(invoiceErrors.drafts_outdated)
+
   return runBillingTransaction(context, async (context) => {
-    const isSelected = isAnyId(invoices.id, ids)
     if ((await context.database.$count(invoices, isSelected)) < new Set(ids).size) {
       throw new ApiError(commonErrors.not_found)
     }
@@ -120,7 +126,7 @@ export function createExternalInvoice(
       })
       .returning()
     await database.insert(invoiceDocuments).values({ invoiceId: id, kind: 'invoice', content })
-    await refreshCompanyDrafts(context, viewer, input.companyId)
+    await refreshDrafts(context, viewer, eq(invoices.companyId, input.companyId))
     await announceIssue(context, viewer, getSingleRow(rows))
     return getInvoiceDetail(context, viewer, id)
   })

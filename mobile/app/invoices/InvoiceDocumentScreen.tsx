@@ -1,0 +1,41 @@
+import type { DocumentKind } from '@oriel/contract/invoices/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { QueryView } from '@/components/common/QueryView'
+import { Screen } from '@/components/common/Screen'
+import { DocumentActions } from '@/components/invoices/DocumentActions'
+import { InvoicePdf } from '@/components/invoices/InvoicePdf'
+import { useInvoice } from '@/hooks/invoices'
+import { useBottomInset } from '@/hooks/navigation'
+import { getInvoiceTitle } from '@/lib/invoiceText'
+
+type Props = { invoiceId: string; kind?: DocumentKind }
+
+export default function InvoiceDocumentScreen({ invoiceId, kind = 'invoice' }: Props): ReactNode {
+  const { t } = useTranslation()
+  const query = useInvoice(invoiceId)
+  const paddingBottom = useBottomInset()
+  return (
+    <QueryView
+      query={query}
+      renderFallback={(state) => <Screen title={t('invoices.invoice')}>{state}</Screen>}>
+      {(invoice) => (
+        <Screen
+          title={
+            kind === 'credit_note' && invoice.creditNote
+              ? t('invoices.creditNoteNumber', { number: invoice.creditNote.number })
+              : getInvoiceTitle(t, invoice)
+          }
+          actions={<DocumentActions invoice={invoice} kind={kind} />}
+          query={query}
+          scrolls={false}>
+          <View className="flex-1" style={{ paddingBottom }}>
+            <InvoicePdf invoice={invoice} kind={kind} />
+          </View>
+        </Screen>
+      )}
+    </QueryView>
+  )
+}

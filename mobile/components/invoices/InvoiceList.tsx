@@ -1,0 +1,80 @@
+import type { Invoice } from '@oriel/contract/invoices/schemas'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { EmptyState } from '@/components/common/EmptyState'
+import { QueryView } from '@/components/common/QueryView'
+import { Text } from '@/components/common/Text'
+import { VirtualList } from '@/components/common/VirtualList'
+import type { useInvoices } from '@/hooks/invoices'
+import { useAccessRole } from '@/hooks/session'
+import { useFormatter } from '@/hooks/tower'
+import { formatMonth } from '@/lib/invoiceText'
+
+import { InvoiceRow, InvoiceRowDivider } from './InvoiceRow'
+import type { InvoiceSelection } from './InvoiceSplitView'
+
+type Props = InvoiceSelection & {
+  query: ReturnType<typeof useInvoices>
+  header: ReactElement
+  isFiltered: boolean
+}
+
+/** An admin's rows are months, grouped by year. Management's are companies, grouped by month. */
+export function InvoiceList({ query, header, isFiltered, selectedId, onSelect }: Props): ReactNode {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const isManagement = useAccessRole() === 'management'
+  const invoices = query.data ?? []
+
+  function getGroupTitle({ periodStart }: Invoice): string {
+    return isManagement ? formatMonth(formatter, periodStart) : periodStart.slice(0, 4)
+  }
+
+  function renderInvoice(invoice: Invoice, index: number): ReactElement {
+    const previous = invoices[index - 1]
+    const monthName = formatter.formatDateParts(invoice.periodStart, { month: 'long' })
+    return (
+      <>
+        {previous && getGroupTitle(previous) === getGroupTitle(invoice) ? (
+          <InvoiceRowDivider />
+        ) : (
+          <Text role="heading" aria-level={2} variant="section" className="px-5 pb-1 pt-3">
+            {getGroupTitle(invoice)}
+          </Text>
+        )}
+        <InvoiceRow
+          invoice={invoice}
+          title={isManagement ? invoice.companyName : monthName}
+          isSelected={invoice.id === selectedId}
+          onPress={() => onSelect(invoice.id)}
+        />
+      </>
+    )
+  }
+
+  return (
+    <VirtualList
+      // The header holds the filters, so it stays while the rows load or fail.
+      query={{ ...query, data: invoices }}
+      header={header}
+      separator={null}
+      isPadded={false}
+      renderItem={renderInvoice}
+      empty={
+        <View className="px-5 pt-3">
+          <QueryView query={query}>
+            {() => (
+              <EmptyState
+                icon="document-text-outline"
+                title={t(isFiltered ? 'invoices.list.noMatchTitle' : 'invoices.list.emptyTitle')}
+                body={t(isFiltered ? 'invoices.list.noMatchBody' : 'invoices.list.emptyBody')}
+              />
+            )}
+          </QueryView>
+        </View>
+      }
+    />
+  )
+}

@@ -1,0 +1,62 @@
+import type { InvoiceDetail } from '@oriel/contract/invoices/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { QueryView } from '@/components/common/QueryView'
+import { Screen } from '@/components/common/Screen'
+import { Skeleton } from '@/components/common/Skeleton'
+import { CardPaymentActions } from '@/components/payments/CardPaymentActions'
+import { useInvoice, usePayInvoice } from '@/hooks/invoices'
+import { useCardPayment } from '@/hooks/payments'
+import { useAccessRole } from '@/hooks/session'
+import { useIsWideLayout } from '@/hooks/theme'
+import { getInvoiceTitle } from '@/lib/invoiceText'
+
+import { DocumentActions } from './DocumentActions'
+import { InvoiceSections } from './InvoiceSections'
+import { IssueDraftsButton } from './IssueDraftsButton'
+import { RecordTransferButton } from './ManagementActions'
+
+type Props = { invoiceId: string }
+
+export default function InvoicePane({ invoiceId }: Props): ReactNode {
+  const { t } = useTranslation()
+  const isManagement = useAccessRole() === 'management'
+  const query = useInvoice(invoiceId)
+  const payInvoice = usePayInvoice()
+  const cardPayment = useCardPayment({
+    latestPayment: query.data?.payments.find(({ method }) => method === 'card'),
+    startPayment: () => payInvoice.mutateAsync({ params: { id: invoiceId } })
+  })
+  const screenProps = { variant: useIsWideLayout() ? 'pane' : 'bar', width: 'wide', query } as const
+
+  function renderFooter(invoice: InvoiceDetail): ReactNode {
+    if (invoice.status === 'draft') return <IssueDraftsButton drafts={[invoice]} />
+    if (invoice.balanceCents === 0) return undefined
+    if (isManagement) return <RecordTransferButton invoice={invoice} variant="primary" />
+    if (!invoice.acceptsCards) return undefined
+    return <CardPaymentActions cardPayment={cardPayment} amountCents={invoice.balanceCents} />
+  }
+
+  return (
+    <QueryView
+      query={query}
+      skeleton={<Skeleton hasHero />}
+      renderFallback={(state) => (
+        <Screen {...screenProps} title={t('invoices.invoice')}>
+          {state}
+        </Screen>
+      )}>
+      {(invoice) => (
+        <Screen
+          {...screenProps}
+          title={getInvoiceTitle(t, invoice)}
+          subtitle={isManagement ? invoice.companyName : undefined}
+          actions={<DocumentActions invoice={invoice} kind="invoice" />}
+          footer={renderFooter(invoice)}>
+          <InvoiceSections invoice={invoice} />
+        </Screen>
+      )}
+    </QueryView>
+  )
+}

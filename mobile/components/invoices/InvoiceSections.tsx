@@ -1,0 +1,55 @@
+import type { InvoiceDetail } from '@oriel/contract/invoices/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+
+import { Button } from '@/components/common/Button'
+import { Columns } from '@/components/common/Columns'
+import { useOpenDeskChat } from '@/hooks/chat/conversations'
+import { useAccessRole } from '@/hooks/session'
+
+import { BankDetailsSection } from './BankDetailsSection'
+import { DocumentPreview } from './DocumentPreview'
+import { InvoiceOverview } from './InvoiceOverview'
+import { LinesSection } from './LinesSection'
+import { ManagementLinks } from './ManagementActions'
+import { PaymentsSection } from './PaymentsSection'
+
+type Props = { invoice: InvoiceDetail }
+
+/** From this window width, the pane beside the side rail and the list holds two columns. */
+const TWO_COLUMN_MIN_WIDTH = 1280
+
+function AskButton({ invoice }: Props): ReactNode {
+  const { t } = useTranslation()
+  const openDeskChat = useOpenDeskChat()
+  return (
+    <Button
+      label={t('invoices.detail.ask')}
+      icon="chatbubbles-outline"
+      variant="secondary"
+      onPress={() => openDeskChat('management', { type: 'invoice', id: invoice.id })}
+    />
+  )
+}
+
+export function InvoiceSections({ invoice }: Props): ReactNode {
+  const isManagement = useAccessRole() === 'management'
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH
+  const preview = <DocumentPreview invoice={invoice} />
+  const bankDetails = !isManagement && invoice.balanceCents > 0 && (
+    <BankDetailsSection invoice={invoice} />
+  )
+  const sections = (
+    <>
+      <InvoiceOverview invoice={invoice} />
+      {!invoice.acceptsCards && bankDetails}
+      <PaymentsSection invoice={invoice} />
+      {!hasTwoColumns && preview}
+      <LinesSection lines={invoice.lines} />
+      {invoice.acceptsCards && bankDetails}
+      {isManagement ? <ManagementLinks invoice={invoice} /> : <AskButton invoice={invoice} />}
+    </>
+  )
+  return hasTwoColumns ? <Columns first={sections} second={preview} /> : sections
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { EmptyState } from '@/components/common/EmptyState'
+import { SplitView } from '@/components/common/SplitView'
+import { createLazyComponent } from '@/components/shell/createLazyComponent'
+import { useAppNavigation } from '@/hooks/navigation'
+import { useIsWideLayout } from '@/hooks/theme'
+
+export type InvoiceSelection = { selectedId: string | undefined; onSelect: (id: string) => void }
+
+type Props = {
+  /** The invoice in the screen's address. */
+  invoiceId: string | undefined
+  /** Shown beside the list in a wide window while the address names no invoice. */
+  defaultId: string | undefined
+  renderList: (selection: InvoiceSelection) => ReactNode
+}
+
+const InvoicePane = createLazyComponent(() => import('./InvoicePane'))
+
+export function InvoiceSplitView({ invoiceId, defaultId, renderList }: Props): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const isWide = useIsWideLayout()
+  const selectedId = invoiceId ?? (isWide ? defaultId : undefined)
+
+  function selectInvoice(id: string): void {
+    if (isWide) navigation.setParams({ invoiceId: id })
+    else navigation.navigate('Invoice', { invoiceId: id })
+  }
+
+  return (
+    <SplitView
+      primary={invoiceId ? 'detail' : 'list'}
+      list={renderList({ selectedId, onSelect: selectInvoice })}
+      detail={
+        selectedId ? (
+          <InvoicePane key={selectedId} invoiceId={selectedId} />
+        ) : (
+          <EmptyState
+            icon="document-text-outline"
+            title={t('invoices.list.selectTitle')}
+            body={t('invoices.list.selectBody')}
+          />
+        )
+      }
+    />
+  )
+}
