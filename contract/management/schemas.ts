@@ -42,7 +42,12 @@ export const accessRuleSchema = dailyHoursSchema.extend({
 })
 export type AccessRule = z.infer<typeof accessRuleSchema>
 
-export const accessRuleParamsSchema = idParamsSchema.extend({ zone: z.enum(ACCESS_ZONES) })
+/** The zones that management sets. Gym access follows from a membership. */
+const ruleZoneSchema = z.enum(ACCESS_ZONES).exclude(['gym'])
+export const RULE_ZONES = ruleZoneSchema.options
+export type RuleZone = z.infer<typeof ruleZoneSchema>
+
+export const accessRuleParamsSchema = idParamsSchema.extend({ zone: ruleZoneSchema })
 
 /** The defaults grant access all day. */
 export const accessRuleInputSchema = z.object({

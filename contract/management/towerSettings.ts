@@ -72,7 +72,17 @@ export type TowerSettings = z.infer<typeof towerSettingsSchema>
 export const timeZoneSchema = z.object({ id: z.string() })
 export type TimeZone = z.infer<typeof timeZoneSchema>
 
-export const SETUP_STEPS = ['tower', 'billing', 'companies', 'units', 'people', 'staff'] as const
+export const SETUP_STEPS = [
+  'tower',
+  'billing',
+  'companies',
+  'units',
+  'people',
+  'staff',
+  'rooms',
+  'amenities',
+  'plans'
+] as const
 export type SetupStep = (typeof SETUP_STEPS)[number]
 
 /** Maps each step to whether it is complete. */

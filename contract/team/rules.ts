@@ -1,6 +1,6 @@
 import type { AccessRole, UserRole } from '../roles'
 import type { FieldErrors } from '../validation'
-import type { NewUser, User } from './schemas'
+import type { Holdings, NewUser, User } from './schemas'
 
 /** The roles that each caller can give to a new user. */
 export const ASSIGNABLE_ROLES: Record<AccessRole, readonly UserRole[]> = {
@@ -28,4 +28,9 @@ export function validateUserRole({
 /** An admin can correct a typing error, but cannot take over an account that is in use. */
 export function canChangeEmail(editorRole: AccessRole, user: Pick<User, 'emailVerified'>): boolean {
   return editorRole === 'management' || !user.emailVerified
+}
+
+/** A membership is personal, so it ends even if the leaver has a successor. */
+export function hasTransferableHoldings({ bookings, visits, requests }: Holdings): boolean {
+  return bookings + visits + requests > 0
 }

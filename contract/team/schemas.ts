@@ -47,9 +47,9 @@ export const userFilterSchema = z.object({
 })
 export type UserFilter = z.infer<typeof userFilterSchema>
 
-export const userFieldsSchema = z.object({
-  name: requiredTextSchema(80),
-  email: emailSchema,
+export const userIdentitySchema = z.object({ name: requiredTextSchema(80), email: emailSchema })
+
+const userFieldsSchema = userIdentitySchema.extend({
   role: z.enum(USER_ROLES),
   staffDesk: deskSchema.nullable()
 })

@@ -1,16 +1,19 @@
 import { managementRoutes } from '@oriel/contract/management/routes'
-import type { ArchivedUnit, Company } from '@oriel/contract/management/schemas'
+import type { AccessRule, ArchivedUnit, Company } from '@oriel/contract/management/schemas'
 import type { SetupProgress, TimeZone } from '@oriel/contract/management/towerSettings'
 import { officeRoutes } from '@oriel/contract/office/routes'
 import { teamRoutes } from '@oriel/contract/team/routes'
 import { towerRoutes } from '@oriel/contract/tower/routes'
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
 
 import { DIRECTORY_QUERIES } from '@/lib/events/management'
+import { showSuccessToast } from '@/lib/toast'
 
 import {
   type ListQuery,
+  type MutationCallbacks,
   type RouteMutation,
   type RouteMutationCallbacks,
   type RouteQuery,
@@ -18,7 +21,9 @@ import {
   useRouteMutation,
   useRouteQuery
 } from './api'
-import { useAccessRole } from './session'
+import { useAppNavigation } from './navigation'
+import { useAccessRole, useCurrentUser } from './session'
+import { useFormatter } from './tower'
 
 type Routes = typeof managementRoutes
 
@@ -48,6 +53,12 @@ export function useCompany(id: string): RouteQuery<Routes['getCompany']> {
   return useRouteQuery(managementRoutes.getCompany, { params: { id } })
 }
 
+export function useOwnCompany(): RouteQuery<Routes['getCompany']> {
+  const { companyId, role } = useCurrentUser()
+  if (!companyId) throw new Error(`companyId is null for role "${role}"`)
+  return useCompany(companyId)
+}
+
 export function useArchivedUnits(): ListQuery<ArchivedUnit> {
   return useRouteList(managementRoutes.listArchivedUnits, {})
 }
@@ -71,4 +82,30 @@ export function useManagementMutation<Name extends keyof Routes>(
   callbacks?: RouteMutationCallbacks<Routes[Name]>
 ): RouteMutation<Routes[Name]> {
   return useRouteMutation(managementRoutes[name], { ...callbacks, invalidates: MANAGED_QUERIES })
+}
+
+/** The callbacks of a mutation that saves `form`. `onSaved` defaults to going back. */
+export function useSaveCallbacks(
+  form: { showServerErrors: (error: Error) => boolean; clearDraft: () => void },
+  onSaved?: () => void
+): MutationCallbacks<unknown, unknown> {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  return {
+    onError: form.showServerErrors,
+    onSuccess() {
+      form.clearDraft()
+      if (onSaved) onSaved()
+      else navigation.goBack()
+      showSuccessToast(t('common.saved'))
+    }
+  }
+}
+
+/** Returns a function that formats a rule's hours. A missing rule grants no access. */
+export function useAccessRuleFormatter(): (rule: AccessRule | undefined) => string {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  return (rule) =>
+    rule?.isGranted ? formatter.formatHours(rule) : t('management.access.modes.none')
 }

@@ -1,5 +1,83 @@
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
-export type ManagementParamList = Record<never, undefined>
+export type ManagementParamList = {
+  TowerSettings: undefined
+  TowerDetails: undefined
+  TowerBilling: undefined
+  /** `companyId` is the company that a wide window shows beside the list. */
+  Companies: { companyId?: string } | undefined
+  Company: { companyId: string }
+  CompanyForm: { companyId?: string } | undefined
+  MoveOut: { companyId: string }
+  ManageUnits: undefined
+  /** `companyId` preselects the tenant. */
+  UnitForm: { unitId?: string; companyId?: string } | undefined
+}
 
-export const managementScreens: ScreenDefinitions<ManagementParamList> = {}
+const MANAGEMENT_ONLY = { tab: 'More', roles: ['management'] } as const
+
+export const managementScreens: ScreenDefinitions<ManagementParamList> = {
+  TowerSettings: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/tower',
+    menuEntry: {
+      menu: 'building',
+      icon: 'business-outline',
+      title: 'management.tower.title',
+      subtitle: 'management.tower.menu'
+    },
+    load: () => import('./TowerSettingsScreen')
+  },
+  TowerDetails: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/tower/details',
+    load: () => import('./TowerDetailsScreen')
+  },
+  TowerBilling: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/tower/billing',
+    load: () => import('./TowerBillingScreen')
+  },
+  Companies: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/companies',
+    menuEntry: {
+      menu: 'building',
+      icon: 'briefcase-outline',
+      title: 'management.companies.title',
+      subtitle: 'management.companies.menu'
+    },
+    load: () => import('./CompaniesScreen')
+  },
+  Company: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/companies/:companyId',
+    load: () => import('./CompanyScreen')
+  },
+  CompanyForm: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/edit-company',
+    load: () => import('./CompanyFormScreen')
+  },
+  MoveOut: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/companies/:companyId/move-out',
+    load: () => import('./MoveOutScreen')
+  },
+  ManageUnits: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/units',
+    menuEntry: {
+      menu: 'building',
+      icon: 'key-outline',
+      title: 'management.units.title',
+      subtitle: 'management.units.menu'
+    },
+    load: () => import('./ManageUnitsScreen')
+  },
+  UnitForm: {
+    ...MANAGEMENT_ONLY,
+    path: 'manage/edit-unit',
+    load: () => import('./UnitFormScreen')
+  }
+}

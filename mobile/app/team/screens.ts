@@ -1,5 +1,72 @@
+import { ALL_ROLES, STAFF_ROLES } from '@oriel/contract/roles'
+import { USER_CREATOR_ROLES, type UserGroup } from '@oriel/contract/team/schemas'
+
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
-export type TeamParamList = Record<never, undefined>
+export type TeamParamList = {
+  /** `userId` is the person whom a wide window shows beside the list. */
+  Team: { userId?: string } | undefined
+  People: { userId?: string; companyId?: string; group?: UserGroup } | undefined
+  Person: { userId: string }
+  AddPerson: { companyId?: string; group?: UserGroup } | undefined
+  OwnCompany: undefined
+  OwnData: undefined
+}
 
-export const teamScreens: ScreenDefinitions<TeamParamList> = {}
+export const teamScreens: ScreenDefinitions<TeamParamList> = {
+  Team: {
+    path: 'team',
+    tab: 'More',
+    roles: ['admin'],
+    menuEntry: {
+      menu: 'company',
+      icon: 'people-outline',
+      title: 'team.title',
+      subtitle: 'team.menu'
+    },
+    load: () => import('./PeopleScreen')
+  },
+  People: {
+    path: 'people',
+    tab: 'More',
+    roles: STAFF_ROLES,
+    menuEntry: {
+      menu: 'building',
+      icon: 'people-outline',
+      title: 'team.people.title',
+      subtitle: 'team.people.menu'
+    },
+    load: () => import('./PeopleScreen')
+  },
+  Person: {
+    path: 'people/:userId',
+    tab: 'More',
+    roles: ['admin', ...STAFF_ROLES],
+    load: () => import('./PersonScreen')
+  },
+  AddPerson: {
+    path: 'add-person',
+    tab: 'More',
+    roles: USER_CREATOR_ROLES,
+    load: () => import('./AddPersonScreen')
+  },
+  OwnCompany: {
+    path: 'company',
+    tab: 'More',
+    roles: ['admin'],
+    menuEntry: {
+      menu: 'company',
+      icon: 'car-outline',
+      title: 'team.company.title',
+      subtitle: 'team.company.menu'
+    },
+    load: () => import('./OwnCompanyScreen')
+  },
+  OwnData: {
+    path: 'my-data',
+    tab: 'More',
+    roles: ALL_ROLES,
+    menuEntry: { menu: 'account', icon: 'download-outline', title: 'team.ownData.title' },
+    load: () => import('./OwnDataScreen')
+  }
+}

@@ -1,14 +1,9 @@
-import { ApiError, commonErrors, type ErrorDefinition } from '@oriel/contract/errors'
-import { and, eq } from 'drizzle-orm'
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
+import { ApiError, type ErrorDefinition } from '@oriel/contract/errors'
 
 import type { Context } from '../../context'
 import { isConstraintViolation } from '../../db/errors'
-import { acquireTransactionLock } from '../../db/queries'
-import { auditEntries } from '../../db/schema/audit'
 import { publishEvent } from '../../lib/realtime/publish'
 import type { Topic } from '../../lib/realtime/topics'
-import type { Viewer } from '../../lib/viewer'
 
 export type UniqueField = { constraintName: string; field: string; error: ErrorDefinition }
 
@@ -38,22 +33,4 @@ export async function publishOfficeChange(
   const topics: Topic[] = ['staff', ...companyTopics]
   await publishEvent(database, topics, { type: 'office.updated' })
   await publishEvent(database, topics, { type: 'directory.updated' })
-}
-
-/** `isCreateRetry` for a table without `createdBy`. The audit log names the row's creator. */
-export async function isAuditedCreateRetry(
-  { database }: Context,
-  viewer: Viewer,
-  table: PgTable & { id: PgColumn },
-  id: string
-): Promise<boolean> {
-  await acquireTransactionLock(database, `create:${id}`)
-  if ((await database.$count(table, eq(table.id, id))) === 0) return false
-  const isCreatedByViewer = and(
-    eq(auditEntries.entityId, id),
-    eq(auditEntries.action, 'created'),
-    eq(auditEntries.actorId, viewer.userId)
-  )
-  if ((await database.$count(auditEntries, isCreatedByViewer)) > 0) return true
-  throw new ApiError(commonErrors.id_conflict)
 }

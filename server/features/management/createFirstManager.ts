@@ -1,4 +1,4 @@
-import { userFieldsSchema } from '@oriel/contract/team/schemas'
+import { userIdentitySchema } from '@oriel/contract/team/schemas'
 import { and, eq, isNull } from 'drizzle-orm'
 
 import type { Context } from '../../context'
@@ -14,7 +14,7 @@ export type FirstManager = ManagerInput & { id: string }
 const managerColumns = { id: users.id, name: users.name, email: users.email }
 
 function parseManagerInput(input: ManagerInput): ManagerInput {
-  const result = userFieldsSchema.pick({ name: true, email: true }).safeParse(input)
+  const result = userIdentitySchema.safeParse(input)
   if (result.success) return result.data
   const fields = new Set(result.error.issues.map(({ path }) => String(path[0])))
   throw new StartupError(`Missing or invalid: ${[...fields].join(', ')}.`)

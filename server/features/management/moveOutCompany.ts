@@ -5,11 +5,13 @@ import { getLocalDate } from '@oriel/contract/time'
 import { eq } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
+import { isAnyId } from '../../db/queries'
 import { accessRules, parkingEntitlements, units } from '../../db/schema/office'
 import { companies, users } from '../../db/schema/people'
 import type { Viewer } from '../../lib/viewer'
 import { recordAuditEntry } from '../audit/recordAuditEntry'
 import { closeCompanyBilling } from '../invoices/closeCompanyBilling'
+import { lockUnits, type UnitRow } from '../office/unitRows'
 import { listActiveUserIds } from '../people/people'
 import { deactivateUsers } from '../team/leavers'
 import { publishTeamChange } from '../team/users'
@@ -18,25 +20,18 @@ import { publishOfficeChange } from './changes'
 import { getCompany, lockCompany } from './companies'
 import { resetUnitTenancy } from './tenancy'
 
-async function getDefaultEndDate(context: Context, companyId: string): Promise<string> {
+async function getDefaultEndDate(context: Context, leasedUnits: UnitRow[]): Promise<string> {
   const { timeZone } = await getTower(context)
-  const leases = await context.database
-    .select({ leaseEnd: units.leaseEnd })
-    .from(units)
-    .where(eq(units.companyId, companyId))
-  return getFinalLeaseEnd(leases, getLocalDate(context.clock.now(), timeZone))
+  return getFinalLeaseEnd(leasedUnits, getLocalDate(context.clock.now(), timeZone))
 }
 
-/** Returns the numbers of the vacated units. */
-async function vacateUnits(context: Context, companyId: string): Promise<string[]> {
-  const vacated = await context.database
+async function vacateUnits(context: Context, leasedUnits: UnitRow[]): Promise<void> {
+  const unitIds = leasedUnits.map(({ id }) => id)
+  await context.database
     .update(units)
     .set({ companyId: null, leaseStart: null, leaseEnd: null })
-    .where(eq(units.companyId, companyId))
-    .returning({ id: units.id, unitNumber: units.unitNumber })
-  const unitIds = vacated.map(({ id }) => id)
-  await resetUnitTenancy(context, unitIds)
-  return vacated.map(({ unitNumber }) => unitNumber)
+    .where(isAnyId(units.id, unitIds))
+  await resetUnitTenancy(context, leasedUnits)
 }
 
 /** Returns the numbers of the released bays. */
@@ -61,11 +56,12 @@ export function moveOutCompany(
     if (!company) throw new ApiError(commonErrors.not_found)
     if (company.archivedAt) return getCompany(context, viewer, companyId)
 
-    const endDate = input.endDate ?? (await getDefaultEndDate(context, companyId))
+    const leasedUnits = await lockUnits(context, eq(units.companyId, companyId))
+    const endDate = input.endDate ?? (await getDefaultEndDate(context, leasedUnits))
     const userIds = await listActiveUserIds(context, eq(users.companyId, companyId))
     await deactivateUsers(context, viewer, userIds, null)
     await closeCompanyBilling(context, viewer, companyId, endDate)
-    const unitNumbers = await vacateUnits(context, companyId)
+    await vacateUnits(context, leasedUnits)
     const bayNumbers = await releaseParking(context, companyId)
     await database.delete(accessRules).where(eq(accessRules.companyId, companyId))
     await database
@@ -81,7 +77,7 @@ export function moveOutCompany(
       label: company.name,
       changes: {
         endDate: { from: null, to: endDate },
-        unitNumbers: { from: unitNumbers, to: [] },
+        unitNumbers: { from: leasedUnits.map(({ unitNumber }) => unitNumber), to: [] },
         bayNumbers: { from: bayNumbers, to: [] }
       }
     })

@@ -13,17 +13,12 @@ import type { ParkingEntitlement } from '@oriel/contract/office/schemas'
 import { and, eq } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
-import { getRowOrNotFound } from '../../db/queries'
+import { getRowOrNotFound, isCreateRetry } from '../../db/queries'
 import { parkingEntitlements as parking } from '../../db/schema/office'
 import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
 import { getOfficeAccessFilter } from '../office/access'
-import {
-  isAuditedCreateRetry,
-  publishOfficeChange,
-  type UniqueField,
-  writeUniqueField
-} from './changes'
+import { publishOfficeChange, type UniqueField, writeUniqueField } from './changes'
 import { findCompanyName, lockReferencedCompany } from './companies'
 
 const BAY_NUMBER: UniqueField = {
@@ -75,12 +70,15 @@ export function createParking(
 ): Promise<ParkingEntitlement> {
   return runInTransaction(context, async (context) => {
     const { database } = context
-    if (await isAuditedCreateRetry(context, viewer, parking, id)) {
+    if (await isCreateRetry(database, parking, { id, userId: viewer.userId })) {
       return lockParking(context, viewer, id)
     }
     await lockReferencedCompany(context, companyId)
     const entitlement = { id, companyId, ...toValidFields(input) }
-    await writeUniqueField(BAY_NUMBER, database.insert(parking).values(entitlement))
+    await writeUniqueField(
+      BAY_NUMBER,
+      database.insert(parking).values({ ...entitlement, createdBy: viewer.userId })
+    )
     await recordParkingChange(context, viewer, entitlement, { action: 'created' })
     return entitlement
   })

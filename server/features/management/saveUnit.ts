@@ -13,17 +13,13 @@ import type { Unit } from '@oriel/contract/office/schemas'
 import { eq } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
-import { getRowOrNotFound } from '../../db/queries'
+import { getRowOrNotFound, isCreateRetry } from '../../db/queries'
 import { units, verandas } from '../../db/schema/office'
 import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
+import type { UnitRow } from '../office/unitRows'
 import { getUnit } from '../office/units'
-import {
-  isAuditedCreateRetry,
-  publishOfficeChange,
-  type UniqueField,
-  writeUniqueField
-} from './changes'
+import { publishOfficeChange, type UniqueField, writeUniqueField } from './changes'
 import { findCompanyName, lockReferencedCompany } from './companies'
 import { resetUnitTenancy } from './tenancy'
 import { lockFloorCount } from './towerSettings'
@@ -37,10 +33,7 @@ export const UNIT_NUMBER: UniqueField = {
 const NO_LEASE = { leaseStart: null, leaseEnd: null }
 
 /** Locks an active or archived unit. */
-export async function lockUnitRow(
-  { database }: Context,
-  unitId: string
-): Promise<typeof units.$inferSelect> {
+export async function lockUnitRow({ database }: Context, unitId: string): Promise<UnitRow> {
   return getRowOrNotFound(
     await database.select().from(units).where(eq(units.id, unitId)).for('no key update')
   )
@@ -89,14 +82,14 @@ export function createUnit(
 ): Promise<Unit> {
   return runInTransaction(context, async (context) => {
     const { database, clock } = context
-    if (await isAuditedCreateRetry(context, viewer, units, id)) {
+    if (await isCreateRetry(database, units, { id, userId: viewer.userId })) {
       return getUnit(context, viewer, id)
     }
     const company = input.companyId ? await lockReferencedCompany(context, input.companyId) : null
     const fields = company ? input : { ...input, ...NO_LEASE }
     assertNoFieldErrors(validateUnit(fields, await lockFloorCount(context)))
 
-    const row = { ...fields, id, statusUpdatedAt: clock.now() }
+    const row = { ...fields, id, createdBy: viewer.userId, statusUpdatedAt: clock.now() }
     await writeUniqueField(UNIT_NUMBER, database.insert(units).values(row))
     await replaceVerandas(context, id, newVerandas)
     await recordAuditEntry(context, {
@@ -120,7 +113,7 @@ export function updateUnit(
 ): Promise<Unit> {
   return runInTransaction(context, async (context) => {
     if (input.companyId) await lockReferencedCompany(context, input.companyId)
-    await lockUnitRow(context, unitId)
+    const lockedUnit = await lockUnitRow(context, unitId)
     const before = await getUnit(context, viewer, unitId)
     const after = mergeUnitChanges(before, input)
     assertNoFieldErrors(validateUnit(after, await lockFloorCount(context)))
@@ -134,7 +127,7 @@ export function updateUnit(
       context.database.update(units).set(columns).where(eq(units.id, unitId))
     )
     if (changes.verandas) await replaceVerandas(context, unitId, newVerandas)
-    if (after.companyId !== before.companyId) await resetUnitTenancy(context, [unitId])
+    if (after.companyId !== before.companyId) await resetUnitTenancy(context, [lockedUnit])
     await recordAuditEntry(context, {
       actorId: viewer.userId,
       entity: 'unit',

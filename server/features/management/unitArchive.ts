@@ -44,7 +44,7 @@ export function archiveUnit(context: Context, viewer: Viewer, unitId: string): P
     const unit = await lockUnitRow(context, unitId)
     if (unit.archivedAt) return
     if (unit.companyId) throw new ApiError(managementErrors.unit_leased)
-    await resetUnitTenancy(context, [unitId])
+    await resetUnitTenancy(context, [unit])
     await writeArchivedAt(context, viewer, unit, context.clock.now())
   })
 }

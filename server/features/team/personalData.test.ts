@@ -2,7 +2,7 @@ import { managementRoutes } from '@oriel/contract/management/routes'
 import { teamRoutes } from '@oriel/contract/team/routes'
 import { getConversationId, sendMessages } from '@oriel/test/fixtures/chat'
 import { callAsManagement, createCompany, listAuditEntries } from '@oriel/test/fixtures/management'
-import { createUser, deactivateUser, updateUser } from '@oriel/test/fixtures/team'
+import { createHoldings, createUser, deactivateUser, updateUser } from '@oriel/test/fixtures/team'
 import { test } from '@oriel/test/support/serverTest'
 import { sql } from 'drizzle-orm'
 import { expect } from 'vitest'
@@ -49,6 +49,12 @@ test("no table holds any of an erased user's names or addresses", async ({ serve
 
   await deactivateAndErase(server, id)
   expect(await listTablesContaining(server, 'quast')).toEqual([])
+})
+
+test("no feature keeps an erased member's name", async ({ server, member }) => {
+  await createHoldings(server)
+  await deactivateAndErase(server, member.user.id)
+  expect(await listTablesContaining(server, 'Jonas|member@halden')).toEqual([])
 })
 
 test('erasing a former user leaves the new user with the same address', async ({

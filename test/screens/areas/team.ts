@@ -1,3 +1,38 @@
+import { teamRoutes } from '@oriel/contract/team/routes'
+
 import type { ScreenScenario } from '../scenario'
 
-export const teamScenarios: ScreenScenario[] = []
+async function findUserId(client, search: string) {
+  return (await client.listItems(teamRoutes.listUsers, { query: { search } }))[0].id
+}
+
+export const teamScenarios: ScreenScenario[] = [
+  {
+    name: 'team',
+    login: 'admin',
+    path: async (client) => `/team?userId=${await findUserId(client, 'Viktor Horvat')}`,
+    text: 'Aiko Sato'
+  },
+  {
+    name: 'team-people',
+    login: 'management',
+    path: async (client) => `/people?userId=${await findUserId(client, 'Amara Diallo')}`,
+    text: 'Aiko Sato'
+  },
+  {
+    name: 'team-person',
+    login: 'management',
+    path: async (client) => `/people/${await findUserId(client, 'Marta Kowalska')}`,
+    text: 'Remove from the team'
+  },
+  {
+    name: 'team-leaver',
+    login: 'admin',
+    path: async (client) => `/people/${await findUserId(client, 'Jonas Weber')}`,
+    text: 'Rooftop garden',
+    interact: (page, t) => page.getByRole('button', { name: t('team.leaver.open') }).click()
+  },
+  { name: 'team-add-person', login: 'management', path: '/add-person', text: 'Full name' },
+  { name: 'team-own-company', login: 'admin', path: '/company', text: 'Bay B2-14' },
+  { name: 'team-own-data', login: 'member', path: '/my-data', text: 'A copy of your data' }
+]

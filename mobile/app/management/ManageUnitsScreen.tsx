@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/common/Button'
+import { Chip } from '@/components/common/Chip'
+import { ChipRow } from '@/components/common/ChipRow'
+import { EmptyState } from '@/components/common/EmptyState'
+import { Screen } from '@/components/common/Screen'
+import { SearchField } from '@/components/common/SearchField'
+import { VirtualList } from '@/components/common/VirtualList'
+import { ArchivedUnitList } from '@/components/management/ArchivedUnitList'
+import { NoMatchState } from '@/components/management/NoMatchState'
+import { UnitRow } from '@/components/management/UnitRow'
+import { useAppNavigation } from '@/hooks/navigation'
+import { useUnits } from '@/hooks/office'
+import { filterQuery, matchesSearch } from '@/lib/management/search'
+
+const FILTERS = ['all', 'vacant', 'archived'] as const
+
+export default function ManageUnitsScreen(): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const [searchText, setSearchText] = useState('')
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all')
+  const units = filterQuery(
+    useUnits(),
+    ({ unitNumber, companyName }) =>
+      (filter === 'all' || !companyName) && matchesSearch([unitNumber, companyName], searchText)
+  )
+  const emptyState = searchText ? (
+    <NoMatchState />
+  ) : (
+    <EmptyState
+      icon="key-outline"
+      title={t(`management.units.empty.${filter}.title`)}
+      body={t(`management.units.empty.${filter}.body`)}
+    />
+  )
+  return (
+    <Screen
+      title={t('management.units.title')}
+      query={units}
+      scrolls={false}
+      toolbar={
+        <>
+          <SearchField
+            label={t('management.units.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          <ChipRow>
+            {FILTERS.map((name) => (
+              <Chip
+                key={name}
+                label={t(`management.units.filters.${name}`)}
+                isSelected={name === filter}
+                onPress={() => setFilter(name)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+      footer={
+        <Button
+          label={t('management.units.add')}
+          icon="add"
+          onPress={() => navigation.navigate('UnitForm')}
+        />
+      }>
+      {filter === 'archived' ? (
+        <ArchivedUnitList searchText={searchText} empty={emptyState} />
+      ) : (
+        <VirtualList
+          query={units}
+          empty={emptyState}
+          renderItem={(unit) => (
+            <UnitRow
+              unit={unit}
+              title={unit.companyName ?? t('office.vacant')}
+              onPress={() => navigation.navigate('UnitForm', { unitId: unit.id })}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,99 @@
+import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { validateUnit } from '@oriel/contract/management/rules'
+import { MIN_UNIT_LEVEL, unitFieldsSchema } from '@oriel/contract/management/schemas'
+import type { Unit } from '@oriel/contract/office/schemas'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ErrorState } from '@/components/common/ErrorState'
+import { FormTextField } from '@/components/common/FormTextField'
+import { Screen } from '@/components/common/Screen'
+import { ArchiveUnitButton } from '@/components/management/ArchiveUnitButton'
+import { FieldPair, FormScreen } from '@/components/management/FormScreen'
+import { LeaseFields } from '@/components/management/LeaseFields'
+import { FormDecimalField, FormStepper } from '@/components/management/numberFields'
+import { ScreenLoader } from '@/components/management/ScreenLoader'
+import { VerandaFields } from '@/components/management/VerandaFields'
+import { CODE_INPUT_PROPS } from '@/constants/management'
+import { useSchemaForm } from '@/hooks/forms'
+import { useManagementMutation, useSaveCallbacks } from '@/hooks/management'
+import { useUnits } from '@/hooks/office'
+import { useTower } from '@/hooks/tower'
+import { createId } from '@/lib/device/createId'
+
+type Props = { unitId?: string; companyId?: string }
+type FormProps = { unit?: Unit; companyId: string | null }
+
+const EMPTY_UNIT = { unitNumber: '', level: 1, leaseStart: null, leaseEnd: null, verandas: [] }
+
+function UnitForm({ unit, companyId }: FormProps): ReactNode {
+  const { t } = useTranslation()
+  const { floorCount } = useTower()
+  const [id] = useState(() => unit?.id ?? createId())
+  const form = useSchemaForm(unitFieldsSchema, {
+    defaultValues: { ...(unit ?? EMPTY_UNIT), companyId },
+    // With the tenant in the key, an old draft cannot bring back a previous tenant.
+    draftKey: `unit:${unit?.id ?? 'new'}:${companyId ?? 'vacant'}`
+  })
+  const { control } = form
+  const saveCallbacks = useSaveCallbacks(form)
+  const create = useManagementMutation('createUnit', saveCallbacks)
+  const update = useManagementMutation('updateUnit', saveCallbacks)
+  const submitForm = form.handleSubmit((fields) => {
+    if (form.showFieldErrors(validateUnit(fields, floorCount))) return
+    if (unit) update.mutate({ params: { id }, body: fields })
+    else create.mutate({ body: { ...fields, id } })
+  })
+  return (
+    <FormScreen
+      title={unit ? t('office.unit', { number: unit.unitNumber }) : t('management.units.add')}
+      isSaving={create.isPending || update.isPending}
+      onSubmit={submitForm}>
+      <FieldPair>
+        <FormTextField
+          {...CODE_INPUT_PROPS}
+          control={control}
+          name="unitNumber"
+          label={t('management.units.number')}
+        />
+        <FormDecimalField control={control} name="areaM2" label={t('management.units.area')} />
+      </FieldPair>
+      <FormStepper
+        control={control}
+        name="level"
+        label={t('management.units.level')}
+        min={MIN_UNIT_LEVEL}
+        max={floorCount}
+      />
+      <LeaseFields form={form} unit={unit} />
+      <VerandaFields form={form} />
+      {unit && !companyId && <ArchiveUnitButton unit={unit} />}
+    </FormScreen>
+  )
+}
+
+export default function UnitFormScreen({ unitId, companyId }: Props): ReactNode {
+  const { t } = useTranslation()
+  const query = useUnits()
+  const title = t('management.units.title')
+
+  function renderStoredUnit(units: Unit[]): ReactNode {
+    const unit = units.find(({ id }) => id === unitId)
+    if (unit) {
+      const tenantId = unit.companyId ?? companyId ?? null
+      return <UnitForm key={tenantId} unit={unit} companyId={tenantId} />
+    }
+    return (
+      <Screen title={title}>
+        <ErrorState error={new ApiError(commonErrors.not_found)} />
+      </Screen>
+    )
+  }
+
+  if (!unitId) return <UnitForm companyId={companyId ?? null} />
+  return (
+    <ScreenLoader title={title} query={query}>
+      {renderStoredUnit}
+    </ScreenLoader>
+  )
+}

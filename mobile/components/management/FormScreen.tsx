@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Button } from '@/components/common/Button'
+import { Screen } from '@/components/common/Screen'
+import { Text } from '@/components/common/Text'
+
+type Props = {
+  title: string
+  /** Defaults to "Save". */
+  submitLabel?: string
+  isSaving: boolean
+  onSubmit: () => void
+  children: ReactNode
+}
+
+export function FormScreen({ title, submitLabel, isSaving, onSubmit, children }: Props): ReactNode {
+  const { t } = useTranslation()
+  const label = submitLabel ?? t('common.save')
+  return (
+    <Screen title={title} footer={<Button label={label} isLoading={isSaving} onPress={onSubmit} />}>
+      {children}
+    </Screen>
+  )
+}
+
+export function FormHeading({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" aria-level={2} variant="section" className="-mb-1 pt-3">
+      {title}
+    </Text>
+  )
+}
+
+/** Two short fields side by side. */
+export function FieldPair({ children }: { children: [ReactElement, ReactElement] }): ReactNode {
+  return (
+    <View className="flex-row gap-2.5">
+      <View className="flex-1">{children[0]}</View>
+      <View className="flex-1">{children[1]}</View>
+    </View>
+  )
+}

@@ -1,0 +1,27 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { SearchField } from '@/components/common/SearchField'
+import { Sheet } from '@/components/common/Sheet'
+
+type Props = {
+  title: string
+  onClose: () => void
+  footer?: ReactNode
+  /** Renders a `VirtualList` of the items that match `searchText`. */
+  children: (searchText: string) => ReactNode
+}
+
+export function SearchSheet({ children, ...sheetProps }: Props): ReactNode {
+  const { t } = useTranslation()
+  const [searchText, setSearchText] = useState('')
+  return (
+    <Sheet {...sheetProps} scrolls={false}>
+      <View className="px-5 pb-2">
+        <SearchField label={t('management.search')} value={searchText} onChange={setSearchText} />
+      </View>
+      {children(searchText)}
+    </Sheet>
+  )
+}

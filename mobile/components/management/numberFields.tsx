@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react'
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
+
+import type { FieldProps } from '@/components/common/Field'
+import { Stepper } from '@/components/common/Stepper'
+import { TextField } from '@/components/common/TextField'
+import { useLocale } from '@/hooks/session'
+import { parseHundredths } from '@/lib/management/formats'
+
+type Props<Values extends FieldValues, Output> = FieldProps & {
+  control: Control<Values, unknown, Output>
+  name: Path<Values>
+}
+
+export function FormStepper<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...stepperProps
+}: Props<Values, Output> & { min: number; max: number }): ReactNode {
+  const { field, fieldState } = useController({ control, name })
+  return (
+    <Stepper
+      {...stepperProps}
+      value={field.value ?? null}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  )
+}
+
+/** The form's value is the typed number times `scale`, or null if the text is not a number. */
+export function FormDecimalField<Values extends FieldValues, Output>({
+  control,
+  name,
+  scale = 1,
+  ...fieldProps
+}: Props<Values, Output> & { scale?: number }): ReactNode {
+  const locale = useLocale()
+  const { field, fieldState } = useController({ control, name })
+  const [text, setText] = useState(() =>
+    typeof field.value === 'number'
+      ? new Intl.NumberFormat(locale, { useGrouping: false }).format(field.value / scale)
+      : ''
+  )
+  const isUnreadable = text.trim() !== '' && field.value === null
+
+  function changeText(nextText: string): void {
+    const hundredths = parseHundredths(nextText)
+    setText(nextText)
+    field.onChange(Number.isNaN(hundredths) ? null : (hundredths * scale) / 100)
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      inputMode="decimal"
+      maxLength={10}
+      value={text}
+      onChangeText={changeText}
+      error={fieldState.error && (isUnreadable ? 'unreadable_decimal' : fieldState.error.message)}
+    />
+  )
+}

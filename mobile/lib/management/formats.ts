@@ -1,0 +1,19 @@
+/** `DE89 3704 0044 …` */
+export function formatIban(iban: string): string {
+  return iban.replace(/(.{4})(?=.)/g, '$1 ')
+}
+
+/** `America/New_York` becomes `New York, America`. */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replace(/_/g, ' ').split('/').reverse().join(', ')
+}
+
+/**
+ * Parses up to two decimals after a point or a comma into hundredths. Returns NaN for any other
+ * text, so that `1.200` is refused instead of being read as 1.2.
+ */
+export function parseHundredths(text: string): number {
+  const trimmed = text.trim()
+  if (!/^\d+([.,]\d{0,2})?$/.test(trimmed)) return NaN
+  return Math.round(Number(trimmed.replace(',', '.')) * 100)
+}

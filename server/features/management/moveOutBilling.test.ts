@@ -1,0 +1,37 @@
+import { managementRoutes as routes } from '@oriel/contract/management/routes'
+import { createCharge, issueInvoice } from '@oriel/test/fixtures/invoices'
+import { getUnit } from '@oriel/test/fixtures/office'
+import { test } from '@oriel/test/support/serverTest'
+import { waitUntil } from '@oriel/test/support/waitUntil'
+import { expect } from 'vitest'
+
+import { charges } from '../../db/schema/invoices'
+
+test("a move-out ends the charges at the lease's end", async ({ server, management }) => {
+  const { companyId, leaseEnd } = await getUnit(server)
+  await createCharge(server)
+  await management.call(routes.moveOutCompany, { params: { id: companyId } })
+  expect(await server.database.select().from(charges)).toMatchObject([{ endDate: leaseEnd }])
+})
+
+test('a repeated move-out keeps the first end date', async ({ server, management }) => {
+  const params = { id: (await createCharge(server)).companyId }
+  await management.call(routes.moveOutCompany, { params, body: { endDate: '2027-08-31' } })
+  await management.call(routes.moveOutCompany, { params, body: { endDate: '2027-06-30' } })
+  expect(await server.database.select().from(charges)).toMatchObject([{ endDate: '2027-08-31' }])
+})
+
+test('a move-out mails the open invoices to the billing address', async ({
+  server,
+  management
+}) => {
+  const invoice = await issueInvoice(server)
+  const params = { id: invoice.companyId }
+  const findMail = (email) => server.standIns.mail.messages.find(({ to }) => to === email)
+  await waitUntil(() => findMail('billing@halden.example'))
+  const billingEmail = 'accounts@halden.example'
+  await management.call(routes.updateCompany, { params, body: { billingEmail } })
+
+  await management.call(routes.moveOutCompany, { params })
+  expect((await waitUntil(() => findMail(billingEmail))).subject).toContain(invoice.number)
+})
