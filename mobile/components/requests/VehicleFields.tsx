@@ -1,0 +1,77 @@
+import { MAX_PASSENGERS, MIN_PASSENGERS } from '@oriel/contract/requests/inputs'
+import type { ReactNode } from 'react'
+import { Controller, useController, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Chip } from '@/components/common/Chip'
+import { ChipRow } from '@/components/common/ChipRow'
+import { FormTextField } from '@/components/common/FormTextField'
+import { Stepper } from '@/components/common/Stepper'
+import { useParking } from '@/hooks/office'
+import type { RequestFormControl } from '@/hooks/requestForm'
+
+type Props = { control: RequestFormControl }
+
+function BayField({ control }: Props): ReactNode {
+  const { t } = useTranslation()
+  const { field } = useController({ control, name: 'bay' })
+  const tenant = useWatch({ control, name: 'tenant' })
+  const companyBays = (useParking().data ?? [])
+    .filter(({ companyId }) => companyId === tenant?.companyId)
+    .flatMap(({ bayNumber }) => bayNumber ?? [])
+  return (
+    <View className="gap-1">
+      <FormTextField
+        control={control}
+        name="bay"
+        label={t('requests.form.bay')}
+        placeholder={t('requests.form.bayPlaceholder')}
+      />
+      <ChipRow>
+        {[...companyBays, t('requests.form.guestBay')].map((bay) => (
+          <Chip
+            key={bay}
+            label={bay}
+            isSelected={bay === field.value}
+            onPress={() => field.onChange(bay)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  )
+}
+
+export function VehicleFields({ control }: Props): ReactNode {
+  const { t } = useTranslation()
+  const type = useWatch({ control, name: 'type' })
+  return (
+    <>
+      <Controller
+        control={control}
+        name="passengers"
+        render={({ field, fieldState }) => (
+          <Stepper
+            label={t('requests.form.passengers')}
+            min={MIN_PASSENGERS}
+            max={MAX_PASSENGERS}
+            value={field.value ?? null}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      {type === 'parking' ? (
+        <BayField control={control} />
+      ) : (
+        <FormTextField
+          control={control}
+          name="destination"
+          icon="location-outline"
+          label={t('requests.form.destination')}
+          placeholder={t('requests.form.destinationPlaceholder')}
+        />
+      )}
+    </>
+  )
+}
