@@ -27,6 +27,16 @@ test('a disruption posted for a floor appears live, and only there', async ({ op
   await expect(getVisibleText(otherMember, 'All quiet')).toBeVisible()
 })
 
+test('an empty notice shows all its field errors at once', async ({ openApp }) => {
+  const staff = await openApp('management', { path: '/notices/new' })
+  await getButton(staff, 'Post notice').click()
+  await expect(staff.getByRole('alert')).toHaveText([
+    'Choose what is affected.',
+    'Please fill this in.',
+    'Please fill this in.'
+  ])
+})
+
 test('an unfinished notice survives a reload', async ({ openApp }) => {
   const staff = await openApp('management', { path: '/notices/new' })
   await staff.getByRole('radio', { name: 'Announcement' }).click()

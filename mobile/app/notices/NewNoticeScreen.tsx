@@ -67,10 +67,14 @@ export default function NewNoticeScreen(): ReactNode {
       return form.showServerErrors(error)
     }
   })
-  const submitForm = form.handleSubmit((values) => {
-    const input = normalizeNoticeInput({ ...values, id })
-    if (!form.showFieldErrors(validateNoticeInput(input, clock.now()))) setUnconfirmedInput(input)
-  })
+  const showRuleErrors = (values: NoticeInput): boolean =>
+    form.showFieldErrors(validateNoticeInput(normalizeNoticeInput(values), clock.now()))
+  const submitForm = form.handleSubmit(
+    (values) => {
+      if (!showRuleErrors(values)) setUnconfirmedInput({ ...values, id })
+    },
+    () => showRuleErrors({ ...DEFAULT_VALUES, ...form.getValues() })
+  )
 
   return (
     <Screen

@@ -38,7 +38,7 @@ export function NoticeHeroCard({ notice }: Props): ReactNode {
             litColor={tone === 'neutral' ? 'brass' : TONE_STYLES[tone].color}
           />
         </View>
-        <View className="w-[66%] gap-1">
+        <View className="w-[64%] gap-1">
           <Text variant="small" color="on-hero-muted">
             {joinDetails(notice.system && t(`notices.systems.${notice.system}`), scopeLabel)}
           </Text>
@@ -52,7 +52,7 @@ export function NoticeHeroCard({ notice }: Props): ReactNode {
           </Text>
         </View>
         {statusLabel && (
-          <View aria-live="polite" className="w-[66%]">
+          <View aria-live="polite" className="w-[64%]">
             <CrossFade value={phase}>
               <StatusBadge tone={tone} label={statusLabel} />
             </CrossFade>

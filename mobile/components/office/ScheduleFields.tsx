@@ -17,7 +17,7 @@ export function ScheduleFields<Values extends Schedule, Output>({
   const startsAt = useWatch({ control, name: startName }) as Schedule['startsAt']
   return (
     <View className="flex-row flex-wrap gap-x-2.5 gap-y-4">
-      <View className="min-w-[160px] grow basis-[45%]">
+      <View className="grow basis-[140px]">
         <FormDateTimeField
           control={control}
           name={startName}
@@ -25,7 +25,7 @@ export function ScheduleFields<Values extends Schedule, Output>({
           emptyLabel={t('office.sheet.now')}
         />
       </View>
-      <View className="min-w-[160px] grow basis-[45%]">
+      <View className="grow basis-[180px]">
         <FormDateTimeField
           control={control}
           name={'expectedEndAt' as Path<Values>}

@@ -1,5 +1,5 @@
 import type { Unit } from '@oriel/contract/office/schemas'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
@@ -16,18 +16,10 @@ type Props = {
   selection?: { unitIds: string[]; onSelectFloor: (units: Unit[]) => void }
 }
 
-type FloorProps = Props & { level: number; width: number }
+type FloorProps = Props & { level: number }
 
-// The widths from which a block has room for its unit number beside the company's name.
-const NUMBERED_BLOCK_MIN_WIDTH = 160
-const NUMBERED_BLOCK_WITH_BADGE_MIN_WIDTH = 230
-
-function Floor({ level, width, units, onSelect, reportCounts, selection }: FloorProps): ReactNode {
+function Floor({ level, units, onSelect, reportCounts, selection }: FloorProps): ReactNode {
   const { t } = useTranslation()
-  const floorArea = units.reduce((total, { areaM2 }) => total + areaM2, 0)
-  const hasRoomForNumber = ({ id, areaM2 }: Unit): boolean =>
-    (width * areaM2) / floorArea >=
-    (reportCounts?.has(id) ? NUMBERED_BLOCK_WITH_BADGE_MIN_WIDTH : NUMBERED_BLOCK_MIN_WIDTH)
   return (
     <View className="flex-row items-center">
       {selection ? (
@@ -48,7 +40,6 @@ function Floor({ level, width, units, onSelect, reportCounts, selection }: Floor
           <UnitBlock
             key={unit.id}
             unit={unit}
-            showsNumber={hasRoomForNumber(unit)}
             reportCount={reportCounts?.get(unit.id)}
             isSelected={selection?.unitIds.includes(unit.id)}
             onPress={() => onSelect(unit)}
@@ -61,9 +52,8 @@ function Floor({ level, width, units, onSelect, reportCounts, selection }: Floor
 
 /** The tower's units by level, top floor first, each as wide as its share of the floor. */
 export function StackingPlan({ units, ...floorProps }: Props): ReactNode {
-  const [width, setWidth] = useState(0)
   return (
-    <View className="gap-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View className="gap-1">
       {getLevels(units)
         .reverse()
         .map((level) => (
@@ -71,7 +61,6 @@ export function StackingPlan({ units, ...floorProps }: Props): ReactNode {
             key={level}
             {...floorProps}
             level={level}
-            width={width}
             units={units.filter((unit) => unit.level === level)}
           />
         ))}

@@ -1,7 +1,7 @@
 import type { Unit } from '@oriel/contract/office/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
@@ -12,7 +12,6 @@ import { type ColorToken, TONE_STYLES } from '@/constants/theme'
 
 type Props = {
   unit: Unit
-  showsNumber: boolean
   reportCount?: number
   /** Makes the block a checkbox. */
   isSelected?: boolean
@@ -29,13 +28,7 @@ function getStatusStyle({ status, companyId }: Unit): BlockStyle {
   return TONE_STYLES[companyId ? tone : 'neutral']
 }
 
-export function UnitBlock({
-  unit,
-  showsNumber,
-  reportCount = 0,
-  isSelected,
-  onPress
-}: Props): ReactNode {
+export function UnitBlock({ unit, reportCount = 0, isSelected, onPress }: Props): ReactNode {
   const { t } = useTranslation()
   const { background, color, icon } = isSelected ? SELECTED_STYLE : getStatusStyle(unit)
   const occupant = unit.companyName ?? t('office.vacant')
@@ -54,15 +47,15 @@ export function UnitBlock({
       className={`min-h-11 min-w-16 basis-0 flex-row items-center gap-1.5 overflow-hidden rounded-lg px-2.5 active:opacity-60 ${background}`}
       style={{ flexGrow: unit.areaM2 }}>
       {icon && <Icon name={icon} size={15} color={color} />}
-      <Text variant="tag" color={color} numberOfLines={1} className="flex-1">
-        {occupant}
-      </Text>
-      <ReportCountBadge count={reportCount} />
-      {showsNumber && (
-        <Text variant="caption" color={color} numberOfLines={1} className="max-w-[40%]">
+      <View className="flex-1">
+        <Text variant="tag" color={color} numberOfLines={1}>
+          {occupant}
+        </Text>
+        <Text variant="caption" color={color} numberOfLines={1}>
           {unit.unitNumber}
         </Text>
-      )}
+      </View>
+      <ReportCountBadge count={reportCount} />
     </Pressable>
   )
 }

@@ -1,3 +1,4 @@
+import { isOverdue } from '@oriel/contract/office/rules'
 import type { Unit } from '@oriel/contract/office/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -18,14 +19,18 @@ export function UnitStatusCard({ unit }: Props): ReactNode {
   const formatter = useFormatter()
   const now = useNow()
   const { statusExpectedEndAt: expectedEndAt, statusDesk } = unit
-  const isOverdue = expectedEndAt !== null && expectedEndAt < now
-  const time = formatter.formatTimestamp(unit.statusUpdatedAt)
+  const hasEndPassed = isOverdue(expectedEndAt, now)
+  const updateDate = formatter.getDate(unit.statusUpdatedAt)
+  const time =
+    updateDate === formatter.today
+      ? formatter.formatTime(unit.statusUpdatedAt)
+      : formatter.formatDay(updateDate, 'inline')
   return (
     <Card className="gap-0.5">
       <Text variant="strong">{unit.statusNote || t(`office.statusSummary.${unit.status}`)}</Text>
       {expectedEndAt && (
-        <Text variant="small" color={isOverdue ? 'warn' : 'muted'}>
-          {t(isOverdue ? 'office.expectedEndPassed' : 'office.expectedEnd', {
+        <Text variant="small" color={hasEndPassed ? 'warn' : 'muted'}>
+          {t(hasEndPassed ? 'office.expectedEndPassed' : 'office.expectedEnd', {
             time: formatter.formatDateTime(expectedEndAt, 'inline')
           })}
         </Text>

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { Chip } from '@/components/common/Chip'
 import { PickerField } from '@/components/common/PickerField'
-import { TextLink } from '@/components/common/TextLink'
 import { useSelectedUnits } from '@/hooks/office'
 
 import { UnitPickerSheet } from './UnitPickerSheet'
@@ -13,7 +13,7 @@ type Props = {
   unitIds: string[]
   onChange: (unitIds: string[]) => void
   error?: string
-  /** Draws a link instead of a field, for a form whose title already names its one unit. */
+  /** Draws a chip instead of a field, for a form whose title already names its one unit. */
   isCollapsed?: boolean
 }
 
@@ -24,8 +24,8 @@ export function UnitsField({ unitIds, onChange, error, isCollapsed }: Props): Re
   return (
     <>
       {isCollapsed ? (
-        <View className="items-start">
-          <TextLink label={t('office.picker.addUnits')} onPress={() => setIsOpen(true)} />
+        <View className="-mb-1 items-start">
+          <Chip icon="add" label={t('office.picker.addUnits')} onPress={() => setIsOpen(true)} />
         </View>
       ) : (
         <PickerField
