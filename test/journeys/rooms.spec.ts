@@ -4,7 +4,7 @@ import { roomRoutes } from '@oriel/contract/rooms/routes'
 import { expect } from '@playwright/test'
 
 import { bookHours, bookRoom, createRoom } from '../fixtures/rooms'
-import { getButton, getTextbox, getVisibleText } from '../support/browserApp'
+import { getButton, getTextbox, getVisibleText, WIDE_VIEWPORT } from '../support/browserApp'
 import { test } from '../support/journeyTest'
 
 const getFreeSlot = (page, time: string) => page.getByRole('radio', { name: `${time}, free` })
@@ -166,10 +166,28 @@ test("staff confirm a closure's bookings, the owner's chat card follows, and sta
   await getButton(staff, 'Cancel it and continue').click()
   await expect(member.getByTestId('message-bubble')).toContainText('Library · Cancelled')
 
-  await getButton(staff, '1 closure').click()
+  await getButton(staff, 'All closures (1)').click()
   await getButton(staff, 'Reopen').click()
   await getButton(staff.getByRole('dialog', { name: 'Reopen Library?' }), 'Reopen').click()
   await expect(getVisibleText(staff, 'No bookings on this day')).toBeVisible()
+})
+
+test("an admin cancels a colleague's booking with a reason", async ({ openApp, server }) => {
+  const member = await server.getClient('member')
+  const room = await createRoom(server)
+  await bookRoom(member, room)
+  const params = await bookRoom(member, room, { time: '14:00', title: 'Offsite planning' })
+  const page = await openApp('admin', { path: '/bookings?view=mine', viewport: WIDE_VIEWPORT })
+  await getButton(page, 'Whole company').click()
+  await getButton(page, /^Offsite planning/).click()
+  await getButton(page, 'Cancel booking').click()
+  await getTextbox(page, 'Reason (optional)').fill('We need the hours')
+  await getButton(page.getByRole('dialog'), 'Cancel booking').click()
+  await expect(getVisibleText(page, '19 of 20 h left')).toBeVisible()
+  expect(await member.call(roomRoutes.getBooking, { params })).toMatchObject({
+    cancellationCause: 'admin',
+    cancellationReason: 'We need the hours'
+  })
 })
 
 test('management adds a room, and archives it after confirming its booking', async ({

@@ -10,6 +10,7 @@ import { TEST_LOGINS } from '../testLogins'
 import { DEMO_COMPANIES } from './directoryData'
 import {
   BACKGROUND_PERIODS,
+  BACKGROUND_TITLES,
   DEMO_ROOMS,
   type DemoBooking,
   DISPLACED_BOOKING,
@@ -31,7 +32,8 @@ function listBackgroundBookings(): DemoBooking[] {
       for (const [periodIndex, period] of BACKGROUND_PERIODS.entries()) {
         if ((dayOffset - first + roomIndex * 4 + periodIndex * 2) % 5 >= 2) continue
         const domain = BACKGROUND_DOMAINS[result.length % BACKGROUND_DOMAINS.length]
-        result.push([`member@${domain}.example`, roomName, dayOffset, ...period])
+        const title = BACKGROUND_TITLES[result.length % BACKGROUND_TITLES.length] ?? roomName
+        result.push([`member@${domain}.example`, roomName, dayOffset, ...period, title])
       }
     }
   }

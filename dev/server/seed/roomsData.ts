@@ -52,11 +52,23 @@ export const DISPLACED_BOOKING: DemoBooking = [
 ]
 
 /** Periods for the other companies. They overlap neither each other nor 14:00–15:30. */
-export const BACKGROUND_PERIODS: [time: string, minutes: number, title: string][] = [
-  ['08:00', 60, 'Morning briefing'],
-  ['09:00', 60, 'Weekly planning'],
-  ['10:30', 90, 'Contract negotiation'],
-  ['12:00', 60, 'Lunch and learn'],
-  ['16:00', 60, 'Supplier meeting'],
-  ['17:00', 120, 'Strategy session']
+export const BACKGROUND_PERIODS: [time: string, minutes: number][] = [
+  ['08:00', 60],
+  ['09:00', 60],
+  ['10:30', 90],
+  ['12:00', 60],
+  ['16:00', 60],
+  ['17:00', 120]
+]
+
+export const BACKGROUND_TITLES = [
+  'Team briefing',
+  'Weekly planning',
+  'Contract negotiation',
+  'Product demo',
+  'Supplier meeting',
+  'Strategy session',
+  'Audit preparation',
+  'Sales training',
+  'Steering group'
 ]

@@ -6,15 +6,14 @@ import { Button } from '@/components/common/Button'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
+import { AddToCalendarButton } from '@/components/rooms/AddToCalendarButton'
 import { BookingDetails } from '@/components/rooms/BookingDetails'
-import { useBooking, useCalendarExport } from '@/hooks/rooms/bookings'
+import { useBooking } from '@/hooks/rooms/bookings'
 import { useOpenBookingsTab } from '@/hooks/rooms/bookingsTab'
 import { useNow } from '@/hooks/runtime'
 import { useCurrentUser } from '@/hooks/session'
 
 type Props = { bookingId: string }
-
-const CALENDAR_FILE = { name: 'booking.ics', mimeType: 'text/calendar' }
 
 export default function BookingScreen({ bookingId }: Props): ReactNode {
   const { t } = useTranslation()
@@ -22,19 +21,9 @@ export default function BookingScreen({ bookingId }: Props): ReactNode {
   const isTenant = useCurrentUser().role !== 'staff'
   const openBookingsTab = useOpenBookingsTab()
   const query = useBooking(bookingId)
-  const calendarExport = useCalendarExport()
   const phase = query.data && getBookingPhase(query.data, now)
 
-  const calendarButton = (
-    <Button
-      label={t('rooms.detail.addToCalendar')}
-      icon="calendar-outline"
-      isLoading={calendarExport.isPending}
-      onPress={() =>
-        calendarExport.mutate({ ...CALENDAR_FILE, input: { params: { id: bookingId } } })
-      }
-    />
-  )
+  const calendarButton = <AddToCalendarButton bookingId={bookingId} />
   const bookButton = isTenant && (
     <Button label={t('rooms.bookRoom')} onPress={() => openBookingsTab('rooms')} />
   )

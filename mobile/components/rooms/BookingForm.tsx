@@ -15,6 +15,7 @@ import { Stepper } from '@/components/common/Stepper'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
 import { useSchemaForm } from '@/hooks/forms'
 import { type AppNavigation, useAppNavigation } from '@/hooks/navigation'
+import { useRequestPushPermissionOnce } from '@/hooks/notificationPermission'
 import { BOOKING_FORM_DRAFT_KEY, useBookingDraft } from '@/hooks/rooms/bookingDraft'
 import { useCreateBooking } from '@/hooks/rooms/bookings'
 import { useRoomDays } from '@/hooks/rooms/schedule'
@@ -47,6 +48,7 @@ export function BookingForm({ room, placement }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const isOffline = useIsOffline()
+  const requestPushPermission = useRequestPushPermissionOnce()
   const { roomId, start, end } = placement
   const date = useFormatter().getDate(start)
   const query = useRoomDays(date)
@@ -64,6 +66,7 @@ export function BookingForm({ room, placement }: Props): ReactNode {
       clearDraft()
       openCreatedBooking(navigation, booking.id)
       showSuccessToast(t('rooms.form.booked'))
+      requestPushPermission()
     },
     onError(error) {
       playHaptic('error')

@@ -14,9 +14,15 @@ import { joinDetails } from '@/lib/text'
 
 import { BookingPhaseBadge } from './BookingPhaseBadge'
 
-type Props = { booking: Booking; showsOwner?: boolean }
+type Props = {
+  booking: Booking
+  showsOwner?: boolean
+  leading?: ReactNode
+  /** Replaces the navigation to the booking's screen. */
+  onPress?: () => void
+}
 
-export function BookingRow({ booking, showsOwner }: Props): ReactNode {
+export function BookingRow({ booking, showsOwner, leading, onPress }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const formatter = useFormatter()
@@ -32,6 +38,7 @@ export function BookingRow({ booking, showsOwner }: Props): ReactNode {
   return (
     <ListRow
       icon={ROOM_ICON}
+      leading={leading}
       title={getBookingTitle(t, booking)}
       subtitle={joinDetails(
         formatPeriod(formatter, booking),
@@ -39,7 +46,7 @@ export function BookingRow({ booking, showsOwner }: Props): ReactNode {
         showsOwner && booking.userName
       )}
       trailing={hasBadge ? <BookingPhaseBadge phase={phase} /> : undefined}
-      onPress={openBooking}
+      onPress={onPress ?? openBooking}
     />
   )
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { Card } from '@/components/common/Card'
 import { Chip } from '@/components/common/Chip'
@@ -11,9 +11,13 @@ import { VirtualList } from '@/components/common/VirtualList'
 import { ROOM_ICON } from '@/constants/rooms'
 import { useBookings } from '@/hooks/rooms/bookings'
 import { useCurrentUser } from '@/hooks/session'
+import { useIsWideLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 
+import { AddToCalendarButton } from './AddToCalendarButton'
+import { BookingDetails } from './BookingDetails'
 import { BookingRow } from './BookingRow'
+import { DateTile } from './DateTile'
 import { QuotaMeter } from './QuotaMeter'
 
 type Props = { onBookRoom: () => void }
@@ -27,7 +31,11 @@ export function BookingsPane({ onBookRoom }: Props): ReactNode {
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming')
   const [showsCompany, setShowsCompany] = useState(false)
   const bookings = useBookings({ period, userId: showsCompany ? undefined : user.id })
-  return (
+  const isWide = useIsWideLayout()
+  const [selectedId, setSelectedId] = useState<string>()
+  const selected = bookings.data?.find(({ id }) => id === selectedId) ?? bookings.data?.[0]
+
+  const list = (
     <>
       <View className="gap-2 px-5 py-1">
         <Card variant="soft">
@@ -55,7 +63,16 @@ export function BookingsPane({ onBookRoom }: Props): ReactNode {
       </View>
       <VirtualList
         query={bookings}
-        renderItem={(booking) => <BookingRow booking={booking} showsOwner={showsCompany} />}
+        renderItem={(booking) => (
+          <BookingRow
+            booking={booking}
+            showsOwner={showsCompany}
+            leading={
+              <DateTile instant={booking.start} isSelected={isWide && booking === selected} />
+            }
+            onPress={isWide ? () => setSelectedId(booking.id) : undefined}
+          />
+        )}
         empty={
           <EmptyState
             icon={ROOM_ICON}
@@ -66,5 +83,18 @@ export function BookingsPane({ onBookRoom }: Props): ReactNode {
         }
       />
     </>
+  )
+  return (
+    <View className="flex-1 flex-row">
+      <View className="flex-1">{list}</View>
+      {isWide && selected && (
+        <View key={selected.id} className="flex-1">
+          <ScrollView contentContainerClassName="gap-4 px-5 pb-5 pt-1">
+            <BookingDetails booking={selected} />
+            {period === 'upcoming' && <AddToCalendarButton bookingId={selected.id} />}
+          </ScrollView>
+        </View>
+      )}
+    </View>
   )
 }

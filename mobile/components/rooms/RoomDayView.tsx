@@ -29,7 +29,7 @@ import { RoomFacts } from './RoomFacts'
 
 type Props = { room: Room; datePicker: DatePickerProps }
 
-/** In a lower window, relative to the text size, the grid gets the space of the facts and days. */
+/** In a shorter window, relative to the text size, the grid gets the space of the facts and days. */
 const FULL_TOOLBAR_MIN_HEIGHT = 560
 
 export function RoomDayView({ room, datePicker }: Props): ReactNode {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
+import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { SLOT_HEIGHT } from '@/constants/rooms'
 import { useFormatter } from '@/hooks/tower'
@@ -47,8 +48,9 @@ export function ScheduleColumn({ rows, slots, selection, onSelectSlot }: Props):
         aria-checked={slot.start === selection?.start}
         aria-label={t('rooms.day.freeSlot', { time: formatter.formatTime(slot.start) })}
         onPress={() => onSelectSlot(slot)}
-        className="flex-1 rounded-xl hover:bg-soft active:bg-soft"
-      />
+        className="flex-1 items-end justify-center rounded-xl px-3 hover:bg-soft active:bg-soft">
+        <Icon name="add" size={16} color="field" />
+      </Pressable>
     )
   }
 

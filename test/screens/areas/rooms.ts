@@ -56,7 +56,12 @@ export const roomScenarios: ScreenScenario[] = [
     path: (client) => getFormPath(client, 30),
     text: 'Slot just taken'
   },
-  { name: 'rooms-bookings', login: 'admin', path: '/bookings?view=mine', text: 'Partners meeting' },
+  {
+    name: 'rooms-bookings',
+    login: 'member',
+    path: '/bookings?view=mine',
+    text: 'Client presentation'
+  },
   {
     name: 'rooms-booking',
     login: 'member',
