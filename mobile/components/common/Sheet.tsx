@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { TabBarClearanceContext } from '@/hooks/navigation'
+import { TabBarClearanceContext, useIsScreenFocused } from '@/hooks/navigation'
 import { useReducedMotion } from '@/hooks/reducedMotion'
 import { useIsWideLayout } from '@/hooks/theme'
 
@@ -47,6 +47,8 @@ export function Sheet({
 
   return (
     <Modal
+      // A notification can open another screen while the sheet is mounted.
+      visible={useIsScreenFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

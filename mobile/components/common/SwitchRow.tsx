@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { Switch } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import type { IconName } from '@/constants/icons'
-import { usePalette } from '@/hooks/theme'
+import { playHaptic } from '@/lib/device/haptics'
 
 import { ListRow } from './ListRow'
 
@@ -15,24 +15,31 @@ type Props = {
   disabled?: boolean
 }
 
+/** The whole row is the switch, which makes it a full-size touch target. */
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: Props): ReactNode {
-  const palette = usePalette()
-  // react-native-web reads the checked thumb's colour from a prop that React Native does not declare.
-  const thumbProps = { thumbColor: palette.page, activeThumbColor: palette.page }
+  function toggleValue(): void {
+    playHaptic('selection')
+    onChange(!value)
+  }
+
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          {...thumbProps}
-          aria-label={rowProps.title}
-          value={value}
-          disabled={disabled}
-          onValueChange={onChange}
-          trackColor={{ false: palette.field, true: palette.ink }}
-          ios_backgroundColor={palette.field}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      accessibilityHint={rowProps.subtitle}
+      disabled={disabled}
+      onPress={toggleValue}
+      className={`active:opacity-60 ${disabled ? 'opacity-40' : ''}`}>
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View
+            className={`h-8 w-[52px] justify-center rounded-full px-1 ${value ? 'items-end bg-ink' : 'items-start bg-field'}`}>
+            <View className="h-6 w-6 rounded-full bg-page" />
+          </View>
+        }
+      />
+    </Pressable>
   )
 }

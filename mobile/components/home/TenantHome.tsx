@@ -13,12 +13,14 @@ import { NotificationBell } from '@/components/notifications/NotificationBell'
 import { PasskeyOffer } from '@/components/passkeys/PasskeyOffer'
 import { OpenRequestsTile } from '@/components/requests/OpenRequestsTile'
 import { NextBookingSection } from '@/components/rooms/NextBookingSection'
+import { useMembershipOverview } from '@/hooks/memberships'
 import { useAccessEntitlements, useParking, useUnits } from '@/hooks/office'
 import { useNow } from '@/hooks/runtime'
 import { useCurrentUser } from '@/hooks/session'
 import { useFormatter, useTower } from '@/hooks/tower'
 import { getFirstName, joinDetails } from '@/lib/text'
 
+import { Shortcuts } from './Shortcuts'
 import { UnitOverview } from './UnitOverview'
 
 function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
@@ -31,9 +33,10 @@ export function TenantHome(): ReactNode {
   const formatter = useFormatter()
   const units = useUnits()
   const dayPeriod = getDayPeriod(formatter.formatTime(useNow()))
-  // Loaded here, so that My Office opens from the cache.
+  // Loaded here, so that My Office and the gym pass open from the cache.
   useParking()
   useAccessEntitlements()
+  useMembershipOverview()
   return (
     <Screen
       variant="tab"
@@ -48,6 +51,7 @@ export function TenantHome(): ReactNode {
             <QueryView query={units} skeleton={<Skeleton hasHero rowCount={0} />}>
               {(items) => <UnitOverview units={items} />}
             </QueryView>
+            <Shortcuts />
             <PasskeyOffer />
           </>
         }
