@@ -38,7 +38,8 @@ test('acceptance 7: a pass for 14:00–15:00 is refused at 12:30 and admits at 1
   await getButton(host, 'Create pass').click()
   await expect(getVisibleText(host, '14:00–15:00')).toBeVisible()
   const code = await decodeDrawnQrCode(getPassQrCode(host))
-  const staff = await openApp('reception', { path: '/scanner' })
+  const staff = await openApp('reception', { path: '/queue' })
+  await getButton(staff, 'Scan pass').click()
 
   setTowerTime(server, '12:30')
   await enterCode(staff, code)
@@ -138,6 +139,19 @@ test('a draft with a past visitor and a new guest creates a pass for each', asyn
   expect(await decodeDrawnQrCode(getPassQrCode(page))).toBe(
     getPassPayload(visits.find(({ plate }) => !plate))
   )
+})
+
+test('a past visitor is invited again from the list', async ({ openApp, server }) => {
+  await createVisit(server)
+  setTowerTime(server, '09:00', '2027-06-16')
+  const page = await openApp('member', { path: '/bookings?view=visitors' })
+  await getButton(page, 'Past').click()
+  await getButton(page, 'Invite Sofia Brandt again').click()
+  await getButton(page, 'Create pass').click()
+  await getPassQrCode(page).waitFor()
+  await getButton(page, 'Back').click()
+  await getButton(page, 'Upcoming').click()
+  await expect(getButton(page, /^Sofia Brandt Northgate Audit Expected/)).toBeVisible()
 })
 
 test('reception finds a new visit by plate, and checks it in and out', async ({

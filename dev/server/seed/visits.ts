@@ -59,7 +59,7 @@ async function seedInvitation(seed: Seed, invitation: DemoInvitation): Promise<v
     return seed.getContextAt(instant < seed.now ? instant : seed.now)
   }
 
-  const visits = await createVisitGroup(getContextAfterStart(-5.1 * MINUTES_PER_DAY), host, {
+  const visits = await createVisitGroup(getContextAfterStart(-5 * MINUTES_PER_DAY), host, {
     date: getLocalDate(start, seed.timeZone),
     windowStart,
     windowEnd: getDefaultWindowEnd(windowStart),

@@ -27,7 +27,12 @@ export default function TodaysVisitorsScreen({ visitId }: Props): ReactNode {
   return (
     <SplitView
       primary="list"
-      list={<ReceptionList selectedId={visitId} onSelect={isWide ? showBesideList : openVisit} />}
+      list={
+        <ReceptionList
+          selectedId={isWide ? visitId : undefined}
+          onSelect={isWide ? showBesideList : openVisit}
+        />
+      }
       detail={
         visitId ? (
           <StaffVisitDetail key={visitId} visitId={visitId} variant="pane" />

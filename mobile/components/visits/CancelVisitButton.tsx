@@ -7,9 +7,9 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet'
 import { useVisitMutation } from '@/hooks/visits/visits'
 import { showSuccessToast } from '@/lib/toast'
 
-type Props = { visit: Visit }
+type Props = { visit: Visit; isCompact?: boolean }
 
-export function CancelVisitButton({ visit }: Props): ReactNode {
+export function CancelVisitButton({ visit, isCompact }: Props): ReactNode {
   const { t } = useTranslation()
   const [isConfirming, setIsConfirming] = useState(false)
   const cancel = useVisitMutation('cancelVisit', {
@@ -19,6 +19,7 @@ export function CancelVisitButton({ visit }: Props): ReactNode {
     <>
       <Button
         variant="destructiveLink"
+        isCompact={isCompact}
         label={t('visits.cancel.action')}
         onPress={() => setIsConfirming(true)}
       />

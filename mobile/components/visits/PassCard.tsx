@@ -62,7 +62,7 @@ export function PassCard({ visit, children }: Props): ReactNode {
           strokeDasharray="3 3"
         />
       </Svg>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
         <PassFact label={t('common.date')} value={formatter.formatDate(visit.date)} />
         <PassFact label={t('visits.fields.arrival')} value={labels.time} />
         <PassFact label={t('visits.fields.host')} value={labels.host} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, View } from 'react-native'
+import { Keyboard, Platform, View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { Text } from '@/components/common/Text'
@@ -11,6 +11,8 @@ type Props = { onSubmit: (code: string) => void }
 
 export function PassCodeForm({ onSubmit }: Props): ReactNode {
   const { t } = useTranslation()
+  // On a phone or tablet, focusing the field would open a keyboard over the camera.
+  const isDesktop = useIsWideLayout() && Platform.OS === 'web'
   const [text, setText] = useState('')
 
   function submitText(code: string): void {
@@ -32,7 +34,7 @@ export function PassCodeForm({ onSubmit }: Props): ReactNode {
             // A USB scanner types faster than React renders, so the state can lag behind the field.
             onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
             submitBehavior="submit"
-            autoFocus={useIsWideLayout()}
+            autoFocus={isDesktop}
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}

@@ -1,6 +1,6 @@
 import { getPassState } from '@oriel/contract/visits/rules'
 import type { Visit } from '@oriel/contract/visits/schemas'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
@@ -12,6 +12,7 @@ import { Screen } from '@/components/common/Screen'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
 import { useOpenDeskChat } from '@/hooks/chat/conversations'
 import { useAppNavigation } from '@/hooks/navigation'
+import { useRequestPushPermissionOnce } from '@/hooks/notificationPermission'
 import { useNow } from '@/hooks/runtime'
 import { useIsWideLayout } from '@/hooks/theme'
 import { useTower } from '@/hooks/tower'
@@ -19,9 +20,9 @@ import { useVisitStatus } from '@/hooks/visits/labels'
 
 import { CancelVisitButton } from './CancelVisitButton'
 import { GroupPassChips } from './GroupPassChips'
+import { PassActionButton } from './PassActionButton'
 import { PassCard } from './PassCard'
 import { PassCode } from './PassCode'
-import { SharePassButton } from './SharePassButton'
 import { VisitTimeline } from './VisitTimeline'
 
 type Props = { visit: Visit; query: QueryState; sharesOnOpen: boolean }
@@ -35,13 +36,14 @@ export function TenantVisitDetail({ visit, query, sharesOnOpen }: Props): ReactN
   const isLate = getPassState(visit, useNow(), useTower().timeZone) === 'late'
   const { id, groupId, erasedAt } = visit
   const cancelButton = isExpected && <CancelVisitButton visit={visit} />
-  const inviteAgainButton = !erasedAt && (
-    <Button
-      icon="repeat"
-      label={t('visits.invite.again')}
-      onPress={() => navigation.navigate('InviteVisitor', { visitId: id })}
-    />
+
+  // Offers the arrival alert when the user leaves, because on entry the share sheet is open.
+  const requestPushPermission = useRequestPushPermissionOnce()
+  useEffect(
+    () => (isExpected ? navigation.addListener('beforeRemove', requestPushPermission) : undefined),
+    [navigation, isExpected, requestPushPermission]
   )
+
   return (
     <Screen
       title={t('visits.pass.title')}
@@ -55,13 +57,7 @@ export function TenantVisitDetail({ visit, query, sharesOnOpen }: Props): ReactN
         />
       }
       toolbar={groupId && !erasedAt && <GroupPassChips groupId={groupId} selectedId={id} />}
-      footer={
-        isExpected ? (
-          <SharePassButton visit={visit} sharesOnOpen={sharesOnOpen} />
-        ) : (
-          inviteAgainButton
-        )
-      }>
+      footer={!erasedAt && <PassActionButton visit={visit} sharesOnOpen={sharesOnOpen} />}>
       {isLate && <Callout icon="time-outline" text={t('visits.pass.late')} />}
       <Columns
         first={

@@ -55,11 +55,11 @@ export function useCacheVisit(): (visit: Visit) => void {
   }
 }
 
-export function useOpenVisit(): (visit: Visit) => void {
+export function useOpenVisit(screen: 'Visit' | 'InviteVisitor' = 'Visit'): (visit: Visit) => void {
   const navigation = useAppNavigation()
   const cacheVisit = useCacheVisit()
   return (visit) => {
     cacheVisit(visit)
-    navigation.navigate('Visit', { visitId: visit.id })
+    navigation.navigate(screen, { visitId: visit.id })
   }
 }

@@ -28,7 +28,7 @@ type NewVisit = Omit<typeof visits.$inferInsert, 'passToken' | 'passCode'>
 
 const PASS_TOKEN_BYTES = 16
 
-export function createPassSecrets(): Pick<Visit, 'passToken' | 'passCode'> {
+function createPassSecrets(): Pick<Visit, 'passToken' | 'passCode'> {
   const characters = Array.from({ length: PASS_CODE_LENGTH }, () =>
     PASS_CODE_ALPHABET.charAt(randomInt(PASS_CODE_ALPHABET.length))
   )

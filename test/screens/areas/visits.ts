@@ -30,6 +30,23 @@ function createRefusalScenario(): ScreenScenario {
 }
 
 export const visitScenarios: ScreenScenario[] = [
+  { name: 'visits-list', login: 'member', path: '/bookings?view=visitors', text: 'Sofia Brandt' },
+  {
+    name: 'visits-list-past',
+    login: 'admin',
+    path: '/bookings?view=visitors',
+    text: 'Beatriz Campos',
+    async interact(page, t) {
+      await page.getByRole('button', { name: t('visits.list.company') }).click()
+      await page.getByRole('button', { name: t('visits.list.past.title') }).click()
+    }
+  },
+  {
+    name: 'visits-list-empty',
+    login: 'newMember',
+    path: '/bookings?view=visitors',
+    text: 'No visitors expected'
+  },
   { name: 'visits-invite', login: 'member', path: '/visitors/invite', text: 'Henrik Dahl' },
   { name: 'visits-pass', login: 'member', path: createVisitPath('Sofia Brandt'), text: 'NBX 204' },
   {
