@@ -26,7 +26,7 @@ const SHARED_KINDS = ['chat', 'unit_status', 'notices', 'requests'] as const
 
 /** The kinds that each role can receive, and so has a setting for. */
 export const NOTIFICATION_KINDS_BY_ROLE: Record<AccessRole, readonly NotificationKind[]> = {
-  member: [...SHARED_KINDS, 'bookings', 'visitors', 'membership', 'team'],
+  member: [...SHARED_KINDS, 'bookings', 'visitors', 'membership'],
   admin: NOTIFICATION_KINDS,
   reception: SHARED_KINDS,
   facilities: SHARED_KINDS,

@@ -81,7 +81,7 @@ export function useSystemNotifications(): void {
   const { t } = useTranslation()
   const { store, backgroundErrors$ } = useRuntime()
   const kinds = NOTIFICATION_KINDS_BY_ROLE[useAccessRole()]
-  const { data: unread, isFetchedAfterMount, isSuccess } = useUnreadNotifications()
+  const { data: unread, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useUnreadNotifications()
   // A restored cache is older than the pushes that arrived while the app was closed.
   const currentUnread = isFetchedAfterMount && isSuccess ? unread : undefined
   const reportError = useCallback(
@@ -102,9 +102,10 @@ export function useSystemNotifications(): void {
     notificationCenter.setChannels(channels).catch(reportError)
   }, [kinds, t, reportError])
 
+  // Also runs for unchanged data: a push can arrive and be read elsewhere between two fetches.
   useEffect(() => {
     if (currentUnread) notificationCenter.applyUnread(currentUnread).catch(reportError)
-  }, [currentUnread, reportError])
+  }, [currentUnread, dataUpdatedAt, reportError])
 
   useEffect(() => {
     return function clearAfterSignOut() {

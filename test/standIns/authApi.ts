@@ -3,7 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto'
 import { authErrors } from '@oriel/contract/auth/schemas'
 import { ApiError } from '@oriel/contract/errors'
 
-/** An in-process `AuthApi` for `users`. Codes are delivered to `codesByEmail`. */
+/** An in-process `AuthApi` for `users`, without passkeys. Codes are delivered to `codesByEmail`. */
 export function createAuthApiStandIn(users) {
   let sessionUser
 

@@ -4,8 +4,10 @@ import { sessions } from '@oriel/server/db/schema/auth'
 import { conversations } from '@oriel/server/db/schema/chat'
 import { replyMailPositions } from '@oriel/server/db/schema/notifications'
 import { passkeys } from '@oriel/server/db/schema/passkeys'
+import { users } from '@oriel/server/db/schema/people'
 import { SESSION_LIFETIME_SECONDS } from '@oriel/server/features/auth/createAuth'
 import { dismissPasskeyOffer } from '@oriel/server/features/passkeys/passkeys'
+import { eq } from 'drizzle-orm'
 
 import { TEST_LOGINS } from '../testLogins'
 import { MINUTES_PER_DAY, type Seed } from './seed'
@@ -29,6 +31,8 @@ async function seedDevices(seed: Seed): Promise<void> {
   for (const [email, deviceName, aaguid, idleMinutes] of DEVICES) {
     const viewer = seed.getViewer(email)
     const lastActiveAt = seed.getPastInstant(idleMinutes)
+    // Better Auth revokes the sessions of an unverified address at its first sign-in.
+    await database.update(users).set({ emailVerified: true }).where(eq(users.id, viewer.userId))
     await database.insert(sessions).values({
       userId: viewer.userId,
       token: createRandomKey(),

@@ -9,7 +9,7 @@ import type { PushMessage } from '../../lib/push/pushSender'
 
 type PushJobData = { notificationId: string; revision: number; sessionId: string }
 
-/** Returns undefined if, since the job was queued, the notification was read or replaced, or the session ended. */
+/** Returns undefined if the notification is now read or replaced, or the session has ended. */
 async function loadPush(
   { database }: Context,
   { notificationId, revision, sessionId }: PushJobData

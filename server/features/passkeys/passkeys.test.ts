@@ -9,7 +9,6 @@ import {
   createRegistrationInput,
   createSignInInput
 } from '../../../test/fixtures/passkeys'
-import { createAuthenticator } from '../../../test/standIns/authenticator'
 import { createNodeServices, startApp } from '../../../test/support/appRuntime'
 import { test } from '../../../test/support/serverTest'
 import { startTestServer } from '../../../test/support/testServer'
