@@ -61,7 +61,7 @@ export function ChangeSection({ membership, storePurchase }: Props): ReactNode {
   }
 
   return (
-    <Section title={t('memberships.change.title', dates)}>
+    <Section title={t('memberships.change.title')}>
       <RowGroup>
         {availableTypes.map((type) => (
           <ListRow

@@ -9,7 +9,6 @@ import { Icon } from '@/components/common/Icon'
 import { QrCode } from '@/components/common/QrCode'
 import { Text } from '@/components/common/Text'
 import type { IconName } from '@/constants/icons'
-import { useAmenityFormatter } from '@/hooks/amenities'
 import { useFormatter, useTower } from '@/hooks/tower'
 
 import { MembershipStatusBadge } from './MembershipStatusBadge'
@@ -32,15 +31,17 @@ function getNoPassReason(membership: OwnMembership): keyof typeof NO_PASS_ICONS 
 export function MembershipPass({ membership }: Props): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
-  const { formatNames } = useAmenityFormatter()
   const tower = useTower()
-  const { status, pass, userName, companyName, planName, facilities, monthlyCents } = membership
+  const { status, pass, userName, companyName, planName, startDate, monthlyCents } = membership
   // Offline, the cached membership can outlast its last active day.
   const isOutdated = Boolean(pass?.validThrough && pass.validThrough < formatter.today)
   const noPassReason = getNoPassReason(membership)
   const facts = [
     { label: t('memberships.plan'), value: planName },
-    { label: t('memberships.includes'), value: formatNames(facilities) },
+    {
+      label: t(startDate ? 'memberships.memberSince' : 'memberships.review.requestedAt'),
+      value: formatter.formatFullDate(startDate ?? formatter.getDate(membership.requestedAt))
+    },
     { label: t('memberships.perMonth'), value: formatter.formatMoney(monthlyCents) },
     { label: t('memberships.paidBy'), value: t(`memberships.billing.${membership.billing}`) }
   ]
@@ -61,7 +62,12 @@ export function MembershipPass({ membership }: Props): ReactNode {
       </View>
       <CrossFade value={status}>
         {pass && !isOutdated ? (
-          <QrCode value={pass.code} label={t('memberships.pass.label')} size={168} />
+          <View className="items-center">
+            {/* The padding keeps the rounded corners outside the code's four-module margin. */}
+            <View className="rounded-[20px] bg-on-hero p-1.5">
+              <QrCode value={pass.code} label={t('memberships.pass.label')} size={174} />
+            </View>
+          </View>
         ) : (
           <View className="items-center gap-1 rounded-[20px] bg-hero-raised px-4 py-6">
             <Icon name={NO_PASS_ICONS[noPassReason]} size={30} color="on-hero" />

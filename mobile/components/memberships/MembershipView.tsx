@@ -11,6 +11,7 @@ import type { CardPayment } from '@/hooks/payments'
 import { useRuntime } from '@/hooks/runtime'
 
 import { ChangeSection } from './ChangeSection'
+import { FacilitiesSection } from './FacilitiesSection'
 import { MembershipPass } from './MembershipPass'
 import { PaymentCallout } from './PaymentCallout'
 import { PendingSection } from './PendingSection'
@@ -63,6 +64,7 @@ export function MembershipView({
           ) : (
             <>
               <ScheduledChangeCallout membership={membership} storePurchase={storePurchase} />
+              <FacilitiesSection facilities={membership.facilities} />
               <ChangeSection membership={membership} storePurchase={storePurchase} />
             </>
           )

@@ -8,10 +8,10 @@ import {
   membershipErrors,
   type MembershipPlan
 } from '@oriel/contract/memberships/schemas'
-import { and, eq, ne } from 'drizzle-orm'
+import { and, eq, isNull, ne } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
-import { acquireTransactionLock } from '../../db/queries'
+import { acquireTransactionLock, getRowOrNotFound } from '../../db/queries'
 import { memberships, membershipTerms } from '../../db/schema/memberships'
 import { users } from '../../db/schema/people'
 import { getViewerCompanyId, type Viewer } from '../../lib/viewer'
@@ -44,6 +44,14 @@ import {
 const PASS_TOKEN_BYTES = 16
 
 type Selection = { plan: MembershipPlan; billing: BillingMethod }
+
+/** Serializes a user's joins with each other and with the user's deactivation. */
+async function lockActiveUser({ database }: Context, userId: string): Promise<void> {
+  const isActiveUser = and(eq(users.id, userId), isNull(users.deactivatedAt))
+  getRowOrNotFound(
+    await database.select({ id: users.id }).from(users).where(isActiveUser).for('no key update')
+  )
+}
 
 /** Locks the user's membership. One whose end date has passed is closed and not returned. */
 async function lockCurrentRecord(
@@ -137,7 +145,7 @@ export function joinPlan(
     if (retried?.userId === viewer.userId) return retried
     if (retried) throw new ApiError(commonErrors.id_conflict)
 
-    await acquireTransactionLock(context.database, `membership-join:${viewer.userId}`)
+    await lockActiveUser(context, viewer.userId)
     const current = await lockCurrentRecord(context, viewer)
     if (current && current.status !== 'pending') throw new ApiError(membershipErrors.already_member)
     if (current?.planId === planId && current.billing === billing) return current
