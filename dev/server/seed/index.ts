@@ -6,6 +6,7 @@ import { lt, sql } from 'drizzle-orm'
 
 import { seedConversations } from './chat'
 import { seedDirectory } from './directory'
+import { seedManagement } from './management'
 import { seedUnitStatuses } from './office'
 import { createSeed, MINUTES_PER_DAY, type Seed } from './seed'
 import { seedPlannedChanges } from './plannedChanges'
@@ -19,6 +20,7 @@ import { seedMemberships } from './memberships'
 import { seedInvoices } from './invoices'
 
 const ACTIVITY_SEEDERS: ((seed: Seed) => Promise<void>)[] = [
+  seedManagement,
   seedUnitStatuses,
   seedConversations,
   seedPlannedChanges,

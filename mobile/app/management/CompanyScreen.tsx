@@ -63,7 +63,10 @@ function FormerCompany({ company, archivedAt }: ContentProps & { archivedAt: str
         title={t('management.companies.formerPeople')}
         onPress={() => navigation.push('People', { companyId: company.id, group: 'former' })}
       />
-      <CompanyBillingSection company={company} />
+      <CompanyBillingSection
+        company={company}
+        onEdit={() => navigation.navigate('CompanyForm', { companyId: company.id })}
+      />
     </>
   )
 }
@@ -72,10 +75,7 @@ export default function CompanyScreen({ companyId, isPane }: Props): ReactNode {
   const { t } = useTranslation()
   const query = useCompany(companyId)
   return (
-    <Screen
-      variant={isPane ? 'pane' : 'bar'}
-      title={query.data?.name ?? t('management.company')}
-      query={query}>
+    <Screen variant={isPane ? 'pane' : 'bar'} title={t('management.company')} query={query}>
       <QueryView query={query} skeleton={<Skeleton hasHero />}>
         {(company) =>
           company.archivedAt ? (

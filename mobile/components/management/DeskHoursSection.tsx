@@ -12,7 +12,8 @@ import { WeeklyHoursField } from '@/components/common/WeeklyHoursField'
 import { DESK_ICONS } from '@/constants/icons'
 import { useManagementMutation } from '@/hooks/management'
 import { useFormatter } from '@/hooks/tower'
-import { formatRoomHours as formatWeeklyHours } from '@/lib/rooms/formatting'
+import { formatWeekdays } from '@/lib/management/formats'
+import { joinDetails } from '@/lib/text'
 
 type Props = { deskHours: Record<Desk, WeeklyHours> }
 type SheetProps = { desk: Desk; storedHours: WeeklyHours; onClose: () => void }
@@ -50,7 +51,10 @@ export function DeskHoursSection({ deskHours }: Props): ReactNode {
             key={desk}
             icon={DESK_ICONS[desk]}
             title={t(`common.desks.${desk}`)}
-            subtitle={formatWeeklyHours(t, formatter, deskHours[desk])}
+            subtitle={joinDetails(
+              formatWeekdays(formatter, deskHours[desk].weekdays),
+              formatter.formatHours(deskHours[desk])
+            )}
             onPress={() => setEditedDesk(desk)}
           />
         ))}

@@ -29,7 +29,7 @@ export function TowerHero({ title, detail, litLevel, floorCount, children }: Pro
           litColor={litLevel === undefined ? 'hero-raised' : 'brass'}
         />
       </View>
-      <View className="w-[66%] grow justify-end gap-1">
+      <View className="w-[64%] grow justify-end gap-1">
         <Text
           variant={title.length > LONG_TITLE_LENGTH ? 'bar' : 'heading'}
           color="on-hero"

@@ -36,8 +36,13 @@ export function RoleSection({ user, canEdit }: Props): ReactNode {
     update.mutate({ params: { id: user.id }, body })
   }
 
-  // Users cannot take their own role back.
-  const changeRole = isViewer ? setUnconfirmedChanges : saveRole
+  function changeRole(changes: UserChanges): void {
+    // Users cannot take their own role back, and a new manager can remove every other one.
+    if (isViewer || changes.staffDesk === 'management') setUnconfirmedChanges(changes)
+    else saveRole(changes)
+  }
+
+  const confirmation = isViewer ? 'stepDown' : 'promote'
   const { role, staffDesk } = update.isPending ? { ...user, ...update.variables.body } : user
   const canChangeDesk = canEdit && role === 'staff' && !user.isLastInRole
 
@@ -71,9 +76,10 @@ export function RoleSection({ user, canEdit }: Props): ReactNode {
       </RowGroup>
       {unconfirmedChanges && (
         <ConfirmSheet
-          title={t('team.role.stepDownTitle')}
-          body={t('team.role.stepDownBody')}
-          confirmLabel={t('team.role.stepDown')}
+          title={t(`team.role.${confirmation}.title`)}
+          body={t(`team.role.${confirmation}.body`)}
+          confirmLabel={t(`team.role.${confirmation}.confirm`)}
+          isDestructive={isViewer}
           onConfirm={() => saveRole(unconfirmedChanges)}
           onClose={() => setUnconfirmedChanges(undefined)}
         />

@@ -1,10 +1,12 @@
 import type { User } from '@oriel/contract/team/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
 
 import { Avatar } from '@/components/common/Avatar'
-import { ListRow } from '@/components/common/ListRow'
+import { Icon } from '@/components/common/Icon'
 import { StatusBadge } from '@/components/common/StatusBadge'
+import { Text } from '@/components/common/Text'
 import { useCurrentUser } from '@/hooks/session'
 
 type Props = {
@@ -20,13 +22,26 @@ export function UserRow({ user, showsAffiliation, onPress }: Props): ReactNode {
   const isViewer = useCurrentUser().id === user.id
   const affiliation = staffDesk ? t(`common.desks.${staffDesk}`) : companyName
   const isAdmin = role === 'admin' && !user.deactivatedAt
+  // Unlike in a ListRow the second line is truncated, because an address has no place to wrap.
   return (
-    <ListRow
-      leading={<Avatar name={name} size={44} />}
-      title={isViewer ? t('team.people.you', { name }) : name}
-      subtitle={(showsAffiliation ? affiliation : email) ?? undefined}
-      trailing={isAdmin ? <StatusBadge tone="info" label={t('common.roles.admin')} /> : undefined}
-      onPress={onPress}
-    />
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="min-h-14 flex-row items-center gap-3 py-2.5 active:opacity-60">
+      <Avatar name={name} size={44} />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {isViewer ? t('team.people.you', { name }) : name}
+        </Text>
+        <Text variant="small" color="muted" numberOfLines={1}>
+          {showsAffiliation ? affiliation : email}
+        </Text>
+      </View>
+      {isAdmin ? (
+        <StatusBadge tone="info" label={t('common.roles.admin')} />
+      ) : (
+        <Icon name="chevron-forward" size={18} color="muted" />
+      )}
+    </Pressable>
   )
 }

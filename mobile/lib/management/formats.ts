@@ -1,3 +1,14 @@
+import type { Formatter } from '../Formatter'
+import { formatWeekday, WEEKDAYS } from '../weekdays'
+
+/** `Mon–Fri` for three or more days in a row, and otherwise `Mon, Wed`. */
+export function formatWeekdays(formatter: Formatter, weekdays: number[]): string {
+  const days = WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
+  const names = days.map((weekday) => formatWeekday(formatter, weekday))
+  const isRange = days.length > 2 && Math.max(...days) - Math.min(...days) === days.length - 1
+  return isRange ? `${names[0]}–${names.at(-1)}` : names.join(', ')
+}
+
 /** `DE89 3704 0044 …` */
 export function formatIban(iban: string): string {
   return iban.replace(/(.{4})(?=.)/g, '$1 ')

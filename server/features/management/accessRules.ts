@@ -1,5 +1,5 @@
 import { ApiError, commonErrors } from '@oriel/contract/errors'
-import type { AccessRuleInput } from '@oriel/contract/management/schemas'
+import { type AccessRuleInput, managementErrors } from '@oriel/contract/management/schemas'
 import type { AccessZone } from '@oriel/contract/office/schemas'
 import { and, eq } from 'drizzle-orm'
 
@@ -10,7 +10,7 @@ import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
 import { lockActiveUser, publishTeamChange } from '../team/users'
 import { publishOfficeChange } from './changes'
-import { lockActiveCompany } from './companies'
+import { lockCompanyOrNotFound } from './companies'
 
 type RuleParams = { id: string; zone: AccessZone }
 type RuleTarget = RuleParams & { ownerColumn: 'companyId' | 'userId'; ownerName: string }
@@ -49,7 +49,8 @@ export function setCompanyAccessRule(
   rule: AccessRuleInput
 ): Promise<void> {
   return runInTransaction(context, async (context) => {
-    const company = await lockActiveCompany(context, params.id)
+    const company = await lockCompanyOrNotFound(context, params.id)
+    if (company.archivedAt) throw new ApiError(managementErrors.company_moved_out)
     const target: RuleTarget = { ...params, ownerColumn: 'companyId', ownerName: company.name }
     await replaceAccessRule(context, viewer, target, rule)
     await publishOfficeChange(context, [company.id])

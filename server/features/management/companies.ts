@@ -91,10 +91,12 @@ export async function lockCompany(
 }
 
 /** `lockCompany` for an id from the request path. */
-export async function lockActiveCompany(context: Context, companyId: string): Promise<CompanyRow> {
+export async function lockCompanyOrNotFound(
+  context: Context,
+  companyId: string
+): Promise<CompanyRow> {
   const company = await lockCompany(context, companyId)
   if (!company) throw new ApiError(commonErrors.not_found)
-  if (company.archivedAt) throw new ApiError(managementErrors.company_moved_out)
   return company
 }
 

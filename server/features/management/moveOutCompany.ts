@@ -1,4 +1,3 @@
-import { ApiError, commonErrors } from '@oriel/contract/errors'
 import { getFinalLeaseEnd } from '@oriel/contract/management/rules'
 import type { CompanyDetail } from '@oriel/contract/management/schemas'
 import { getLocalDate } from '@oriel/contract/time'
@@ -17,7 +16,7 @@ import { deactivateUsers } from '../team/leavers'
 import { publishTeamChange } from '../team/users'
 import { getTower } from '../tower/tower'
 import { publishOfficeChange } from './changes'
-import { getCompany, lockCompany } from './companies'
+import { getCompany, lockCompanyOrNotFound } from './companies'
 import { resetUnitTenancy } from './tenancy'
 
 async function getDefaultEndDate(context: Context, leasedUnits: UnitRow[]): Promise<string> {
@@ -52,8 +51,7 @@ export function moveOutCompany(
 ): Promise<CompanyDetail> {
   return runInTransaction(context, async (context) => {
     const { database, clock } = context
-    const company = await lockCompany(context, companyId)
-    if (!company) throw new ApiError(commonErrors.not_found)
+    const company = await lockCompanyOrNotFound(context, companyId)
     if (company.archivedAt) return getCompany(context, viewer, companyId)
 
     const leasedUnits = await lockUnits(context, eq(units.companyId, companyId))

@@ -18,7 +18,7 @@ import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
 import { publishTeamChange } from '../team/users'
 import { publishOfficeChange, type UniqueField, writeUniqueField } from './changes'
-import { getCompany, lockActiveCompany } from './companies'
+import { getCompany, lockCompanyOrNotFound } from './companies'
 
 /** A new company can enter its own floor at any hour. Management grants the other zones. */
 export const DEFAULT_COMPANY_ACCESS: AccessRule[] = [
@@ -60,6 +60,7 @@ export function createCompany(
   })
 }
 
+/** A company that has moved out stays editable, because its last invoices need its new address. */
 export function updateCompany(
   context: Context,
   viewer: Viewer,
@@ -68,7 +69,7 @@ export function updateCompany(
 ): Promise<CompanyDetail> {
   return runInTransaction(context, async (context) => {
     const { database } = context
-    const before = await lockActiveCompany(context, companyId)
+    const before = await lockCompanyOrNotFound(context, companyId)
     const changes = getAuditChanges(before, input)
     if (Object.keys(changes).length === 0) return getCompany(context, viewer, companyId)
 

@@ -2,8 +2,8 @@ import { teamRoutes } from '@oriel/contract/team/routes'
 
 import type { ScreenScenario } from '../scenario'
 
-async function findUserId(client, search: string) {
-  return (await client.listItems(teamRoutes.listUsers, { query: { search } }))[0].id
+async function findUserId(client, search: string, group?: string) {
+  return (await client.listItems(teamRoutes.listUsers, { query: { search, group } }))[0].id
 }
 
 export const teamScenarios: ScreenScenario[] = [
@@ -16,8 +16,9 @@ export const teamScenarios: ScreenScenario[] = [
   {
     name: 'team-people',
     login: 'management',
-    path: async (client) => `/people?userId=${await findUserId(client, 'Amara Diallo')}`,
-    text: 'Aiko Sato'
+    path: async (client) =>
+      `/people?group=former&userId=${await findUserId(client, 'Chidi Eze', 'former')}`,
+    text: 'Bettina Lorenz'
   },
   {
     name: 'team-person',
