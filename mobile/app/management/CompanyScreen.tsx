@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
+import { Text } from '@/components/common/Text'
 import { CompanyAccessSection } from '@/components/management/CompanyAccessSection'
 import { CompanyBillingSection } from '@/components/management/CompanyBillingSection'
 import { CompanyHero } from '@/components/management/CompanyHero'
@@ -21,6 +22,26 @@ import { useFormatter } from '@/hooks/tower'
 type Props = { companyId: string; isPane?: boolean }
 type ContentProps = { company: CompanyDetail }
 
+function BillingSections({ company }: ContentProps): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const companyId = company.id
+  return (
+    <>
+      <CompanyBillingSection
+        company={company}
+        onEdit={() => navigation.navigate('CompanyForm', { companyId })}
+      />
+      <ListRow
+        icon="receipt-outline"
+        title={t('management.companies.charges')}
+        subtitle={t('management.companies.chargesDetail')}
+        onPress={() => navigation.navigate('CompanyCharges', { companyId })}
+      />
+    </>
+  )
+}
+
 function CurrentCompany({ company }: ContentProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
@@ -32,10 +53,7 @@ function CurrentCompany({ company }: ContentProps): ReactNode {
       <CompanyPeopleSection company={company} />
       <CompanyParkingSection companyId={companyId} />
       <CompanyAccessSection company={company} />
-      <CompanyBillingSection
-        company={company}
-        onEdit={() => navigation.navigate('CompanyForm', { companyId })}
-      />
+      <BillingSections company={company} />
       <Button
         label={t('management.moveOut.title')}
         variant="destructive"
@@ -53,6 +71,7 @@ function FormerCompany({ company, archivedAt }: ContentProps & { archivedAt: str
   const date = formatter.formatFullDate(formatter.getDate(archivedAt))
   return (
     <>
+      <Text variant="heading">{company.name}</Text>
       <Callout
         tone="neutral"
         icon="archive-outline"
@@ -63,10 +82,7 @@ function FormerCompany({ company, archivedAt }: ContentProps & { archivedAt: str
         title={t('management.companies.formerPeople')}
         onPress={() => navigation.push('People', { companyId: company.id, group: 'former' })}
       />
-      <CompanyBillingSection
-        company={company}
-        onEdit={() => navigation.navigate('CompanyForm', { companyId: company.id })}
-      />
+      <BillingSections company={company} />
     </>
   )
 }

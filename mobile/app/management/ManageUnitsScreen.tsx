@@ -2,13 +2,11 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
 import { EmptyState } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
-import { SearchField } from '@/components/common/SearchField'
 import { VirtualList } from '@/components/common/VirtualList'
 import { ArchivedUnitList } from '@/components/management/ArchivedUnitList'
+import { ListToolbar } from '@/components/management/ListToolbar'
 import { NoMatchState } from '@/components/management/NoMatchState'
 import { UnitRow } from '@/components/management/UnitRow'
 import { useAppNavigation } from '@/hooks/navigation'
@@ -42,23 +40,17 @@ export default function ManageUnitsScreen(): ReactNode {
       query={units}
       scrolls={false}
       toolbar={
-        <>
-          <SearchField
-            label={t('management.units.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-          <ChipRow>
-            {FILTERS.map((name) => (
-              <Chip
-                key={name}
-                label={t(`management.units.filters.${name}`)}
-                isSelected={name === filter}
-                onPress={() => setFilter(name)}
-              />
-            ))}
-          </ChipRow>
-        </>
+        <ListToolbar
+          search={{
+            label: t('management.units.search'),
+            value: searchText,
+            onChange: setSearchText
+          }}
+          filters={FILTERS}
+          selectedFilter={filter}
+          getFilterLabel={(name) => t(`management.units.filters.${name}`)}
+          onFilterChange={setFilter}
+        />
       }
       footer={
         <Button

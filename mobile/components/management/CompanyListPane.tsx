@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import { Avatar } from '@/components/common/Avatar'
 import { Button } from '@/components/common/Button'
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
 import { EmptyState } from '@/components/common/EmptyState'
 import { ListRow } from '@/components/common/ListRow'
 import { Screen } from '@/components/common/Screen'
-import { SearchField } from '@/components/common/SearchField'
 import { StatusBadge } from '@/components/common/StatusBadge'
 import { VirtualList } from '@/components/common/VirtualList'
 import { useCompanies } from '@/hooks/management'
@@ -17,6 +14,7 @@ import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
 import { filterQuery, matchesSearch } from '@/lib/management/search'
 
+import { ListToolbar } from './ListToolbar'
 import { NoMatchState } from './NoMatchState'
 import { SelectableRow } from './SelectableRow'
 
@@ -64,23 +62,17 @@ export function CompanyListPane({ selectedId, onSelect }: Props): ReactNode {
       query={companies}
       scrolls={false}
       toolbar={
-        <>
-          <SearchField
-            label={t('management.companies.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-          <ChipRow>
-            {FILTERS.map((name) => (
-              <Chip
-                key={name}
-                label={t(`management.companies.filters.${name}`)}
-                isSelected={name === filter}
-                onPress={() => setFilter(name)}
-              />
-            ))}
-          </ChipRow>
-        </>
+        <ListToolbar
+          search={{
+            label: t('management.companies.search'),
+            value: searchText,
+            onChange: setSearchText
+          }}
+          filters={FILTERS}
+          selectedFilter={filter}
+          getFilterLabel={(name) => t(`management.companies.filters.${name}`)}
+          onFilterChange={setFilter}
+        />
       }
       footer={
         <Button

@@ -57,7 +57,7 @@ function ProgressHero({ progress }: Props): ReactNode {
 export default function SetupSteps({ progress }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const nextStep = SETUP_STEPS.find((step) => !progress[step])
+  const remainingSteps = SETUP_STEPS.filter((step) => !progress[step])
   const nextBadge = <StatusBadge tone="info" label={t('management.setup.next')} />
   return (
     <Columns
@@ -78,14 +78,13 @@ export default function SetupSteps({ progress }: Props): ReactNode {
       second={
         <Card className="!py-1.5">
           <RowGroup>
-            {SETUP_STEPS.map((step) => (
+            {remainingSteps.map((step, index) => (
               <ListRow
                 key={step}
-                icon={progress[step] ? 'checkmark' : SETUP_STEP_ICONS[step]}
-                tone={progress[step] ? 'good' : 'neutral'}
+                icon={SETUP_STEP_ICONS[step]}
                 title={t(`management.setup.steps.${step}.title`)}
-                subtitle={t(progress[step] ? 'common.done' : `management.setup.steps.${step}.body`)}
-                trailing={step === nextStep ? nextBadge : undefined}
+                subtitle={t(`management.setup.steps.${step}.body`)}
+                trailing={index === 0 ? nextBadge : undefined}
                 onPress={() => STEP_ACTIONS[step](navigation)}
               />
             ))}

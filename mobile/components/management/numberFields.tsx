@@ -1,3 +1,4 @@
+import { parseDecimal } from '@oriel/contract/decimals'
 import { type ReactNode, useState } from 'react'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
 
@@ -5,7 +6,6 @@ import type { FieldProps } from '@/components/common/Field'
 import { Stepper } from '@/components/common/Stepper'
 import { TextField } from '@/components/common/TextField'
 import { useLocale } from '@/hooks/session'
-import { parseHundredths } from '@/lib/management/formats'
 
 type Props<Values extends FieldValues, Output> = FieldProps & {
   control: Control<Values, unknown, Output>
@@ -45,9 +45,9 @@ export function FormDecimalField<Values extends FieldValues, Output>({
   const isUnreadable = text.trim() !== '' && field.value === null
 
   function changeText(nextText: string): void {
-    const hundredths = parseHundredths(nextText)
+    const { hundredths } = parseDecimal(nextText)
     setText(nextText)
-    field.onChange(Number.isNaN(hundredths) ? null : (hundredths * scale) / 100)
+    field.onChange(hundredths === undefined ? null : (hundredths * scale) / 100)
   }
 
   return (

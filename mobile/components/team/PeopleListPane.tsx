@@ -5,12 +5,10 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
 import { EmptyState } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
-import { SearchField } from '@/components/common/SearchField'
 import { VirtualList } from '@/components/common/VirtualList'
+import { ListToolbar } from '@/components/management/ListToolbar'
 import { SelectableRow } from '@/components/management/SelectableRow'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useSearchTerm } from '@/hooks/search'
@@ -62,25 +60,13 @@ export function PeopleListPane({ group, companyId, selectedId, onSelect }: Props
       query={users}
       scrolls={false}
       toolbar={
-        <>
-          <SearchField
-            label={t('team.people.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-          {groups.length > 1 && (
-            <ChipRow>
-              {groups.map((name) => (
-                <Chip
-                  key={name}
-                  label={t(`team.people.groups.${name}`)}
-                  isSelected={name === group}
-                  onPress={() => navigation.setParams({ group: name })}
-                />
-              ))}
-            </ChipRow>
-          )}
-        </>
+        <ListToolbar
+          search={{ label: t('team.people.search'), value: searchText, onChange: setSearchText }}
+          filters={groups}
+          selectedFilter={group}
+          getFilterLabel={(name) => t(`team.people.groups.${name}`)}
+          onFilterChange={(name) => navigation.setParams({ group: name })}
+        />
       }
       footer={
         additionKind && (

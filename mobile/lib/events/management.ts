@@ -1,3 +1,4 @@
+import { invoiceRoutes } from '@oriel/contract/invoices/routes'
 import type { managementEvents } from '@oriel/contract/management/events'
 import { managementRoutes } from '@oriel/contract/management/routes'
 import type { Route } from '@oriel/contract/route'
@@ -8,7 +9,8 @@ export const DIRECTORY_QUERIES: Route[] = [
   managementRoutes.listCompanies,
   managementRoutes.getCompany,
   managementRoutes.listArchivedUnits,
-  managementRoutes.getSetupProgress
+  managementRoutes.getSetupProgress,
+  invoiceRoutes.listBillingAccounts
 ]
 
 export const managementEventHandlers: EventHandlers<keyof typeof managementEvents> = {

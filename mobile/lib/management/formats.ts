@@ -18,13 +18,3 @@ export function formatIban(iban: string): string {
 export function formatTimeZone(timeZone: string): string {
   return timeZone.replace(/_/g, ' ').split('/').reverse().join(', ')
 }
-
-/**
- * Parses up to two decimals after a point or a comma into hundredths. Returns NaN for any other
- * text, so that `1.200` is refused instead of being read as 1.2.
- */
-export function parseHundredths(text: string): number {
-  const trimmed = text.trim()
-  if (!/^\d+([.,]\d{0,2})?$/.test(trimmed)) return NaN
-  return Math.round(Number(trimmed.replace(',', '.')) * 100)
-}

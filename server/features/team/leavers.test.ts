@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto'
 import { authRoutes } from '@oriel/contract/auth/routes'
 import { teamRoutes } from '@oriel/contract/team/routes'
 import { getConversationId, listAllMessages, sendMessages } from '@oriel/test/fixtures/chat'
+import { getPushes, registerPushToken, waitForPushJobs } from '@oriel/test/fixtures/notifications'
+import { setUnitStatus } from '@oriel/test/fixtures/office'
 import { createUser, deactivateUser, updateUser } from '@oriel/test/fixtures/team'
 import { test } from '@oriel/test/support/serverTest'
 import { startTestServer } from '@oriel/test/support/testServer'
@@ -27,6 +29,14 @@ test("a leaver's tokens, socket and sign-in end at once", async ({ server, admin
   ]
   expect(getErrorCodes(responses)).toEqual(['unauthenticated', 'session_expired', 'not_registered'])
   expect(await socket.closeCode).toBe(4401)
+})
+
+test("a leaver's phone gets no more pushes", async ({ server, member, colleague }) => {
+  const tokens = [await registerPushToken(member), await registerPushToken(colleague)]
+  await deactivateUser(server, member.user.id)
+  await setUnitStatus(server, { status: 'maintenance' })
+  await waitForPushJobs(server)
+  expect(tokens.map((token) => getPushes(server, token).length)).toEqual([0, 1])
 })
 
 test('a successor must be an active colleague', async ({
