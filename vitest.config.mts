@@ -2,10 +2,12 @@ import { fileURLToPath } from 'node:url'
 
 import { defineConfig } from 'vitest/config'
 
+const TEST_SUFFIXES = process.env.FAULT_TEST_FORM === 'long' ? '{test,long}' : 'test'
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./mobile', import.meta.url)) } },
   test: {
-    include: ['{contract,server,mobile,dev,test}/**/*.test.ts'],
+    include: [`{contract,server,mobile,dev,test}/**/*.${TEST_SUFFIXES}.ts`],
     globalSetup: 'test/support/globalSetup.ts',
     setupFiles: 'test/support/seedPropertyTests.ts',
     env: { TZ: 'UTC' },

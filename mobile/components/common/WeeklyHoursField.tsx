@@ -32,7 +32,7 @@ export function WeeklyHoursField({ value, onChange, error }: Props): ReactNode {
 
   return (
     <View className="gap-1">
-      <Field label={t('rooms.editor.weekdays')}>
+      <Field label={t('common.hours.weekdays')}>
         <ChipRow wraps>
           {WEEKDAYS.map((weekday) => (
             <Chip
@@ -45,7 +45,7 @@ export function WeeklyHoursField({ value, onChange, error }: Props): ReactNode {
         </ChipRow>
       </Field>
       <SwitchRow
-        title={t('rooms.editor.allDay')}
+        title={t('common.hours.allDay')}
         value={isAllDay}
         onChange={(isOn) => onChange({ ...value, ...(isOn ? ALL_DAY_HOURS : DAYTIME_HOURS) })}
       />
@@ -54,7 +54,7 @@ export function WeeklyHoursField({ value, onChange, error }: Props): ReactNode {
           {(['opensAt', 'closesAt'] as const).map((name) => (
             <View key={name} className="flex-1">
               <TimeField
-                label={t(`rooms.editor.${name}`)}
+                label={t(`common.hours.${name}`)}
                 value={value[name]}
                 onChange={(time) => onChange({ ...value, [name]: time })}
                 error={error}

@@ -6,6 +6,7 @@ import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import type { IconName } from '@/constants/icons'
 import { useAppNavigation } from '@/hooks/navigation'
+import { useOpenBookingsTab } from '@/hooks/rooms/bookingsTab'
 
 type ShortcutProps = { icon: IconName; label: string; onPress: () => void }
 
@@ -28,12 +29,13 @@ function Shortcut({ icon, label, onPress }: ShortcutProps): ReactNode {
 export function Shortcuts(): ReactNode {
   const { t } = useTranslation()
   const { navigate } = useAppNavigation()
+  const openBookingsTab = useOpenBookingsTab()
   return (
     <View className="flex-row">
       <Shortcut
         icon="calendar-outline"
         label={t('home.shortcuts.bookRoom')}
-        onPress={() => navigate('Tabs', { screen: 'Bookings' })}
+        onPress={() => openBookingsTab('rooms')}
       />
       <Shortcut
         icon="person-add-outline"
