@@ -40,7 +40,7 @@ export async function seedCharges(seed: Seed): Promise<void> {
     const rentCents = areaM2 * (BASE_RENT_CENTS_PER_M2 + level * RENT_CENTS_PER_M2_AND_LEVEL)
     const serviceCents = areaM2 * SERVICE_CENTS_PER_M2
     demoCharges.push(
-      [companyId, 'rent', `Rent, unit ${unitNumber} (${areaM2} m²)`, rentCents, leaseStart],
+      [companyId, 'rent', `Rent, unit ${unitNumber} (${areaM2}\u00a0m²)`, rentCents, leaseStart],
       [companyId, 'service_charge', `Service charge, unit ${unitNumber}`, serviceCents, leaseStart]
     )
   }

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { Card } from '@/components/common/Card'
 import { Text } from '@/components/common/Text'
+import { SMALL_PHONE_WIDTH } from '@/constants/invoices'
 import { useFormatter } from '@/hooks/tower'
 
 type Props = {
@@ -13,13 +14,10 @@ type Props = {
   badge?: ReactNode
 }
 
-// Below this window width, the display size holds at most ten characters.
-const NARROW_WIDTH = 360
-
 export function AmountCard({ label, cents, detail, badge }: Props): ReactNode {
   const formatter = useFormatter()
   const amount = cents === undefined ? '–' : formatter.formatMoney(cents)
-  const maxDisplayLength = useWindowDimensions().width < NARROW_WIDTH ? 10 : 13
+  const maxDisplayLength = useWindowDimensions().width < SMALL_PHONE_WIDTH ? 10 : 13
   return (
     <Card variant="hero">
       <View className="flex-row items-center justify-between gap-3">

@@ -33,7 +33,7 @@ export function CreditNoteSheet({ invoice, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={t('invoices.credit.open')}
-      subtitle={joinDetails(invoice.companyName, invoice.number)}
+      subtitle={joinDetails(invoice.number, invoice.companyName)}
       onClose={onClose}
       footer={
         <Button

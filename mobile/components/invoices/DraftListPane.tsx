@@ -71,7 +71,7 @@ export function DraftListPane({ month, query, selectedId, onSelect }: Props): Re
         cents={sumAmountCents(drafts)}
         detail={t('invoices.run.draftCount', { count })}
       />
-      <ChipRow>
+      <ChipRow wraps>
         <Chip
           icon="refresh-outline"
           label={t('invoices.run.refresh')}

@@ -7,6 +7,7 @@ import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { useInvoiceSummary } from '@/hooks/invoices'
 import { useAccessRole } from '@/hooks/session'
+import { useIsWideLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 import { formatUrgency } from '@/lib/invoiceText'
 import { joinDetails } from '@/lib/text'
@@ -37,8 +38,10 @@ function OutstandingCard(): ReactNode {
 export function InvoiceListHeader({ view, onChangeView, isSearching }: Props): ReactNode {
   const { t } = useTranslation()
   const isManagement = useAccessRole() === 'management'
+  // The detail pane's header is taller, and the two dark cards should start on one line.
+  const alignsWithDetail = useIsWideLayout() && !isManagement
   return (
-    <View className="gap-2.5 px-5">
+    <View className={`gap-2.5 px-5 ${alignsWithDetail ? 'pt-4' : ''}`}>
       {!isSearching && <OutstandingCard />}
       {!isSearching && isManagement && <BillingShortcuts />}
       <ChipRow>

@@ -28,7 +28,10 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
     <ListRow
       icon={PAYMENT_METHOD_ICONS[method]}
       tone={PAYMENT_STATUS_STYLES[status].tone}
-      title={joinDetails(formatter.formatMoney(amountCents), t(`payments.status.${status}`))}
+      title={joinDetails(
+        formatter.formatMoney(amountCents),
+        status !== 'captured' && t(`payments.status.${status}`)
+      )}
       subtitle={joinDetails(
         getPaymentMethodLabel(t, payment),
         formatter.formatDay(formatter.getDate(at)),

@@ -5,6 +5,14 @@ import { type RenderedPage, renderPages } from '@/lib/pdf/renderPages.web'
 
 import type { PdfViewProps } from './PdfView'
 
+const MAX_CANVAS_WIDTH_PIXELS = 2000
+
+/** Twice the displayed size leaves room to zoom. A larger canvas is scaled down with aliasing. */
+function getCanvasWidth(container: HTMLElement | null): number {
+  const displayedPixels = (container?.clientWidth || window.innerWidth) * window.devicePixelRatio
+  return Math.min(2 * displayedPixels, MAX_CANVAS_WIDTH_PIXELS)
+}
+
 export function PdfView({ content, isPreview, onStatusChange }: PdfViewProps): ReactNode {
   const { t } = useTranslation()
   const container = useRef<HTMLDivElement>(null)
@@ -22,7 +30,7 @@ export function PdfView({ content, isPreview, onStatusChange }: PdfViewProps): R
   useEffect(() => {
     let isCurrent = true
     async function showPages(): Promise<void> {
-      for await (const page of renderPages(content)) {
+      for await (const page of renderPages(content, getCanvasWidth(container.current))) {
         if (isCurrent) showPage(page)
         if (!isCurrent || isPreview) break
       }
@@ -37,8 +45,8 @@ export function PdfView({ content, isPreview, onStatusChange }: PdfViewProps): R
   return (
     <div
       tabIndex={isPreview ? undefined : 0}
-      style={{ flex: 1, overflowY: isPreview ? 'hidden' : 'auto' }}>
-      <div ref={container} style={{ display: 'grid', gap: 12, padding: isPreview ? 0 : 12 }} />
+      style={{ flex: 1, overflowY: isPreview ? 'hidden' : 'auto', padding: isPreview ? 0 : 12 }}>
+      <div ref={container} style={{ display: 'grid', gap: 12 }} />
     </div>
   )
 }

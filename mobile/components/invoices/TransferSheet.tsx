@@ -52,7 +52,7 @@ export function TransferSheet({ invoice, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={t('invoices.transfer.title')}
-      subtitle={joinDetails(invoice.companyName, invoice.number)}
+      subtitle={joinDetails(invoice.number, invoice.companyName)}
       onClose={onClose}
       footer={
         <Button

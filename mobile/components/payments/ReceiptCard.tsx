@@ -57,9 +57,6 @@ export function ReceiptCard({ payment }: Props): ReactNode {
         <ValueRow label={t('payments.receipt.from')} value={payment.debtorName} />
         <ValueRow label={t('payments.receipt.to')} value={tower.name} />
         <ValueRow label={t('payments.receipt.method')} value={getPaymentMethodLabel(t, payment)} />
-        {payment.reference !== '' && (
-          <ValueRow label={t('payments.receipt.reference')} value={payment.reference} />
-        )}
         {payment.refundedCents > 0 && (
           <ValueRow
             label={t('payments.receipt.refunded')}
@@ -67,6 +64,11 @@ export function ReceiptCard({ payment }: Props): ReactNode {
           />
         )}
       </Card>
+      {payment.reference !== '' && (
+        <Text selectable variant="small" color="muted" className="text-center">
+          {`${t('payments.receipt.reference')}: ${payment.reference}`}
+        </Text>
+      )}
     </>
   )
 }

@@ -1,7 +1,6 @@
 import type * as PdfJs from 'pdfjs-dist'
 
 import { getPdfJsAssets } from './pdfJsAssets'
-import { PAGE_WIDTH_PIXELS } from './viewerPage'
 
 declare global {
   interface Window {
@@ -32,14 +31,17 @@ async function loadPdfJs(): Promise<typeof PdfJs> {
   return window.pdfjsLib
 }
 
-export async function* renderPages(content: ArrayBuffer): AsyncGenerator<RenderedPage> {
+export async function* renderPages(
+  content: ArrayBuffer,
+  widthPixels: number
+): AsyncGenerator<RenderedPage> {
   // pdf.js transfers the buffer to its worker, so it gets a copy.
   const loadingTask = (await loadPdfJs()).getDocument({ data: content.slice(0) })
   try {
     const pdf = await loadingTask.promise
     for (let number = 1; number <= pdf.numPages; number++) {
       const page = await pdf.getPage(number)
-      const scale = PAGE_WIDTH_PIXELS / page.getViewport({ scale: 1 }).width
+      const scale = widthPixels / page.getViewport({ scale: 1 }).width
       const viewport = page.getViewport({ scale })
       const canvas = document.createElement('canvas')
       canvas.width = viewport.width

@@ -1,5 +1,5 @@
 /** About 200 dpi for A4, which stays sharp when the reader zooms in. */
-export const PAGE_WIDTH_PIXELS = 1600
+const PAGE_WIDTH_PIXELS = 1600
 
 // Runs in the WebView. It posts `ready`, and then `rendered` or `failed` for each `renderPdf` call.
 const VIEWER_SCRIPT = `
