@@ -1,12 +1,17 @@
-import { MIN_PASSENGERS, requestInputSchema } from '@oriel/contract/requests/inputs'
+import { MIN_PASSENGERS } from '@oriel/contract/requests/inputs'
 import { validatePreferredTime } from '@oriel/contract/requests/rules'
 import type { RequestType } from '@oriel/contract/requests/schemas'
 import { useEffect } from 'react'
 import type { Control } from 'react-hook-form'
-import { z } from 'zod'
 
 import { createId } from '@/lib/device/createId'
 import { playHaptic } from '@/lib/device/haptics'
+import {
+  type RequestFormOutput,
+  requestFormSchema,
+  type RequestFormValues,
+  tenantSchema
+} from '@/lib/requests/formSchema'
 import { draftActions } from '@/lib/store/draftsSlice'
 
 import { type SchemaForm, useSchemaForm } from './forms'
@@ -16,20 +21,6 @@ import { useRequestMutation } from './requests'
 import { useRuntime } from './runtime'
 import { useCurrentUser } from './session'
 
-const tenantSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  companyId: z.string().nullable(),
-  companyName: z.string().nullable()
-})
-
-/** `tenant` is the request's owner: the signed-in tenant, or the one that staff choose. */
-const requestFormSchema = requestInputSchema.safeExtend({
-  tenant: tenantSchema.nullable().refine(Boolean, 'required')
-})
-
-export type RequestFormValues = z.input<typeof requestFormSchema>
-type RequestFormOutput = z.output<typeof requestFormSchema>
 export type RequestFormControl = Control<RequestFormValues, unknown, RequestFormOutput>
 
 type RequestFormState = {

@@ -75,6 +75,19 @@ test('a request from a chat message keeps its photo and is listed beside the cha
   await expect(page.getByRole('complementary')).toContainText('The blind is stuck')
 })
 
+test('search finds a request that the desk filter hides', async ({ openApp, server }) => {
+  await createRequest(server)
+  await createRequest(server, { type: 'delivery', title: 'Pallet' })
+  const page = await openApp('reception', { path: '/queue' })
+  const cards = page.getByTestId('queue-card')
+  await getButton(page, 'Filter').click()
+  await getButton(page, 'Reception').click()
+  await getButton(page, 'Show requests').click()
+  await expect(cards).toHaveText([/Pallet/])
+  await getTextbox(page, 'Number, title, company').fill('1001')
+  await expect(cards).toHaveText([/Kitchen tap/])
+})
+
 test('the Queue mounts a bounded number of its 2,000 requests', async ({ openApp, server }) => {
   await insertOpenRequests(server, 2000)
   const page = await openApp('reception', { path: '/queue' })

@@ -21,17 +21,16 @@ import { QueueToolbar } from './QueueToolbar'
 
 type Props = { selectedId?: string }
 
-/** The width that the header needs for its padding and title, beside the actions. */
-const TITLE_WIDTH = 150
-const UNITS_LABEL_MIN_WIDTH = 375
+/** The width of both header actions with their labels, in the language with the longest ones. */
+const LABELLED_ACTIONS_WIDTH = 240
+const HEADER_PADDING = 48
+const TITLE_CHARACTER_WIDTH = 16
 
-function UnitsButton(): ReactNode {
+function UnitsButton({ hasLabel }: { hasLabel: boolean }): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const { width, fontScale } = useWindowDimensions()
   const action = { label: t('office.units'), onPress: () => navigation.navigate('Units') }
-  if (width / fontScale < UNITS_LABEL_MIN_WIDTH)
-    return <IconButton icon="business-outline" {...action} />
+  if (!hasLabel) return <IconButton icon="business-outline" {...action} />
   return <Button isCompact variant="secondary" icon="business-outline" {...action} />
 }
 
@@ -65,13 +64,16 @@ export function QueuePane({ selectedId }: Props): ReactNode {
   const { width: windowWidth, fontScale } = useWindowDimensions()
   const [paneWidth, setPaneWidth] = useState(windowWidth)
   const [actionsWidth, setActionsWidth] = useState(0)
-  const actionsFitHeader = actionsWidth + TITLE_WIDTH * fontScale <= paneWidth
+  const title = t('common.tabs.Queue')
+  const freeHeaderWidth =
+    paneWidth - HEADER_PADDING - title.length * TITLE_CHARACTER_WIDTH * fontScale
+  const actionsFitHeader = actionsWidth <= freeHeaderWidth
   // A hidden tab reports a width of 0 in the browser, which must not replace a measurement.
   const actions = (
     <View
       className="flex-row flex-wrap gap-1.5 self-start"
       onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width || actionsWidth)}>
-      <UnitsButton />
+      <UnitsButton hasLabel={freeHeaderWidth >= LABELLED_ACTIONS_WIDTH * fontScale} />
       <ScanPassButton />
     </View>
   )
@@ -82,7 +84,7 @@ export function QueuePane({ selectedId }: Props): ReactNode {
       onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width || paneWidth)}>
       <Screen
         variant="tab"
-        title={t('common.tabs.Queue')}
+        title={title}
         query={queue}
         scrolls={false}
         actions={actionsFitHeader && actions}

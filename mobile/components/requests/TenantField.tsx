@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 
 import { PersonPickerSheet } from '@/components/common/PersonPickerSheet'
 import { PickerField } from '@/components/common/PickerField'
-import type { RequestFormControl, RequestFormValues } from '@/hooks/requestForm'
+import type { RequestFormControl } from '@/hooks/requestForm'
+import type { RequestFormValues } from '@/lib/requests/formSchema'
 import { joinDetails } from '@/lib/text'
 
 type Props = { control: RequestFormControl; onChange: () => void }

@@ -2,7 +2,7 @@ import type { Conversation, Message } from '@oriel/contract/chat/schemas'
 import { REQUEST_TITLE_MAX_LENGTH } from '@oriel/contract/requests/inputs'
 import type { ServiceRequest } from '@oriel/contract/requests/schemas'
 
-import type { RequestFormValues } from '@/hooks/requestForm'
+import type { RequestFormValues } from './formSchema'
 
 type Prefill = Partial<RequestFormValues>
 
