@@ -195,3 +195,18 @@ test('a walk-in is on the printed list of who is on site', async ({ openApp, ser
     .poll(() => page.evaluate(() => window.printedNames))
     .toEqual(['Ada Byron', 'Sofia Brandt'])
 })
+
+test('a question to reception carries a live visit card', async ({ openApp, server }) => {
+  const visit = await createVisit(server)
+  const page = await openApp('member', { path: '/chat' })
+  await getButton(page, /^Reception/).waitFor()
+  await page.getByRole('tab', { name: 'Bookings' }).click()
+  await getButton(page, 'Visitors').click()
+  await getButton(page, /^Sofia Brandt/).click()
+  await getButton(page, 'Ask reception about this visit').click()
+  await getTextbox(page, 'Message Reception').fill('She needs step-free access.')
+  await getButton(page, 'Send').click()
+  await expect(page.getByTestId('message-bubble')).toContainText('Sofia Brandt · Expected')
+  await cancelVisit(server, visit)
+  await expect(page.getByTestId('message-bubble')).toContainText('Sofia Brandt · Cancelled')
+})

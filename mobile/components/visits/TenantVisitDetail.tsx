@@ -3,7 +3,6 @@ import type { Visit } from '@oriel/contract/visits/schemas'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Columns } from '@/components/common/Columns'
 import { IconButton } from '@/components/common/IconButton'
