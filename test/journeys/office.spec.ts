@@ -15,7 +15,7 @@ test('a status change by staff appears live in My Office and its history', async
   await getButton(staff, 'Update status').click()
 
   await expect(getButton(staff, /^Unit 12A, Halden Partners, Maintenance/)).toBeVisible()
-  await expect(getVisibleText(member, 'Air handling unit being replaced')).toBeVisible()
+  await expect(member.getByRole('main').getByText('Air handling unit being replaced')).toBeVisible()
   await getButton(member, 'Status history').click()
   await expect(getVisibleText(member, /^Today, 09:/)).toBeVisible()
 })
