@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
-export type DecimalSeparator = '.' | ','
+export const DECIMAL_SEPARATORS = ['.', ','] as const
+export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number]
 
 export type ParsedDecimal =
   | { hundredths: number; error?: undefined }
@@ -19,7 +20,7 @@ function removeCurrency(text: string): string {
 }
 
 function listPossibleSeparators(text: string): DecimalSeparator[] {
-  return (['.', ','] as const).filter((separator) => PATTERNS[separator].test(text))
+  return DECIMAL_SEPARATORS.filter((separator) => PATTERNS[separator].test(text))
 }
 
 /** Returns the only decimal separator with which `text` is a number: `,` for `1.234,56`. */

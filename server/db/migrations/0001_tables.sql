@@ -127,6 +127,44 @@ CREATE TABLE "staff_notes" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_rows" (
+	"import_id" uuid NOT NULL,
+	"row_number" integer NOT NULL,
+	"cells" jsonb NOT NULL,
+	"outcome" text NOT NULL,
+	"parsed_values" jsonb NOT NULL,
+	"changes" jsonb NOT NULL,
+	"problems" jsonb NOT NULL,
+	CONSTRAINT "import_rows_import_id_row_number_pk" PRIMARY KEY("import_id","row_number")
+);
+--> statement-breakpoint
+CREATE TABLE "imported_users" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"import_id" uuid NOT NULL,
+	"welcome_mail_queued_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"file_name" text NOT NULL,
+	"sheet_name" text,
+	"row_count" integer NOT NULL,
+	"columns" jsonb NOT NULL,
+	"mapping" jsonb NOT NULL,
+	"decimal_separator" text,
+	"date_order" text,
+	"default_locale" text NOT NULL,
+	"preview" jsonb NOT NULL,
+	"progress_percent" integer DEFAULT 0 NOT NULL,
+	"failure" text,
+	"is_sending_welcome_mails" boolean DEFAULT false NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"applied_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "billed_items" (
 	"source_id" uuid NOT NULL,
 	"month" text NOT NULL,
@@ -611,6 +649,10 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN K
 ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_rows" ADD CONSTRAINT "import_rows_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_users" ADD CONSTRAINT "imported_users_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_users" ADD CONSTRAINT "imported_users_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "billed_items" ADD CONSTRAINT "billed_items_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -695,6 +737,11 @@ CREATE INDEX "messages_by_time" ON "messages" USING btree ("at");--> statement-b
 CREATE INDEX "messages_replies" ON "messages" USING btree ("at") WHERE "messages"."reply_seconds" is not null;--> statement-breakpoint
 CREATE INDEX "messages_by_photo" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "staff_notes_by_conversation" ON "staff_notes" USING btree ("conversation_id","at","id");--> statement-breakpoint
+CREATE INDEX "import_rows_by_outcome" ON "import_rows" USING btree ("import_id","outcome","row_number");--> statement-breakpoint
+CREATE INDEX "imported_users_by_import" ON "imported_users" USING btree ("import_id","welcome_mail_queued_at");--> statement-breakpoint
+CREATE INDEX "imported_users_queued" ON "imported_users" USING btree ("welcome_mail_queued_at") WHERE "imported_users"."welcome_mail_queued_at" is not null;--> statement-breakpoint
+CREATE INDEX "imports_by_creation" ON "imports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "imports_single_applying" ON "imports" USING btree ("status") WHERE "imports"."status" = 'applying';--> statement-breakpoint
 CREATE INDEX "billed_items_by_invoice" ON "billed_items" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "charges_by_company" ON "charges" USING btree ("company_id","start_date");--> statement-breakpoint
 CREATE INDEX "invoices_by_period" ON "invoices" USING btree ("period_start","number");--> statement-breakpoint
