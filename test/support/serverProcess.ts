@@ -6,5 +6,8 @@ const DEV_ENTRY = fileURLToPath(new URL('../../dev/server/main.ts', import.meta.
 
 /** Starts the dev entry as a separate process, on the system clock. */
 export function startServerProcess(environment: Record<string, string>, port: number) {
-  return startNodeServer(['--import', 'tsx', DEV_ENTRY], { ...environment, PORT: String(port) })
+  return startNodeServer(['--import', 'tsx', DEV_ENTRY, '--server-only'], {
+    ...environment,
+    PORT: String(port)
+  })
 }

@@ -15,7 +15,8 @@ export function SplitView({ list, detail, primary }: Props): ReactNode {
   return (
     <View className="flex-1 flex-row bg-page">
       {(isWide || primary === 'list') && (
-        <View className={`border-line ${isWide ? 'w-[36%] max-w-[380px] border-r' : 'flex-1'}`}>
+        <View
+          className={`border-line ${isWide ? 'w-[36%] min-w-[320px] max-w-[380px] border-r' : 'flex-1'}`}>
           {list}
         </View>
       )}

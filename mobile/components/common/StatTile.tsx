@@ -14,7 +14,7 @@ type Props = {
 /** Place tiles in a `flex-row flex-wrap gap-2.5` view. */
 export function StatTile({ value, label, detail, onPress }: Props): ReactNode {
   return (
-    <Card onPress={onPress} className="grow basis-[104px] gap-0.5 !px-3.5 !py-3">
+    <Card onPress={onPress} className="grow basis-[104px] gap-0.5 !px-3 !py-3">
       <Text variant="title">{value ?? '–'}</Text>
       <Text variant={detail ? 'label' : 'caption'} color={detail ? 'text' : 'muted'}>
         {label}
