@@ -18,6 +18,7 @@ import { seedVisits } from './visits'
 import { seedAmenities } from './amenities'
 import { seedMemberships } from './memberships'
 import { seedInvoices } from './invoices'
+import { seedReportHistory } from './reports'
 
 const ACTIVITY_SEEDERS: ((seed: Seed) => Promise<void>)[] = [
   seedManagement,
@@ -31,6 +32,7 @@ const ACTIVITY_SEEDERS: ((seed: Seed) => Promise<void>)[] = [
   seedAmenities,
   seedMemberships,
   seedInvoices,
+  seedReportHistory,
   seedNotifications
 ]
 

@@ -61,7 +61,7 @@ unitTest('overlapping closures are subtracted once', () => {
 unitTest('an empty tower has zero counts and no medians', async () => {
   const server = await startEmptyTower()
   onTestFinished(() => server.stop())
-  await createFirstManager(server.database, server.clock, FIRST_MANAGER)
+  await createFirstManager(server, FIRST_MANAGER)
   expect(await getReport(server, 'year')).toMatchObject({
     replyTimes: { total: { count: 0, medianSeconds: null } },
     requestVolume: { total: 0 },

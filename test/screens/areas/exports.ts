@@ -1,3 +1,5 @@
 import type { ScreenScenario } from '../scenario'
 
-export const exportScenarios: ScreenScenario[] = []
+export const exportScenarios: ScreenScenario[] = [
+  { name: 'exports', login: 'management', path: '/manage/exports', text: 'Directory' }
+]

@@ -1,0 +1,64 @@
+import type { AuditEntry } from '@oriel/contract/audit/schemas'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { EmptyState } from '@/components/common/EmptyState'
+import { Text } from '@/components/common/Text'
+import { VirtualList } from '@/components/common/VirtualList'
+import { SelectableRow } from '@/components/management/SelectableRow'
+import type { PagedQuery } from '@/hooks/api'
+import { useFormatter } from '@/hooks/tower'
+
+import { AuditEntryRow } from './AuditEntryRow'
+
+type Props = {
+  query: PagedQuery<AuditEntry>
+  isFiltered: boolean
+  selectedId?: number
+  onSelect: (id: number) => void
+}
+
+export function AuditEntryList({ query, isFiltered, selectedId, onSelect }: Props): ReactNode {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const emptyKey = isFiltered ? 'audit.noMatch' : 'audit.empty'
+
+  function renderEntry(entry: AuditEntry, index: number): ReactElement {
+    const date = formatter.getDate(entry.at)
+    const previous = query.data?.[index - 1]
+    return (
+      <View>
+        {(!previous || formatter.getDate(previous.at) !== date) && (
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="label"
+            color="muted"
+            className="px-5 pb-1 pt-3">
+            {formatter.formatDay(date)}
+          </Text>
+        )}
+        <SelectableRow isSelected={entry.id === selectedId}>
+          <AuditEntryRow entry={entry} onPress={() => onSelect(entry.id)} />
+        </SelectableRow>
+      </View>
+    )
+  }
+
+  return (
+    <VirtualList
+      query={query}
+      renderItem={renderEntry}
+      separator={null}
+      isPadded={false}
+      empty={
+        <EmptyState
+          icon={isFiltered ? 'search-outline' : 'time-outline'}
+          title={t(`${emptyKey}.title`)}
+          body={t(`${emptyKey}.body`)}
+        />
+      }
+    />
+  )
+}

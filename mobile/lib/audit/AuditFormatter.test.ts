@@ -1,0 +1,75 @@
+import { auditRoutes } from '@oriel/contract/audit/routes'
+import { expect, onTestFinished, test } from 'vitest'
+
+import { startTestServer } from '../../../test/support/testServer'
+import { Formatter } from '../Formatter'
+import { i18n } from '../i18n'
+import { AuditFormatter } from './AuditFormatter'
+
+const OFFICE_HOURS = { opensAt: '08:00', closesAt: '18:00', weekdays: [1, 2, 3, 4, 5] }
+
+function createAuditFormatter(locale = 'en') {
+  const t = i18n.getFixedT(locale)
+  return new AuditFormatter(t, new Formatter(t, locale, 'Europe/Berlin', '2027-06-15'))
+}
+
+test.for([
+  ['unit', 'status', 'fit_out', 'Status: Fit-out'],
+  ['request', 'status', 'in_progress', 'Status: In progress'],
+  ['payment', 'status', 'captured', 'Status: Received'],
+  ['parking', 'kind', 'on_street', 'Kind: On-street permit'],
+  ['charge', 'netCents', 123_450, 'Net amount: €1,234.50'],
+  ['charge', 'vatBasisPoints', 1900, 'VAT: 19%'],
+  ['unit', 'areaM2', 420.5, 'Area: 420.5\u00a0m²'],
+  ['unit', 'verandas', ['covered 24 m²'], 'Verandas: Covered 24\u00a0m²'],
+  ['unit', 'leaseEnd', '2031-03-31', 'Lease end: 31 Mar 2031'],
+  ['notice', 'resolvedAt', '2027-06-14T22:30:00.000Z', 'Resolved: 15 Jun 2027, 00:30'],
+  ['room', 'equipment', ['screen', 'hearing_loop'], 'Equipment: Screen, Hearing loop'],
+  ['room', 'active', false, 'Can be booked: No'],
+  ['room', 'hours', OFFICE_HOURS, 'Opening hours: Mon–Fri, 08:00–18:00'],
+  [
+    'tower',
+    'deskHours',
+    { reception: OFFICE_HOURS },
+    'Desk hours: Reception: Mon–Fri, 08:00–18:00'
+  ],
+  ['access_rule', 'rooftop', { isGranted: false }, 'Rooftop garden: No access'],
+  [
+    'access_rule',
+    'floor',
+    { isGranted: true, opensAt: '00:00', closesAt: '00:00' },
+    'Own floor: All day'
+  ],
+  ['tower', 'bankCode', '123', 'Bank code: 123']
+])('%s.%s is formatted for the reader', ([entity, field, value, expected]) => {
+  const changes = { [field]: { from: null, to: value } }
+  const [{ name, to }] = createAuditFormatter().formatChanges({ entity, changes })
+  expect(`${name}: ${to}`).toBe(expected)
+})
+
+test.for([
+  ['unit', '12A', 'Einheit 12A'],
+  ['amenity', 'Steam bath', 'Dampfbad'],
+  ['visit', 'Kestrel, 2027-06-15 14:00', 'Kestrel, 15. Juni 2027, 14:00']
+])('a %s label is translated', ([entity, label, expected]) => {
+  expect(createAuditFormatter('de').formatTitle({ entity, label })).toBe(expected)
+})
+
+test('a displayed title is searched by its stored label', () => {
+  const auditFormatter = createAuditFormatter()
+  expect(auditFormatter.toLabelSearch('unit 12A')).toBe('12A')
+  expect(auditFormatter.toLabelSearch('United Steel')).toBe('United Steel')
+})
+
+test("every field in the demo tower's log has a translation", async () => {
+  const server = await startTestServer({ hasDemoActivity: true })
+  onTestFinished(() => server.stop())
+  const management = await server.getClient('management')
+  const entries = await management.listItems(auditRoutes.listAuditEntries, {
+    query: { limit: 200 }
+  })
+  const fields = entries.flatMap(({ changes }) => Object.keys(changes))
+  expect(fields).toContain('statusNote')
+  const isTranslated = (field) => i18n.exists([`audit.fields.${field}`, `office.zones.${field}`])
+  expect(fields.filter((field) => !isTranslated(field))).toEqual([])
+})
