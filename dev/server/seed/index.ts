@@ -17,6 +17,7 @@ import { seedRooms } from './rooms'
 import { seedVisits } from './visits'
 import { seedAmenities } from './amenities'
 import { seedMemberships } from './memberships'
+import { seedImports } from './imports'
 import { seedInvoices } from './invoices'
 import { seedReportHistory } from './reports'
 
@@ -33,6 +34,7 @@ const ACTIVITY_SEEDERS: ((seed: Seed) => Promise<void>)[] = [
   seedMemberships,
   seedInvoices,
   seedReportHistory,
+  seedImports,
   seedNotifications
 ]
 

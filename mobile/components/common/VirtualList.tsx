@@ -9,6 +9,7 @@ import { usePullToRefresh } from '@/hooks/pullToRefresh'
 import { Divider } from './Divider'
 import { type QueryState, QueryView } from './QueryView'
 import { Skeleton } from './Skeleton'
+import { VirtualListCell } from './VirtualListCell'
 
 type Paging = {
   hasNextPage?: boolean
@@ -57,6 +58,7 @@ export function VirtualList<Item extends { id: string | number }>({
           data={items}
           keyExtractor={({ id }) => String(id)}
           renderItem={({ item, index }) => renderItem(item, index)}
+          CellRendererComponent={VirtualListCell}
           ItemSeparatorComponent={separator}
           ListHeaderComponent={header}
           ListEmptyComponent={empty}
