@@ -1,10 +1,9 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules'
+import './device/pluralRules'
 
 import { ApiError } from '@oriel/contract/errors'
+import type { Locale } from '@oriel/contract/fields'
 import { createInstance, type TFunction } from 'i18next'
 
-import { de } from '@/locales/de'
 import { en } from '@/locales/en'
 
 import { NetworkError } from './api/request'
@@ -18,12 +17,20 @@ declare module 'i18next' {
 export const i18n = createInstance()
 
 void i18n.init({
-  resources: { en: { translation: en }, de: { translation: de } },
+  resources: { en: { translation: en } },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false }
 })
+
+/** English is part of the browser's first script. German is loaded on first use. */
+export async function changeLanguage(locale: Locale): Promise<void> {
+  if (locale === 'de' && !i18n.hasResourceBundle(locale, 'translation')) {
+    i18n.addResourceBundle(locale, 'translation', (await import('@/locales/de')).de)
+  }
+  await i18n.changeLanguage(locale)
+}
 
 /** Each area's locale file translates its own codes, under `errors` and `validation`. */
 function getCodeKeys(section: 'errors' | 'validation', code: string): string[] {

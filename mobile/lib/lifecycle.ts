@@ -40,6 +40,9 @@ async function followSignedInUser({
   const subscription = observeState(store, ({ session }) => session.user?.id).subscribe(
     (userId) => {
       stopUserWork()
+      // An expired session keeps its drafts and outbox, but not data that it may no longer read.
+      persistence?.remove()
+      persistence = undefined
       if (!userId) return
       persistence = startCachePersistence(cache.queryClient, services, userId)
       realtime.start()

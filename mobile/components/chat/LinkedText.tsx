@@ -1,30 +1,8 @@
-import type { ReactNode } from 'react'
-import { Linking } from 'react-native'
-
 import { Text } from '@/components/common/Text'
-import type { ColorToken } from '@/constants/theme'
-import { splitLinks } from '@/lib/chat/splitLinks'
-import { showErrorToast } from '@/lib/toast'
+import { createLazyComponent } from '@/components/shell/createLazyComponent'
 
-type Props = { text: string; color?: ColorToken }
-
-export function LinkedText({ text, color }: Props): ReactNode {
-  return (
-    <Text color={color}>
-      {splitLinks(text).map(({ text: segment, href }, index) =>
-        href ? (
-          <Text
-            key={index}
-            role="link"
-            color={color}
-            className="underline"
-            onPress={() => void Linking.openURL(href).catch(showErrorToast)}>
-            {segment}
-          </Text>
-        ) : (
-          segment
-        )
-      )}
-    </Text>
-  )
-}
+// Lazy, which keeps the link parser out of the browser's first script.
+export const LinkedText = createLazyComponent(
+  () => import('./TextWithLinks'),
+  ({ text, color }) => <Text color={color}>{text}</Text>
+)

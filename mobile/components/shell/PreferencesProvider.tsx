@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
-import { type ReactNode, useEffect, useLayoutEffect } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { useColorScheme, View } from 'react-native'
 
@@ -10,7 +10,8 @@ import { useAppSelector } from '@/hooks/runtime'
 import { useLocale } from '@/hooks/session'
 import { ColorSchemeContext } from '@/hooks/theme'
 import { applySystemChrome } from '@/lib/device/systemChrome'
-import { i18n } from '@/lib/i18n'
+import { changeLanguage, i18n } from '@/lib/i18n'
+import { showErrorToast } from '@/lib/toast'
 
 type Props = { children: ReactNode }
 
@@ -21,7 +22,12 @@ export function PreferencesProvider({ children }: Props): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const scheme = appearance === 'system' ? systemScheme : appearance
 
-  useLayoutEffect(() => void i18n.changeLanguage(locale), [locale])
+  const [hasLanguage, setHasLanguage] = useState(i18n.language === locale)
+  useEffect(() => {
+    changeLanguage(locale)
+      .catch(showErrorToast)
+      .finally(() => setHasLanguage(true))
+  }, [locale])
   useEffect(() => applySystemChrome({ appearance, locale }), [appearance, locale])
   useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].page), [scheme])
 
@@ -30,7 +36,7 @@ export function PreferencesProvider({ children }: Props): ReactNode {
       <ColorSchemeContext value={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ThemeRoot>
-          <View className="flex-1 bg-page">{children}</View>
+          <View className="flex-1 bg-page">{hasLanguage && children}</View>
         </ThemeRoot>
       </ColorSchemeContext>
     </I18nextProvider>

@@ -20,7 +20,8 @@ export async function preloadLazyComponents(): Promise<void> {
 
 /** Unlike `React.lazy`, renders a preloaded module synchronously and can retry a failed download. */
 export function createLazyComponent<Props extends object>(
-  importModule: ComponentLoader<Props>
+  importModule: ComponentLoader<Props>,
+  renderFallback?: (props: Props) => ReactNode
 ): ComponentType<Props> {
   const state$ = new BehaviorSubject<{ Component?: ComponentType<Props>; error?: Error }>({})
 
@@ -38,6 +39,7 @@ export function createLazyComponent<Props extends object>(
     const { Component, error } = useSubjectValue(state$, (state) => state)
     useEffect(() => void loadComponent(), [])
     if (Component) return <Component {...props} />
+    if (renderFallback) return renderFallback(props)
     return error ? <ErrorState error={error} onRetry={() => void loadComponent()} /> : null
   }
 }

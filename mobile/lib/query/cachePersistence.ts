@@ -57,7 +57,7 @@ export function startCachePersistence(
   queryClient: QueryClient,
   { storage, server }: AppServices,
   userId: string
-): { restoration: Promise<void>; stop: () => void } {
+): { restoration: Promise<void>; stop: () => void; remove: () => void } {
   let isStopped = false
   const persister = createAsyncStoragePersister({
     key: `${getUserKeyPrefix(userId)}cache`,
@@ -90,6 +90,7 @@ export function startCachePersistence(
       subscribeToChanges,
       subscribeToChanges
     ),
+    remove: () => void persister.removeClient(),
     stop() {
       isStopped = true
       unsubscribe?.()

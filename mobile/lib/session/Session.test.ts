@@ -75,6 +75,13 @@ test('after an expired session, drafts and outbox return for the same user', asy
   })
 })
 
+test('an expired session removes the stored cache', async () => {
+  const started = await startWithPrivateData()
+  await expireSession(started)
+  await vi.advanceTimersByTimeAsync(2000)
+  expect([...started.services.storage.items.values()].join()).not.toContain('private invoice')
+})
+
 test('after an expired session, another user finds nothing', async () => {
   const started = await startWithPrivateData()
   await expireSession(started)

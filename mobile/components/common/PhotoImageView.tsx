@@ -8,7 +8,7 @@ import { type PhotoReference, usePhotoSource } from '@/hooks/photos'
 type Props = { photo: PhotoReference; size: PhotoSize }
 
 /** Fills its parent. A thumbnail is cropped to it, and the full size is shown whole. */
-export function PhotoImage({ photo, size }: Props): ReactNode {
+export default function PhotoImageView({ photo, size }: Props): ReactNode {
   const { t } = useTranslation()
   const source = usePhotoSource(photo, size).data
   return (
