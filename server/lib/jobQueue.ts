@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
 import { sql } from 'drizzle-orm'
 import { fromDrizzle, type JobResult, PgBoss } from 'pg-boss'
 
@@ -35,6 +37,8 @@ const QUEUE_OPTIONS = {
   retryBackoff: true,
   retryDelayMax: 600,
   expireInSeconds: 300,
+  // The job of a process that died is retried after this long.
+  heartbeatSeconds: 60,
   deleteAfterSeconds: 86_400
 }
 
@@ -45,11 +49,23 @@ const WORK_OPTIONS = {
   perJobResults: true
 } as const
 
+/** A job whose completion cannot be stored would run again, and send its mail or push twice. */
+async function waitForDatabase({ database }: Context, signal?: AbortSignal): Promise<void> {
+  const isReachable = (): Promise<boolean> =>
+    database.execute(sql`select 1`).then(
+      () => true,
+      () => false
+    )
+  while (!(await isReachable())) await sleep(1000, undefined, { signal })
+}
+
 export function createJobQueue({ databaseUrl, logger, runsSchedules }: JobQueueOptions): JobQueue {
   const boss = new PgBoss({
     connectionString: databaseUrl,
     max: 2,
     useListenNotify: true,
+    superviseIntervalSeconds: 20,
+    monitorIntervalSeconds: 20,
     schedule: runsSchedules
   })
   boss.on('error', (error) => logger.error({ err: error }, 'job queue error'))
@@ -68,9 +84,11 @@ export function createJobQueue({ databaseUrl, logger, runsSchedules }: JobQueueO
     // A failed scheduled job is not retried, because its next run selects the same rows.
     await boss.createQueue(job.name, job.cron ? { ...QUEUE_OPTIONS, retryLimit: 0 } : QUEUE_OPTIONS)
     if (job.cron) await boss.schedule(job.name, job.cron, {}, { missed: 'once' })
-    await boss.work<object, unknown, typeof WORK_OPTIONS>(job.name, WORK_OPTIONS, (batch) =>
-      Promise.all(batch.map(({ id, data }) => runJob(context, job, id, data)))
-    )
+    await boss.work<object, unknown, typeof WORK_OPTIONS>(job.name, WORK_OPTIONS, async (batch) => {
+      const results = await Promise.all(batch.map(({ id, data }) => runJob(context, job, id, data)))
+      await waitForDatabase(context, batch[0]?.signal)
+      return results
+    })
   }
 
   return {
