@@ -16,6 +16,17 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   icon: resolveAsset('icon.png'),
   userInterfaceStyle: 'automatic',
+  // The English permission texts are options of the plugins below.
+  locales: {
+    de: {
+      ios: {
+        NSCameraUsageDescription:
+          'Oriel verwendet die Kamera, um Fotos für das Gebäudeteam aufzunehmen und Ausweise zu scannen.',
+        NSPhotoLibraryUsageDescription:
+          'Oriel hängt die von Ihnen ausgewählten Fotos an Nachrichten und Anfragen an.'
+      }
+    }
+  },
   ios: {
     bundleIdentifier: applicationId,
     supportsTablet: true,
@@ -24,6 +35,8 @@ module.exports = {
   android: {
     package: applicationId,
     allowBackup: false,
+    // Expo's template requests it, and the app draws over no other app.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: process.env.ORIEL_GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: colors.light.hero }
   },

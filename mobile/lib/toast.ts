@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native'
 import Toast from 'react-native-toast-message'
 
 import type { IconName } from '@/constants/icons'
@@ -18,7 +19,11 @@ const SHEET_UNMOUNT_DELAY_MS = 100
 
 export function showToast(content: ToastContent): void {
   const options = { type: 'oriel', props: content, visibilityTime: content.action ? 8000 : 3500 }
-  setTimeout(() => Toast.show(options), SHEET_UNMOUNT_DELAY_MS)
+  setTimeout(() => {
+    Toast.show(options)
+    // A phone's screen reader does not speak `role="alert"` by itself.
+    AccessibilityInfo.announceForAccessibility(content.title)
+  }, SHEET_UNMOUNT_DELAY_MS)
 }
 
 export function showSuccessToast(title: string): void {

@@ -19,7 +19,10 @@ function createProject(platform) {
     testMatch: ['**/*.test.tsx'],
     testEnvironment: require.resolve('./environment.cjs'),
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFilesAfterEnv: readdirSync(mockDirectory).map((name) => path.join(mockDirectory, name)),
+    setupFilesAfterEnv: [
+      require.resolve('./failOnConsole.cjs'),
+      ...readdirSync(mockDirectory).map((name) => path.join(mockDirectory, name))
+    ],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/mobile/$1' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES})`,

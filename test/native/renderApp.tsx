@@ -3,6 +3,7 @@ import { act, cleanup, configure, render } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { App } from '@/app/App'
+import { preloadLazyComponents } from '@/components/shell/createLazyComponent'
 import { createDeviceServices } from '@/lib/device/createDeviceServices'
 import { startRuntime } from '@/lib/runtime'
 
@@ -22,6 +23,9 @@ class PhoneWebSocket extends WebSocket {
 
 Object.assign(globalThis, { fetch, AbortController, WebSocket: PhoneWebSocket })
 configure({ asyncUtilTimeout: 30_000 })
+
+// With an empty cache, this transforms every screen, which must not count against a test's timeout.
+beforeAll(preloadLazyComponents, 600_000)
 
 // Responses and socket events from the real server arrive at any time, outside `act`.
 beforeEach(() => {

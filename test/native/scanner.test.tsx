@@ -5,7 +5,6 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { notificationAsync } from 'expo-haptics'
 
 import { navigationRef } from '@/app/navigation/linking'
-import { preloadLazyComponents } from '@/components/shell/createLazyComponent'
 import { requestJson } from '@/lib/api/request'
 
 import { CURRENT_WINDOW, VISIT_BODY } from '../fixtures/visits'
@@ -34,8 +33,6 @@ async function emitScans(data: string, frameCount = 1) {
     for (let frame = 0; frame < frameCount; frame++) onBarcodeScanned({ data })
   })
 }
-
-beforeAll(preloadLazyComponents, 600_000)
 
 test('30 identical camera frames cause one request, one haptic and a lasting result', async () => {
   const runtime = await renderApp({ login: 'reception', path: '/scanner' })

@@ -3,14 +3,11 @@ import { screen } from '@testing-library/react-native'
 import { navigationRef } from '@/app/navigation/linking'
 import { SCREENS } from '@/app/navigation/screens'
 import { TABS } from '@/app/navigation/tabs'
-import { preloadLazyComponents } from '@/components/shell/createLazyComponent'
 
 import { scenarios } from '../screens/scenarios'
 import { renderApp } from './renderApp'
 
 const renderedScreenNames = new Set()
-
-beforeAll(preloadLazyComponents, 600_000)
 
 test.each(scenarios.filter(({ interact }) => !interact))('$name renders', async (scenario) => {
   await renderApp(scenario)

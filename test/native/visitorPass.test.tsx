@@ -1,11 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
-import { preloadLazyComponents } from '@/components/shell/createLazyComponent'
-
 import { renderApp } from './renderApp'
-
-beforeAll(preloadLazyComponents, 600_000)
 
 test('the share sheet opens with the link once a new pass has appeared', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar'
-import { type ReactNode, useState } from 'react'
-import { View } from 'react-native'
+import { type ReactNode, useEffect, useState } from 'react'
+import { BackHandler, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { KeyboardAwareScrollView } from '@/components/common/keyboard'
@@ -16,6 +16,15 @@ export function SignInScreen(): ReactNode {
   const isWide = useIsWideLayout()
   const [email, setEmail] = useState('')
   const [isCodeSent, setIsCodeSent] = useState(false)
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isCodeSent) return undefined
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsCodeSent(false)
+      return true
+    })
+    return () => subscription.remove()
+  }, [isCodeSent])
 
   function showCodeForm(recipient: string): void {
     setEmail(recipient)

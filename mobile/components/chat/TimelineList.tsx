@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react'
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState
+} from 'react'
 import type { NativeScrollEvent } from 'react-native'
 
 import type { TimelineItem } from '@/lib/chat/timeline'
@@ -23,6 +30,17 @@ const END_THRESHOLD = 80
 const CONTENT_STYLE = { paddingVertical: 10 }
 // Leaves room for a few messages above the initial row.
 const INITIAL_SCROLL_PARAMS = { viewOffset: -160 }
+
+/**
+ * FlashList updates its pending scroll to the end only while it has a threshold. Removing the
+ * threshold would leave that scroll pending, and the next loaded page would trigger it.
+ */
+function useAutoscrollThreshold(followsEnd: boolean): number | undefined {
+  const [hasFollowedEnd, setHasFollowedEnd] = useState(followsEnd)
+  if (followsEnd && !hasFollowedEnd) setHasFollowedEnd(true)
+  if (followsEnd) return 1
+  return hasFollowedEnd ? 0 : undefined
+}
 
 /** A bottom-aligned list that keeps its scroll position when rows are prepended. */
 export function TimelineList({
@@ -69,10 +87,11 @@ export function TimelineList({
       renderItem={({ item }) => renderItem(item)}
       maintainVisibleContentPosition={{
         startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: followsEnd ? 1 : undefined
+        autoscrollToBottomThreshold: useAutoscrollThreshold(followsEnd)
       }}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       onStartReachedThreshold={1}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}
     />

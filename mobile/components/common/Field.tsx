@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { AccessibilityInfo, View } from 'react-native'
 
 import { translateFieldError } from '@/lib/i18n'
 
@@ -17,13 +17,18 @@ type Props = FieldProps & { children: ReactNode }
 
 export function Field({ label, error, hint, children }: Props): ReactNode {
   const { t } = useTranslation()
+  const errorText = error && translateFieldError(t, error)
+  // A phone's screen reader does not speak `role="alert"` by itself.
+  useEffect(() => {
+    if (errorText) AccessibilityInfo.announceForAccessibility(`${label}: ${errorText}`)
+  }, [label, errorText])
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
         <Text role="alert" variant="small" color="bad">
-          {translateFieldError(t, error)}
+          {errorText}
         </Text>
       ) : null}
       {hint && !error ? (

@@ -1,13 +1,14 @@
+import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, Pressable, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { PhotoReference } from '@/hooks/photos'
 
 import { IconButton } from './IconButton'
+import { ModalLayer } from './ModalLayer'
 import { PhotoImage } from './PhotoImage'
-import { ThemeRoot } from './ThemeRoot'
 
 type Props = { photo: PhotoReference; width: number; height: number }
 
@@ -28,27 +29,22 @@ export function Photo({ photo, width, height }: Props): ReactNode {
         <PhotoImage photo={photo} size="thumbnail" />
       </Pressable>
       {isOpen && (
-        <Modal
-          statusBarTranslucent
-          aria-label={t('common.photo.label')}
-          supportedOrientations={['portrait', 'landscape']}
-          onRequestClose={closeViewer}>
-          <ThemeRoot>
-            <View
-              className="flex-1 bg-hero"
-              style={{ paddingTop: insets.top, paddingBottom: insets.bottom + 16 }}>
-              <View className="items-end p-2">
-                <IconButton
-                  icon="close"
-                  color="on-hero"
-                  label={t('common.close')}
-                  onPress={closeViewer}
-                />
-              </View>
-              <PhotoImage photo={photo} size="full" />
+        <ModalLayer label={t('common.photo.label')} onClose={closeViewer}>
+          <StatusBar style="light" />
+          <View
+            className="flex-1 bg-hero"
+            style={{ paddingTop: insets.top, paddingBottom: insets.bottom + 16 }}>
+            <View className="items-end p-2">
+              <IconButton
+                icon="close"
+                color="on-hero"
+                label={t('common.close')}
+                onPress={closeViewer}
+              />
             </View>
-          </ThemeRoot>
-        </Modal>
+            <PhotoImage photo={photo} size="full" />
+          </View>
+        </ModalLayer>
       )}
     </>
   )

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking, Platform } from 'react-native'
 
+import { waitForModalDismissal } from '@/lib/device/modalDismissal'
 import {
   type LocalPhoto,
   PermissionDeniedError,
@@ -24,11 +25,12 @@ export function PhotoPicker({ onPick, children }: Props): ReactNode {
   const { t } = useTranslation()
   const [sheet, setSheet] = useState<'closed' | 'open' | 'denied'>('closed')
 
-  // The sheet stays open under the system picker: iOS cannot present one while a modal is closing.
   async function pickFromSource(source: PhotoSource): Promise<void> {
+    // On iOS, a nested sheet would stay above the system's picker.
+    setSheet('closed')
+    await waitForModalDismissal()
     try {
       const photo = await pickPhoto(source)
-      setSheet('closed')
       if (photo) onPick(photo)
     } catch (error) {
       if (error instanceof PermissionDeniedError) setSheet('denied')

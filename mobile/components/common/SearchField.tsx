@@ -34,6 +34,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props): React
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={2}
         className="min-h-11 min-w-0 flex-1 font-inter text-[16px] text-text"
       />
       {value !== '' && (

@@ -1,15 +1,15 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, Pressable, ScrollView, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { TabBarClearanceContext, useIsScreenFocused } from '@/hooks/navigation'
-import { useReducedMotion } from '@/hooks/reducedMotion'
+import { TabBarClearanceContext } from '@/hooks/navigation'
 import { useIsWideLayout } from '@/hooks/theme'
 
 import { IconButton } from './IconButton'
+import { ModalLayer } from './ModalLayer'
+import { SheetScrollView } from './SheetScrollView'
 import { Text } from './Text'
-import { ThemeRoot } from './ThemeRoot'
 import { ToastHost } from './ToastHost'
 import { KeyboardAvoidingView } from './keyboard'
 
@@ -23,9 +23,6 @@ type Props = {
   scrolls?: boolean
 }
 
-/** Lets a nested sheet tell its parent that it covers it. */
-const CoverContext = createContext<((isCovered: boolean) => void) | undefined>(undefined)
-
 /** A bottom sheet on a phone and a dialog in a wide window. It is open while it is mounted. */
 export function Sheet({
   title,
@@ -38,80 +35,50 @@ export function Sheet({
   const { t } = useTranslation()
   const isWide = useIsWideLayout()
   const insets = useSafeAreaInsets()
-  const [isCovered, setIsCovered] = useState(false)
-  const setIsParentCovered = use(CoverContext)
-  useEffect(() => {
-    setIsParentCovered?.(true)
-    return () => setIsParentCovered?.(false)
-  }, [setIsParentCovered])
-
   return (
-    <Modal
-      // A notification can open another screen while the sheet is mounted.
-      visible={useIsScreenFocused()}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      aria-hidden={isCovered}
-      supportedOrientations={['portrait', 'landscape']}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onClose}>
-      <ThemeRoot>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={{ flex: 1 }}>
+    <ModalLayer label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}>
+        <View
+          className={`flex-1 items-center ${isWide ? 'justify-center pb-6' : 'justify-end'}`}
+          style={{ paddingTop: insets.top + 24 }}>
           <View
-            className={`flex-1 items-center ${isWide ? 'justify-center pb-6' : 'justify-end'}`}
-            style={{ paddingTop: insets.top + 24 }}>
-            <View
-              className={`z-10 w-full max-w-[520px] shrink bg-page ${isWide ? 'rounded-3xl border border-line' : 'rounded-t-[28px]'}`}
-              style={{ paddingBottom: (isWide ? 0 : insets.bottom) + 8 }}>
-              <View className="flex-row items-start gap-2 pb-3 pl-5 pr-2.5 pt-3.5">
-                <View className="flex-1 pt-2">
-                  <Text role="heading" aria-level={2} variant="heading">
-                    {title}
+            className={`z-10 w-full max-w-[520px] shrink bg-page ${isWide ? 'rounded-3xl border border-line' : 'rounded-t-[28px]'}`}
+            style={{ paddingBottom: (isWide ? 0 : insets.bottom) + 8 }}>
+            <View className="flex-row items-start gap-2 pb-3 pl-5 pr-2.5 pt-3.5">
+              <View className="flex-1 pt-2">
+                <Text role="heading" aria-level={2} variant="heading">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="small" color="muted">
+                    {subtitle}
                   </Text>
-                  {subtitle ? (
-                    <Text variant="small" color="muted">
-                      {subtitle}
-                    </Text>
-                  ) : null}
-                </View>
-                <IconButton
-                  icon="close"
-                  label={t('common.close')}
-                  color="muted"
-                  onPress={onClose}
-                />
+                ) : null}
               </View>
-              <TabBarClearanceContext value={0}>
-                <CoverContext value={setIsCovered}>
-                  {scrolls ? (
-                    <ScrollView
-                      keyboardShouldPersistTaps="handled"
-                      contentContainerClassName="gap-4 px-5 pb-3">
-                      {children}
-                    </ScrollView>
-                  ) : (
-                    <View className="h-[480px] shrink">{children}</View>
-                  )}
-                </CoverContext>
-              </TabBarClearanceContext>
-              {footer ? <View className="gap-2 px-5 pb-3 pt-2">{footer}</View> : null}
+              <IconButton icon="close" label={t('common.close')} color="muted" onPress={onClose} />
             </View>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              className="absolute inset-0 bg-scrim"
-            />
+            <TabBarClearanceContext value={0}>
+              {scrolls ? (
+                <SheetScrollView>{children}</SheetScrollView>
+              ) : (
+                <View className="h-[480px] shrink">{children}</View>
+              )}
+            </TabBarClearanceContext>
+            {footer ? <View className="gap-2 px-5 pb-3 pt-2">{footer}</View> : null}
           </View>
-        </KeyboardAvoidingView>
-        {/* A modal covers the root's toasts. The library shows them in the newest host. */}
-        <ToastHost />
-      </ThemeRoot>
-    </Modal>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            className="absolute inset-0 bg-scrim"
+          />
+        </View>
+      </KeyboardAvoidingView>
+      {/* A modal covers the root's toasts. The library shows them in the newest host. */}
+      <ToastHost />
+    </ModalLayer>
   )
 }

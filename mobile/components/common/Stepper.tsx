@@ -41,6 +41,7 @@ export function Stepper({ value, onChange, min, max, ...fieldProps }: Props): Re
           inputMode="numeric"
           selectTextOnFocus
           maxLength={6}
+          maxFontSizeMultiplier={2}
           value={value?.toString() ?? ''}
           onChangeText={handleText}
           className="min-h-11 min-w-0 flex-1 font-inter-semibold text-[17px] text-text"

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ComponentType, ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 
 import { PAGE_PADDING } from '@/constants/theme'
 import { useBottomInset } from '@/hooks/navigation'
@@ -65,6 +65,8 @@ export function VirtualList<Item extends { id: string | number }>({
           ListFooterComponent={query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
           onEndReached={loadNextPage}
           maintainVisibleContentPosition={{ disabled: true }}
+          // The keyboard covers the last rows. The browser's version would blur at any scroll.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: isPadded ? PAGE_PADDING : 0, paddingBottom }}
         />

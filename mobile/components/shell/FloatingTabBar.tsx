@@ -25,16 +25,18 @@ const BAR_MARGIN = 12
 export const TAB_BAR_CLEARANCE = BAR_HEIGHT + BAR_MARGIN
 
 export function FloatingTabBar({ items }: Props): ReactNode {
-  const { bottom } = useSafeAreaInsets()
+  const { bottom, left, right } = useSafeAreaInsets()
   const scheme = useAppColorScheme()
   // Android's BlurView needs a blur target view, so the bar is opaque there.
   const isBlurred = Platform.OS !== 'android'
   return (
     <View
-      className="absolute inset-x-3 rounded-full"
+      className="absolute rounded-full"
       style={{
         height: BAR_HEIGHT,
         bottom: Math.max(bottom, BAR_MARGIN),
+        left: left + BAR_MARGIN,
+        right: right + BAR_MARGIN,
         boxShadow: `0 4px 18px ${usePalette().shadow}`
       }}>
       <View className="flex-1 overflow-hidden rounded-full border border-line">

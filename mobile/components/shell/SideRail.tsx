@@ -12,13 +12,22 @@ import type { TabItem } from './FloatingTabBar'
 
 type Props = { items: TabItem[] }
 
+const RAIL_WIDTH = 210
+const RAIL_PADDING = 14
+
 export function SideRail({ items }: Props): ReactNode {
   const { t } = useTranslation()
+  const { top, left } = useSafeAreaInsets()
   return (
     <View
       role="navigation"
-      className="w-[210px] bg-hero px-3.5"
-      style={{ paddingTop: useSafeAreaInsets().top }}>
+      className="bg-hero"
+      style={{
+        width: RAIL_WIDTH + left,
+        paddingTop: top,
+        paddingLeft: RAIL_PADDING + left,
+        paddingRight: RAIL_PADDING
+      }}>
       <View className="gap-1 px-3 pb-5 pt-6">
         <Text variant="heading" color="on-hero">
           {t('common.appName')}

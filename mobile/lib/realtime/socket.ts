@@ -31,6 +31,8 @@ export function createWebSocketOpener(serverUrl: string): OpenSocket {
       })
       return () => {
         sending.unsubscribe()
+        // React Native on Android ignores a close during the handshake.
+        socket.addEventListener('open', () => socket.close())
         socket.close()
       }
     })
