@@ -8,8 +8,10 @@ import { AuditFormatter } from '@/lib/audit/AuditFormatter'
 import { type PagedQuery, useRoutePages } from './api'
 import { useFormatter } from './tower'
 
+export type AuditQuery = PagedQuery<AuditEntry>
+
 /** Never stored on the device, where a name would outlive its erasure. */
-export function useAuditEntries(filter: AuditFilter): PagedQuery<AuditEntry> {
+export function useAuditEntries(filter: AuditFilter): AuditQuery {
   return useRoutePages(auditRoutes.listAuditEntries, { query: filter }, { isSearch: true })
 }
 

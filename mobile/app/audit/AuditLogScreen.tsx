@@ -60,8 +60,8 @@ export default function AuditLogScreen({ entity: entityParam }: Props): ReactNod
       list={
         <Screen title={t('audit.title')} query={query} toolbar={toolbar} scrolls={false}>
           <AuditEntryList
-            // A new list starts at the top.
-            key={JSON.stringify([search, entity, scope])}
+            // Resets the scroll position when a different result arrives.
+            key={query.data?.[0]?.id}
             query={query}
             isFiltered={Boolean(search || entity || scope)}
             selectedId={paneEntry?.id}

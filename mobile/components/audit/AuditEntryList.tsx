@@ -7,13 +7,13 @@ import { EmptyState } from '@/components/common/EmptyState'
 import { Text } from '@/components/common/Text'
 import { VirtualList } from '@/components/common/VirtualList'
 import { SelectableRow } from '@/components/management/SelectableRow'
-import type { PagedQuery } from '@/hooks/api'
+import type { AuditQuery } from '@/hooks/audit'
 import { useFormatter } from '@/hooks/tower'
 
 import { AuditEntryRow } from './AuditEntryRow'
 
 type Props = {
-  query: PagedQuery<AuditEntry>
+  query: AuditQuery
   isFiltered: boolean
   selectedId?: number
   onSelect: (id: number) => void

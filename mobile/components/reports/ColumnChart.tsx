@@ -28,11 +28,15 @@ export function ColumnChart({ title, points, scale }: Props): ReactNode {
   })
 
   return (
-    <View accessible role="img" aria-label={t('reports.chart.description', { title, readout })}>
+    <View
+      className="grow"
+      accessible
+      role="img"
+      aria-label={t('reports.chart.description', { title, readout })}>
       <Text variant="tag" color="brass" className="pb-4">
         {readout}
       </Text>
-      <View className="h-[132px]">
+      <View className="min-h-[132px] grow">
         <ValueAxis ticks={ticks} />
         <View
           className="ml-14 flex-1 flex-row"
@@ -47,7 +51,7 @@ export function ColumnChart({ title, points, scale }: Props): ReactNode {
               onTouchStart={() => setSelectedIndex(index)}>
               {value !== null && value > 0 && (
                 <View
-                  className={`min-h-0.5 w-[68%] max-w-10 rounded-t ${index === activeIndex ? 'bg-brass' : 'bg-ink'}`}
+                  className={`absolute bottom-0 min-h-0.5 w-[68%] max-w-10 rounded-t ${index === activeIndex ? 'bg-brass' : 'bg-ink'}`}
                   style={{ height: getHeight(value) }}
                 />
               )}

@@ -1,10 +1,18 @@
 import { auditRoutes } from '@oriel/contract/audit/routes'
+import { CHARGE_KINDS } from '@oriel/contract/invoices/charges'
+import { BILLING_METHODS, MEMBERSHIP_STATUSES } from '@oriel/contract/memberships/schemas'
+import { PARKING_KINDS, UNIT_STATUSES } from '@oriel/contract/office/schemas'
+import { PAYMENT_STATUSES } from '@oriel/contract/payments/schemas'
+import { REQUEST_STATUSES } from '@oriel/contract/requests/schemas'
+import { DESKS, USER_ROLES } from '@oriel/contract/roles'
+import { ROOM_EQUIPMENT } from '@oriel/contract/rooms/schemas'
+import { VISIT_STATUSES } from '@oriel/contract/visits/schemas'
 import { expect, onTestFinished, test } from 'vitest'
 
 import { startTestServer } from '../../../test/support/testServer'
 import { Formatter } from '../Formatter'
 import { i18n } from '../i18n'
-import { AuditFormatter } from './AuditFormatter'
+import { AuditFormatter, ENUM_KEYS } from './AuditFormatter'
 
 const OFFICE_HOURS = { opensAt: '08:00', closesAt: '18:00', weekdays: [1, 2, 3, 4, 5] }
 
@@ -53,6 +61,26 @@ test.for([
   ['visit', 'Kestrel, 2027-06-15 14:00', 'Kestrel, 15. Juni 2027, 14:00']
 ])('a %s label is translated', ([entity, label, expected]) => {
   expect(createAuditFormatter('de').formatTitle({ entity, label })).toBe(expected)
+})
+
+test('every value of an audited enum has a translation', () => {
+  const valuesByField = {
+    'charge.kind': CHARGE_KINDS,
+    'membership.status': MEMBERSHIP_STATUSES,
+    'parking.kind': PARKING_KINDS,
+    'payment.status': PAYMENT_STATUSES,
+    'request.status': REQUEST_STATUSES,
+    'unit.status': UNIT_STATUSES,
+    'visit.status': VISIT_STATUSES,
+    billing: BILLING_METHODS,
+    equipment: ROOM_EQUIPMENT,
+    role: USER_ROLES,
+    staffDesk: DESKS
+  }
+  const keys = Object.entries(valuesByField).flatMap(([field, values]) =>
+    values.map((value) => `${ENUM_KEYS[field]}.${value}`)
+  )
+  expect(keys.filter((key) => !i18n.exists(key))).toEqual([])
 })
 
 test('a displayed title is searched by its stored label', () => {

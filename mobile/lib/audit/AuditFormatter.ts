@@ -16,7 +16,7 @@ export type FormattedChange = {
 }
 
 /** Maps `entity.field`, or a field of any entity, to the locale key that holds its values' names. */
-const ENUM_KEYS: Record<string, string> = {
+export const ENUM_KEYS: Record<string, string> = {
   'unit.status': 'office.status',
   'planned_change.status': 'office.status',
   'request.status': 'requests.status',

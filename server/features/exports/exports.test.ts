@@ -2,11 +2,12 @@ import { exportRoutes } from '@oriel/contract/exports/routes'
 import { parse } from 'csv-parse/sync'
 import { expect } from 'vitest'
 
+import { uploadFile } from '../../../test/fixtures/imports'
 import { listAuditEntries } from '../../../test/fixtures/management'
 import { insertBookings, insertRequests } from '../../../test/fixtures/reports'
 import { createRequest } from '../../../test/fixtures/requests'
 import { createRoom } from '../../../test/fixtures/rooms'
-import { deactivateUser } from '../../../test/fixtures/team'
+import { deactivateUser, updateUser } from '../../../test/fixtures/team'
 import { createVisit, VISIT_BODY } from '../../../test/fixtures/visits'
 import { test } from '../../../test/support/serverTest'
 import { visits } from '../../db/schema/visits'
@@ -48,6 +49,20 @@ test('the units export has leased and vacant units', async ({ management }) => {
       'Open veranda (m²)': '38'
     }
   ])
+})
+
+test('importing the people and units exports changes nothing', async ({
+  server,
+  management,
+  member
+}) => {
+  await updateUser(server, member.user.id, { name: '=Jonas; "Jo" Weber' })
+  for (const [kind, importKind] of Object.entries({ people: 'people', units: 'companies' })) {
+    const content = await management.call(exportRoutes.exportRecords, { params: { kind } })
+    const { preview } = await uploadFile(management, importKind, content)
+    const rowCount = parse(content, { bom: true, columns: true }).length
+    expect(preview.counts, kind).toEqual({ refused: 0, added: 0, changed: 0, unchanged: rowCount })
+  }
 })
 
 test('times are in tower time, in winter and in summer', async ({ server, management }) => {
