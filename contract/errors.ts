@@ -59,3 +59,13 @@ export function isApiError(error: unknown, definition: ErrorDefinition): error i
 export function assertNoFieldErrors(fields: FieldErrors): void {
   if (Object.keys(fields).length > 0) throw new ApiError(commonErrors.invalid_input, { fields })
 }
+
+/** Returns an `invalid_input` error that a form shows under `field`. */
+export function createFieldError(field: string, code = 'invalid'): ApiError {
+  return new ApiError(commonErrors.invalid_input, { fields: { [field]: code } })
+}
+
+/** Like `createFieldError`, with the status, code and message of `error`. */
+export function createFieldConflict(error: ErrorDefinition, field: string): ApiError {
+  return new ApiError(error, { fields: { [field]: error.code } })
+}

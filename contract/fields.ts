@@ -4,6 +4,9 @@ export const LOCALES = ['en', 'de'] as const
 export const localeSchema = z.enum(LOCALES)
 export type Locale = z.infer<typeof localeSchema>
 
+/** The BCP 47 tag by which each language formats dates and numbers. */
+export const INTL_LOCALES: Record<Locale, string> = { en: 'en-GB', de: 'de-DE' }
+
 // PostgreSQL rejects NUL in text, and UTF-8 encoding replaces an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u
 

@@ -26,10 +26,12 @@ export type Context = Services & {
 /** Resolves an access token to its viewer, or throws `unauthenticated`. */
 export type Authenticate = (context: Context, accessToken?: string) => Promise<SessionViewer>
 
-/** What a feature does with a user's rows when the user leaves, asks for a copy, or is erased. */
+/** What a feature does with a user's rows on a role change, deactivation, export or erasure. */
 export type UserDataHooks = {
   /** The key of this feature's part in a holdings summary and in a personal data download. */
   name: string
+  /** Removes the assignments and notifications that the new role of `user` has no access to. */
+  applyRoleChange?: (context: Context, user: Viewer) => Promise<void>
   /** Counts the open items that `releaseHoldings` would transfer or cancel. */
   countHoldings?: (context: Context, userId: string) => Promise<number>
   /** Transfers the users' open items to `successorId`, or cancels them if it is null. */

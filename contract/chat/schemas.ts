@@ -46,6 +46,7 @@ export type Message = z.infer<typeof messageSchema>
 export const inboxDetailsSchema = z.object({
   userName: z.string(),
   userRole: z.enum(USER_ROLES),
+  userDeactivatedAt: z.string().nullable(),
   companyId: z.string(),
   companyName: z.string(),
   unitNumbers: z.array(z.string()),

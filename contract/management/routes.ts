@@ -21,6 +21,7 @@ import {
   unitChangesSchema
 } from './schemas'
 import {
+  OPTIONAL_SETUP_STEPS,
   setupProgressSchema,
   timeZoneSchema,
   towerChangesSchema,
@@ -56,6 +57,13 @@ export const managementRoutes = defineRoutes({
     summary: 'Report which steps of opening the tower are complete',
     access: ['management'],
     response: setupProgressSchema
+  },
+  skipSetupStep: {
+    method: 'POST',
+    path: '/tower/setup/:step/skip',
+    summary: 'Count an optional step of opening the tower as complete',
+    access: ['management'],
+    params: z.object({ step: z.enum(OPTIONAL_SETUP_STEPS) })
   },
   listCompanies: {
     method: 'GET',

@@ -72,19 +72,20 @@ export type TowerSettings = z.infer<typeof towerSettingsSchema>
 export const timeZoneSchema = z.object({ id: z.string() })
 export type TimeZone = z.infer<typeof timeZoneSchema>
 
+/** The steps that a tower can do without. */
+export const OPTIONAL_SETUP_STEPS = ['staff', 'rooms', 'amenities', 'plans'] as const
+export type OptionalSetupStep = (typeof OPTIONAL_SETUP_STEPS)[number]
+
 export const SETUP_STEPS = [
   'tower',
   'billing',
   'companies',
   'units',
   'people',
-  'staff',
-  'rooms',
-  'amenities',
-  'plans'
+  ...OPTIONAL_SETUP_STEPS
 ] as const
 export type SetupStep = (typeof SETUP_STEPS)[number]
 
-/** Maps each step to whether it is complete. */
+/** Maps each step to whether it is complete or skipped. */
 export const setupProgressSchema = z.record(z.enum(SETUP_STEPS), z.boolean())
 export type SetupProgress = z.infer<typeof setupProgressSchema>

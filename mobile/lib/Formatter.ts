@@ -1,9 +1,8 @@
-import type { Locale } from '@oriel/contract/fields'
+import { INTL_LOCALES, type Locale } from '@oriel/contract/fields'
 import { type DailyHours, isOpenAllDay } from '@oriel/contract/openingHours'
 import { getDaysBetween, getLocalDate, getLocalTime, getMinutesBetween } from '@oriel/contract/time'
 import type { TFunction } from 'i18next'
 
-const INTL_LOCALES: Record<Locale, string> = { en: 'en-GB', de: 'de-DE' }
 const MINUTES_PER_DAY = 24 * 60
 
 /** Formats values in the reader's language and in tower time. */

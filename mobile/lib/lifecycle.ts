@@ -1,7 +1,18 @@
 import { appVersionErrors } from '@oriel/contract/appVersion'
 import { isApiError } from '@oriel/contract/errors'
+import { getAccessRole } from '@oriel/contract/roles'
+import { towerRoutes } from '@oriel/contract/tower/routes'
 import { focusManager } from '@tanstack/react-query'
-import { distinctUntilChanged, filter, interval, merge, Observable, skip, Subscription } from 'rxjs'
+import {
+  distinctUntilChanged,
+  filter,
+  interval,
+  merge,
+  Observable,
+  pairwise,
+  skip,
+  Subscription
+} from 'rxjs'
 
 import { applyEvent } from './events/applyEvent'
 import { startCachePersistence } from './query/cachePersistence'
@@ -53,6 +64,20 @@ async function followSignedInUser({
   return subscription
 }
 
+/** Discards what was fetched under the user's previous role. The tower is the same for every role. */
+function resetCacheOnRoleChange({ store, cache }: Runtime): Subscription {
+  return observeState(store, ({ session }) => session.user && getAccessRole(session.user))
+    .pipe(
+      pairwise(),
+      filter((roles) => roles.every(Boolean))
+    )
+    .subscribe(() => {
+      void cache.queryClient.resetQueries({
+        predicate: ({ queryKey }) => queryKey[0] !== towerRoutes.getTower.path
+      })
+    })
+}
+
 /** Connects the runtime's parts to each other and to the device. */
 export async function startLifecycle(runtime: Runtime): Promise<Subscription> {
   const { services, store, session, realtime, outbox, clock, backgroundErrors$ } = runtime
@@ -81,6 +106,7 @@ export async function startLifecycle(runtime: Runtime): Promise<Subscription> {
       runtime.outdatedError$.next(error)
     }),
     await followSignedInUser(runtime),
+    resetCacheOnRoleChange(runtime),
     resumed$.subscribe(() => realtime.checkConnection()),
     hasNetwork$
       .pipe(filter((hasNetwork) => !hasNetwork))

@@ -15,13 +15,19 @@ export type Job<Data extends object = object> = {
   run(context: Context, data: Data): Promise<void>
 }
 
+type EnqueueOptions = {
+  delaySeconds?: number
+  /** Of the queued runs of one job, those with a higher priority start first. Defaults to 0. */
+  priority?: number
+}
+
 export type JobQueue = {
   /** Adds one job per element of `items`. They commit or roll back with `transaction`. */
   enqueue: <Data extends object>(
     transaction: Database,
     job: Job<Data>,
     items: Data[],
-    options?: { delaySeconds?: number }
+    options?: EnqueueOptions
   ) => Promise<void>
   start: (context: Context, jobs: Job[]) => Promise<void>
   stop: () => Promise<void>
@@ -92,10 +98,10 @@ export function createJobQueue({ databaseUrl, logger, runsSchedules }: JobQueueO
   }
 
   return {
-    async enqueue(transaction, job, items, { delaySeconds = 0 } = {}) {
+    async enqueue(transaction, job, items, { delaySeconds = 0, priority = 0 } = {}) {
       if (items.length === 0) return
       const startAfter = delaySeconds > 0 ? new Date(Date.now() + delaySeconds * 1000) : undefined
-      const jobs = items.map((data) => ({ data, startAfter }))
+      const jobs = items.map((data) => ({ data, startAfter, priority }))
       await boss.insert(job.name, jobs, { db: fromDrizzle(transaction, sql) })
     },
     async start(context, jobs) {

@@ -1,7 +1,5 @@
-import { amenities } from '@oriel/server/db/schema/amenities'
 import { createFirstManager } from '@oriel/server/features/management/createFirstManager'
 import { expect } from '@playwright/test'
-import { eq } from 'drizzle-orm'
 
 import { FIRST_MANAGER, startEmptyTower } from '../fixtures/management'
 import { createRoom } from '../fixtures/rooms'
@@ -63,9 +61,9 @@ test('the checklist leads from an empty database to a tenant who sees their offi
   const receptionist = { 'Full name': 'Rui Melo', 'Work e-mail': 'rui@zenith.example' }
   await submitForm(page, receptionist, 'Add and invite')
   await createRoom(server)
-  const isGarden = eq(amenities.kind, 'rooftop_garden')
-  await server.database.update(amenities).set({ isOffered: true }).where(isGarden)
   await getButton(page, 'Back').click()
+  await expect(getVisibleText(page, '7 of 9 steps done')).toBeVisible()
+  await getButton(page, /^Skip: .*amenities/i).click()
   await expect(getButton(page, /^Unit 21A/)).toBeVisible()
   await expect(getVisibleText(page, 'Open your tower')).toHaveCount(0)
 

@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ConversationLayout } from '@/components/chat/ConversationLayout'
+import { Callout } from '@/components/common/Callout'
 import { IconButton } from '@/components/common/IconButton'
 import { ListRow } from '@/components/common/ListRow'
 import { RequestFromMessageRow } from '@/components/requests/RequestFromMessageRow'
@@ -13,6 +14,7 @@ import { joinDetails } from '@/lib/text'
 
 import { AssignmentBar } from './AssignmentBar'
 import { ForwardSheet } from './ForwardSheet'
+import { NoteComposer } from './NoteComposer'
 import { ResolveButton } from './ResolveButton'
 import { StaffComposer } from './StaffComposer'
 import { TenantDetails } from './TenantDetails'
@@ -74,7 +76,20 @@ export function StaffConversation({ conversation, inbox, anchorSeq }: Props): Re
         renderMessageActions={(message, closeSheet) => (
           <StaffMessageActions conversation={conversation} message={message} onDone={closeSheet} />
         )}>
-        <StaffComposer conversation={conversation} inbox={inbox} />
+        {inbox.userDeactivatedAt ? (
+          <>
+            <View className="px-4 pb-2">
+              <Callout
+                tone="neutral"
+                icon="person-remove-outline"
+                text={t('inbox.tenantLeft', { name: inbox.userName })}
+              />
+            </View>
+            <NoteComposer conversationId={conversation.id} />
+          </>
+        ) : (
+          <StaffComposer conversation={conversation} inbox={inbox} />
+        )}
       </ConversationLayout>
       {hasDetailsPane && (
         <View

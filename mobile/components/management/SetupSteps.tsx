@@ -1,19 +1,21 @@
 import {
+  OPTIONAL_SETUP_STEPS,
   SETUP_STEPS,
   type SetupProgress,
   type SetupStep
 } from '@oriel/contract/management/towerSettings'
-import { CommonActions } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Card } from '@/components/common/Card'
 import { Columns } from '@/components/common/Columns'
+import { IconButton } from '@/components/common/IconButton'
 import { ListRow } from '@/components/common/ListRow'
 import { RowGroup } from '@/components/common/RowGroup'
 import { StatusBadge } from '@/components/common/StatusBadge'
 import { SETUP_STEP_ICONS } from '@/constants/management'
+import { useManagementMutation } from '@/hooks/management'
 import { type AppNavigation, useAppNavigation } from '@/hooks/navigation'
 
 import { TowerHero } from './TowerHero'
@@ -54,11 +56,46 @@ function ProgressHero({ progress }: Props): ReactNode {
   )
 }
 
+function StepRow({ step, isNext }: { step: SetupStep; isNext: boolean }): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const skip = useManagementMutation('skipSetupStep')
+  const optionalStep = OPTIONAL_SETUP_STEPS.find((name) => name === step)
+  const title = t(`management.setup.steps.${step}.title`)
+  const nextBadge = isNext ? (
+    <StatusBadge tone="info" label={t('management.setup.next')} />
+  ) : undefined
+
+  return (
+    <View className="flex-row items-center">
+      <View className="flex-1">
+        <ListRow
+          icon={SETUP_STEP_ICONS[step]}
+          title={title}
+          subtitle={t(`management.setup.steps.${step}.body`)}
+          trailing={optionalStep ? false : nextBadge}
+          onPress={() => STEP_ACTIONS[step](navigation)}
+        />
+      </View>
+      {optionalStep && (
+        <View className="-mr-3">
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('management.setup.skip', { title })}
+            disabled={skip.isPending}
+            onPress={() => skip.mutate({ params: { step: optionalStep } })}
+          />
+        </View>
+      )}
+    </View>
+  )
+}
+
 export default function SetupSteps({ progress }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const remainingSteps = SETUP_STEPS.filter((step) => !progress[step])
-  const nextBadge = <StatusBadge tone="info" label={t('management.setup.next')} />
   return (
     <Columns
       first={
@@ -70,7 +107,7 @@ export default function SetupSteps({ progress }: Props): ReactNode {
               tone="info"
               title={t('management.setup.importTitle')}
               subtitle={t('management.setup.importBody')}
-              onPress={() => navigation.dispatch(CommonActions.navigate('Imports'))}
+              onPress={() => navigation.navigate('Imports')}
             />
           </Card>
         </>
@@ -79,14 +116,7 @@ export default function SetupSteps({ progress }: Props): ReactNode {
         <Card className="!py-1.5">
           <RowGroup>
             {remainingSteps.map((step, index) => (
-              <ListRow
-                key={step}
-                icon={SETUP_STEP_ICONS[step]}
-                title={t(`management.setup.steps.${step}.title`)}
-                subtitle={t(`management.setup.steps.${step}.body`)}
-                trailing={index === 0 ? nextBadge : undefined}
-                onPress={() => STEP_ACTIONS[step](navigation)}
-              />
+              <StepRow key={step} step={step} isNext={index === 0} />
             ))}
           </RowGroup>
         </Card>

@@ -1,3 +1,5 @@
+import { noticeRoutes } from '@oriel/contract/notices/routes'
+import { officeRoutes } from '@oriel/contract/office/routes'
 import { peopleRoutes } from '@oriel/contract/people/routes'
 import type { Route } from '@oriel/contract/route'
 import type { teamEvents } from '@oriel/contract/team/events'
@@ -6,11 +8,13 @@ import { teamRoutes } from '@oriel/contract/team/routes'
 import { DIRECTORY_QUERIES } from './management'
 import type { EventHandlers } from './types'
 
-/** A company's admins and head count, and the setup progress, are derived from users. */
+/** Admins, headcounts, disruption report counts and the setup progress are derived from users. */
 export const TEAM_QUERIES: Route[] = [
   teamRoutes.listUsers,
   teamRoutes.getUser,
   peopleRoutes.listPeople,
+  officeRoutes.listHeadcounts,
+  noticeRoutes.listReportCounts,
   ...DIRECTORY_QUERIES
 ]
 

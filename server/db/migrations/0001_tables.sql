@@ -609,6 +609,7 @@ CREATE TABLE "tower" (
 	"default_vat_basis_points" integer DEFAULT 1900 NOT NULL,
 	"payment_term_days" integer DEFAULT 14 NOT NULL,
 	"visitor_retention_days" integer DEFAULT 90 NOT NULL,
+	"skipped_setup_steps" text[] DEFAULT '{}' NOT NULL,
 	"is_demo" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "tower_single_row" CHECK ("tower"."id" = 1)
 );

@@ -1,3 +1,4 @@
+import { OPTIONAL_SETUP_STEPS } from '@oriel/contract/management/towerSettings'
 import type { Tower } from '@oriel/contract/tower/schemas'
 import { sql } from 'drizzle-orm'
 import { boolean, check, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
@@ -28,6 +29,7 @@ export const tower = pgTable(
     defaultVatBasisPoints: integer().notNull().default(1900),
     paymentTermDays: integer().notNull().default(14),
     visitorRetentionDays: integer().notNull().default(90),
+    skippedSetupSteps: text({ enum: OPTIONAL_SETUP_STEPS }).array().notNull().default([]),
     /** True for a database with sample data, which the production entry refuses. */
     isDemo: boolean().notNull().default(false)
   },

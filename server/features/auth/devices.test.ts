@@ -1,19 +1,19 @@
 import { authRoutes } from '@oriel/contract/auth/routes'
 import { notificationRoutes } from '@oriel/contract/notifications/routes'
 import { SOCKET_CLOSE_CODES } from '@oriel/contract/socket'
-import { expect, vi } from 'vitest'
-
-import { NetworkError } from '@/lib/api/request'
-
-import { TEST_LOGINS } from '../../../dev/server/testLogins'
 import {
   getPushes,
   notifyClient,
   registerPushToken,
   waitForPushJobs
-} from '../../../test/fixtures/notifications'
-import { startSignedInApp } from '../../../test/support/appRuntime'
-import { test } from '../../../test/support/serverTest'
+} from '@oriel/test/fixtures/notifications'
+import { startSignedInApp } from '@oriel/test/support/appRuntime'
+import { test } from '@oriel/test/support/serverTest'
+import { expect, vi } from 'vitest'
+
+import { NetworkError } from '@/lib/api/request'
+
+import { TEST_LOGINS } from '../../../dev/server/testLogins'
 import { pushTokens } from '../../db/schema/notifications'
 
 const FIREFOX_USER_AGENT =

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto'
 
 import { authRoutes } from '@oriel/contract/auth/routes'
+import { startSecondServer } from '@oriel/test/fixtures/servers'
 import { test } from '@oriel/test/support/serverTest'
-import { startTestServer } from '@oriel/test/support/testServer'
 import { eq } from 'drizzle-orm'
-import { expect, onTestFinished } from 'vitest'
+import { expect } from 'vitest'
 
 import { TEST_LOGINS } from '../../../dev/server/testLogins'
 import { rateLimitCounters, verifications } from '../../db/schema/auth'
@@ -103,8 +103,7 @@ test('a mail outage is reported to the caller', async ({ server }) => {
 })
 
 test('the limit of codes per address holds across two servers', async ({ server }) => {
-  const secondServer = await startTestServer({ databaseUrl: server.environment.DATABASE_URL })
-  onTestFinished(secondServer.stop)
+  const secondServer = await startSecondServer(server)
   for (let count = 0; count < 5; count++) await requestCode(server)
   expect((await requestCode(secondServer)).status).toBe(429)
 })

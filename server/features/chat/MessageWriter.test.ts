@@ -6,16 +6,10 @@ import {
   listAllMessages,
   sendMessages
 } from '@oriel/test/fixtures/chat'
+import { startSecondServer } from '@oriel/test/fixtures/servers'
 import { test } from '@oriel/test/support/serverTest'
-import { startTestServer } from '@oriel/test/support/testServer'
 import { sql } from 'drizzle-orm'
-import { expect, onTestFinished } from 'vitest'
-
-async function startSecondServer(server) {
-  const secondServer = await startTestServer({ databaseUrl: server.environment.DATABASE_URL })
-  onTestFinished(secondServer.stop)
-  return secondServer
-}
+import { expect } from 'vitest'
 
 test('the delivered message equals the stored one', async ({ server, reception }) => {
   const id = await getConversationId(server)

@@ -4,8 +4,9 @@ import { and, eq } from 'drizzle-orm'
 import type { Context } from '../../context'
 import { getRowOrNotFound, getSingleRow } from '../../db/queries'
 import { conversations } from '../../db/schema/chat'
+import { publishEvent } from '../../lib/realtime/publish'
 import type { Viewer } from '../../lib/viewer'
-import { getConversationAccessFilter } from './access'
+import { getConversationAccessFilter, getInboxTopics } from './access'
 
 export type ConversationRow = typeof conversations.$inferSelect
 
@@ -35,4 +36,11 @@ export async function ensureConversation(
     .from(conversations)
     .where(and(eq(conversations.userId, userId), eq(conversations.desk, desk)))
   return getSingleRow(rows).id
+}
+
+export function publishInboxUpdate(
+  { database }: Context,
+  { id, desk }: Pick<ConversationRow, 'id' | 'desk'>
+): Promise<void> {
+  return publishEvent(database, getInboxTopics(desk), { type: 'inbox.updated', conversationId: id })
 }

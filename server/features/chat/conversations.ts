@@ -25,6 +25,7 @@ const assignees = alias(users, 'assignees')
 const inboxColumns = {
   userName: users.name,
   userRole: users.role,
+  userDeactivatedAt: users.deactivatedAt,
   companyId: companies.id,
   companyName: companies.name,
   unitNumbers: sql<string[]>`array(

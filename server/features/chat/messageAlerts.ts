@@ -1,9 +1,10 @@
 import type { ChatSide } from '@oriel/contract/chat/schemas'
-import { and, isNotNull, isNull, sql } from 'drizzle-orm'
+import type { Desk } from '@oriel/contract/roles'
+import { sql } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
-import { users } from '../../db/schema/people'
 import { type NewNotification, notifyUsers } from '../notifications/notifyUsers'
+import { listDeskRecipientIds } from '../people/people'
 import { PREVIEW_LENGTH } from './conversations'
 import { getMessageAlertText, type MessageSummary } from './texts'
 
@@ -17,6 +18,10 @@ type UnreadMessage = MessageSummary & {
   recipientSide: ChatSide
   tenantId: string
   assigneeId: string | null
+}
+
+export function getConversationAppPath(conversationId: string): string {
+  return `/chat/${conversationId}`
 }
 
 export function getAlertCollapseKey(conversationId: string, recipientSide: ChatSide): string {
@@ -65,23 +70,23 @@ export function sendMessageAlerts(context: Context): Promise<void> {
   return runInTransaction(context, async (context) => {
     const unreadMessages = await takeUnreadMessages(context)
     if (unreadMessages.length === 0) return
-    const staff = await context.database
-      .select({ id: users.id, desk: users.staffDesk })
-      .from(users)
-      .where(and(isNotNull(users.staffDesk), isNull(users.deactivatedAt)))
+    const recipientIdsByDesk = new Map<Desk, string[]>()
+    for (const desk of new Set(unreadMessages.map((message) => message.desk))) {
+      recipientIdsByDesk.set(desk, await listDeskRecipientIds(context, desk))
+    }
 
     function getRecipientIds(message: UnreadMessage): string[] {
       if (message.recipientSide === 'tenant') return [message.tenantId]
-      return staff
-        .filter(({ id, desk }) => desk === message.desk || id === message.assigneeId)
-        .map(({ id }) => id)
+      const recipientIds = new Set(recipientIdsByDesk.get(message.desk))
+      if (message.assigneeId) recipientIds.add(message.assigneeId)
+      return [...recipientIds]
     }
 
     const alerts = unreadMessages.map((message): NewNotification => ({
       userIds: getRecipientIds(message),
       kind: 'chat',
       text: getMessageAlertText(message),
-      path: `/chat/${message.conversationId}`,
+      path: getConversationAppPath(message.conversationId),
       collapseKey: getAlertCollapseKey(message.conversationId, message.recipientSide)
     }))
     await notifyUsers(context, alerts)

@@ -1,36 +1,57 @@
-import { and, eq, inArray, isNotNull } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, ne, type SQL } from 'drizzle-orm'
 
-import type { UserDataHooks } from '../../context'
+import type { Context, UserDataHooks } from '../../context'
 import { isAnyId } from '../../db/queries'
 import { conversations, messages, staffNotes } from '../../db/schema/chat'
 import { notifications } from '../../db/schema/notifications'
 import { users } from '../../db/schema/people'
-import { publishEvent } from '../../lib/realtime/publish'
+import { deleteNotifications } from '../notifications/notifications'
 import { deleteUnreferencedPhotos } from '../photos/photos'
-import { getInboxTopics } from './access'
-import { getAlertCollapseKey } from './messageAlerts'
+import { publishInboxUpdate } from './conversationRows'
+import { getConversationAppPath } from './messageAlerts'
 import { messageColumns, toMessage } from './messages'
+
+async function unassignConversations(context: Context, filter: SQL | undefined): Promise<void> {
+  const unassigned = await context.database
+    .update(conversations)
+    .set({ assigneeId: null })
+    .where(filter)
+    .returning()
+  for (const conversation of unassigned.filter(({ isResolved }) => !isResolved)) {
+    await publishInboxUpdate(context, conversation)
+  }
+}
 
 export const chatUserData: UserDataHooks = {
   name: 'messages',
 
-  async releaseHoldings({ database }, { userIds }) {
-    const unassigned = await database
-      .update(conversations)
-      .set({ assigneeId: null })
-      .where(isAnyId(conversations.assigneeId, userIds))
-      .returning()
-    const resolved = await database
+  async applyRoleChange(context, user) {
+    // A tenant keeps their conversations, and management has access to all.
+    if (!user.staffDesk || user.staffDesk === 'management') return
+    await unassignConversations(
+      context,
+      and(eq(conversations.assigneeId, user.userId), ne(conversations.desk, user.staffDesk))
+    )
+    await deleteNotifications(
+      context,
+      and(eq(notifications.userId, user.userId), eq(notifications.kind, 'chat'))
+    )
+  },
+
+  async releaseHoldings(context, { userIds }) {
+    await unassignConversations(context, isAnyId(conversations.assigneeId, userIds))
+    const resolved = await context.database
       .update(conversations)
       .set({ isResolved: true, waitingSince: null })
-      .where(and(isAnyId(conversations.userId, userIds), isNotNull(conversations.waitingSince)))
+      .where(
+        and(
+          isAnyId(conversations.userId, userIds),
+          isNotNull(conversations.lastMessageAt),
+          eq(conversations.isResolved, false)
+        )
+      )
       .returning()
-    for (const { id, desk } of [...unassigned.filter((row) => !row.isResolved), ...resolved]) {
-      await publishEvent(database, getInboxTopics(desk), {
-        type: 'inbox.updated',
-        conversationId: id
-      })
-    }
+    for (const conversation of resolved) await publishInboxUpdate(context, conversation)
   },
 
   async exportData({ database }, viewer) {
@@ -57,10 +78,10 @@ export const chatUserData: UserDataHooks = {
       .delete(messages)
       .where(inArray(messages.conversationId, ids))
       .returning({ photoId: messages.photoId })
-    const deskAlertKeys = ids.map((id) => getAlertCollapseKey(id, 'desk'))
-    await database.delete(notifications).where(inArray(notifications.collapseKey, deskAlertKeys))
+    await deleteNotifications(context, inArray(notifications.path, ids.map(getConversationAppPath)))
     await database.delete(staffNotes).where(inArray(staffNotes.conversationId, ids))
     await database.delete(conversations).where(inArray(conversations.id, ids))
+    for (const conversation of owned) await publishInboxUpdate(context, conversation)
     await deleteUnreferencedPhotos(
       context,
       deleted.flatMap(({ photoId }) => photoId ?? [])

@@ -1,4 +1,4 @@
-import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { ApiError, commonErrors, createFieldError } from '@oriel/contract/errors'
 import type { Desk } from '@oriel/contract/roles'
 import { and, eq, inArray } from 'drizzle-orm'
 
@@ -19,7 +19,7 @@ export function forwardMessages(
   return runInTransaction(context, async (context) => {
     const source = await getConversationRow(context, viewer, conversationId)
     if (source.desk === desk) {
-      throw new ApiError(commonErrors.invalid_input, { fields: { desk: 'invalid' } })
+      throw createFieldError('desk')
     }
     const originals = await context.database
       .select(messageColumns)

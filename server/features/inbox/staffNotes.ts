@@ -10,10 +10,8 @@ import { createKeyset } from '../../db/pagination'
 import { getSingleRow, isCreateRetry } from '../../db/queries'
 import { staffNotes } from '../../db/schema/chat'
 import { users } from '../../db/schema/people'
-import { publishEvent } from '../../lib/realtime/publish'
 import type { Viewer } from '../../lib/viewer'
-import { getInboxTopics } from '../chat/access'
-import { getConversationRow } from '../chat/conversationRows'
+import { getConversationRow, publishInboxUpdate } from '../chat/conversationRows'
 
 export async function listStaffNotes(
   context: Context,
@@ -50,7 +48,7 @@ export function createStaffNote(
       await database
         .insert(staffNotes)
         .values({ id, conversationId, afterSeq: lastSeq, createdBy: userId, body, at: clock.now() })
-      await publishEvent(database, getInboxTopics(desk), { type: 'inbox.updated', conversationId })
+      await publishInboxUpdate(context, { id: conversationId, desk })
     }
     const note = getSingleRow(await database.select().from(staffNotes).where(eq(staffNotes.id, id)))
     return { ...note, authorName: viewer.name }

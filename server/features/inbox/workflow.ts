@@ -1,20 +1,20 @@
 import { chatErrors, type Conversation } from '@oriel/contract/chat/schemas'
-import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { ApiError, createFieldError } from '@oriel/contract/errors'
 import { and, eq, gt, inArray, ne } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
 import { getRowOrNotFound } from '../../db/queries'
 import { conversations, messages } from '../../db/schema/chat'
 import { users } from '../../db/schema/people'
-import { publishEvent } from '../../lib/realtime/publish'
 import { getViewerDesk, type Viewer } from '../../lib/viewer'
-import { getInboxTopics } from '../chat/access'
 import {
   type ConversationRow,
   ensureConversation,
-  getConversationRow
+  getConversationRow,
+  publishInboxUpdate
 } from '../chat/conversationRows'
 import { getConversation } from '../chat/conversations'
+import { getConversationAppPath } from '../chat/messageAlerts'
 import { notifyUsers } from '../notifications/notifyUsers'
 import { listActiveUserIds } from '../people/people'
 import { getHandoverText } from './texts'
@@ -25,9 +25,8 @@ async function updateConversation(
   { id, desk }: ConversationRow,
   changes: Partial<ConversationRow>
 ): Promise<Conversation> {
-  const { database } = context
-  await database.update(conversations).set(changes).where(eq(conversations.id, id))
-  await publishEvent(database, getInboxTopics(desk), { type: 'inbox.updated', conversationId: id })
+  await context.database.update(conversations).set(changes).where(eq(conversations.id, id))
+  await publishInboxUpdate(context, { id, desk })
   return getConversation(context, viewer, id)
 }
 
@@ -52,7 +51,7 @@ async function assertAssignable(
     inArray(users.staffDesk, [row.desk, 'management'])
   )
   if ((await listActiveUserIds(context, hasAccess)).length === 0) {
-    throw new ApiError(commonErrors.invalid_input, { fields: { assigneeId: 'invalid' } })
+    throw createFieldError('assigneeId')
   }
 }
 
@@ -73,7 +72,7 @@ export function assignConversation(
           userIds: [assigneeId],
           kind: 'chat',
           text: getHandoverText(viewer.name, conversation.inbox.companyName),
-          path: `/chat/${conversationId}`
+          path: getConversationAppPath(conversationId)
         }
       ])
     }

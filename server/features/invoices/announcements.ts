@@ -1,10 +1,7 @@
-import { and, eq } from 'drizzle-orm'
-
 import type { Context } from '../../context'
-import { users } from '../../db/schema/people'
 import { publishEvent } from '../../lib/realtime/publish'
 import { notifyUsers } from '../notifications/notifyUsers'
-import { listActiveUserIds } from '../people/people'
+import { listCompanyAdminIds } from '../people/people'
 import { getBalanceCents, type InvoiceRow } from './invoices'
 import { getInvoiceNotificationText, type InvoiceNotificationReason } from './texts'
 
@@ -21,10 +18,9 @@ export async function notifyAdmins(
   invoice: InvoiceRow,
   reason: InvoiceNotificationReason
 ): Promise<void> {
-  const isAdmin = and(eq(users.companyId, invoice.companyId), eq(users.role, 'admin'))
   await notifyUsers(context, [
     {
-      userIds: await listActiveUserIds(context, isAdmin),
+      userIds: await listCompanyAdminIds(context, invoice.companyId),
       kind: 'invoices',
       text: getInvoiceNotificationText(reason, {
         ...invoice,

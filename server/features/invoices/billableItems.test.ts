@@ -1,3 +1,4 @@
+import { authRoutes } from '@oriel/contract/auth/routes'
 import { invoiceRoutes } from '@oriel/contract/invoices/routes'
 import {
   createCharge,
@@ -44,5 +45,14 @@ test('a draft that a membership has outdated is refreshed instead of issued', as
   await expect(issueDrafts(server, drafts)).rejects.toThrow('drafts_outdated')
   expect(await management.listItems(invoiceRoutes.listDrafts)).toMatchObject([
     { id: drafts[0].id, amountCents: 121_613 }
+  ])
+})
+
+test("a membership line is in the invoice's language", async ({ server, admin }) => {
+  await admin.call(authRoutes.updateCurrentUser, { body: { locale: 'de' } })
+  const { userName } = await createApprovedMembership(server)
+  const [draft] = await runBilling(server)
+  expect((await getInvoice(server, draft)).lines).toMatchObject([
+    { description: `Mitgliedschaft „Gym“, ${userName}` }
   ])
 })

@@ -17,7 +17,9 @@ import {
   type BillableMembership,
   listBillableMemberships
 } from '../memberships/billableMemberships'
+import { getInvoiceLineDescription } from '../memberships/texts'
 import { getTower } from '../tower/tower'
+import { getCompanyLocales } from './parties'
 
 export type BillableItem = {
   companyId: string
@@ -109,24 +111,27 @@ async function listUnbilledMemberships(
 
 async function listMembershipItems(context: Context, runMonth: string): Promise<BillableItem[]> {
   const { defaultVatBasisPoints: vatBasisPoints } = await getTower(context)
-  const grossSumsByCompany = new Map<string, number>()
-  const items: BillableItem[] = []
+  const memberships: BillableMembership[] = []
   for (let offset = -MEMBERSHIP_LOOKBACK_MONTHS; offset <= 0; offset++) {
-    const month = addMonths(runMonth, offset)
-    const monthRange = getMonthRange(month)
-    for (const membership of await listUnbilledMemberships(context, month)) {
-      const { membershipId: sourceId, companyId, description, startDate, endDate } = membership
-      const grossCents = prorateCents(membership.grossMonthlyCents, membership, monthRange)
-      // VAT is taken out of the running sum, so that rounding does not accumulate over many lines.
-      const previousSum = grossSumsByCompany.get(companyId) ?? 0
-      const sum = previousSum + grossCents
-      grossSumsByCompany.set(companyId, sum)
-      const netCents = getNetCents(sum, vatBasisPoints) - getNetCents(previousSum, vatBasisPoints)
-      const line = { description, startDate, endDate, netCents, vatBasisPoints, grossCents }
-      items.push({ companyId, sourceId, month, isMonthlyCharge: false, line })
-    }
+    memberships.push(...(await listUnbilledMemberships(context, addMonths(runMonth, offset))))
   }
-  return items
+  const companyIds = [...new Set(memberships.map(({ companyId }) => companyId))]
+  const locales = await getCompanyLocales(context, companyIds)
+  const grossSumsByCompany = new Map<string, number>()
+
+  return memberships.map((membership) => {
+    const { membershipId: sourceId, companyId, startDate, endDate } = membership
+    const month = getMonth(startDate)
+    const description = getInvoiceLineDescription(membership, locales.get(companyId) ?? 'en')
+    const grossCents = prorateCents(membership.grossMonthlyCents, membership, getMonthRange(month))
+    // VAT is taken out of the running sum, so that rounding does not accumulate over many lines.
+    const previousSum = grossSumsByCompany.get(companyId) ?? 0
+    const sum = previousSum + grossCents
+    grossSumsByCompany.set(companyId, sum)
+    const netCents = getNetCents(sum, vatBasisPoints) - getNetCents(previousSum, vatBasisPoints)
+    const line = { description, startDate, endDate, netCents, vatBasisPoints, grossCents }
+    return { companyId, sourceId, month, isMonthlyCharge: false, line }
+  })
 }
 
 /** Returns what a run of `month` bills and no invoice or draft holds yet, in line order. */

@@ -2,7 +2,7 @@ import { calculateTotals, formatIban } from '@oriel/contract/invoices/rules'
 import type { DocumentKind, InvoiceLine } from '@oriel/contract/invoices/schemas'
 
 import type { InvoiceParties } from '../../db/schema/invoices'
-import { getFormats } from '../../lib/pdf/formats'
+import { getFormats } from '../../lib/formats'
 import type { Statement } from '../../lib/pdf/renderStatement'
 import type { InvoiceRow } from './invoices'
 import { buildLetterhead, joinLines } from './parties'

@@ -31,11 +31,11 @@ import { billedItems, charges, invoices } from '../../db/schema/invoices'
 import { companies } from '../../db/schema/people'
 import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
-import { getTower } from '../tower/tower'
+import { getTower, getTowerDate } from '../tower/tower'
 import { chargeKindOrder } from './billableItems'
 import { runBillingTransaction } from './billingTransaction'
 import { refreshDrafts } from './drafts'
-import { getToday, isIssuedInvoice } from './invoices'
+import { isIssuedInvoice } from './invoices'
 
 /** An invoiced one-off leaves the list after this many days, which keeps the list short. */
 const INVOICED_ONE_OFF_LISTING_DAYS = 90
@@ -79,14 +79,14 @@ async function assertCompanyExists({ database }: Context, companyId: string): Pr
 
 export async function listCharges(context: Context, companyId: string): Promise<Charge[]> {
   await assertCompanyExists(context, companyId)
-  const cutoffDate = addDays(await getToday(context), -INVOICED_ONE_OFF_LISTING_DAYS)
+  const cutoffDate = addDays(await getTowerDate(context), -INVOICED_ONE_OFF_LISTING_DAYS)
   const isListed = or(gte(charges.startDate, cutoffDate), not(getIsInvoicedFilter(context)))
   return selectCharges(context, and(eq(charges.companyId, companyId), isListed))
 }
 
 export async function listBillingAccounts(context: Context): Promise<BillingAccount[]> {
   const { defaultVatBasisPoints, paymentTermDays } = await getTower(context)
-  const today = await getToday(context)
+  const today = await getTowerDate(context)
   const isArchived = sql<boolean>`${companies.archivedAt} is not null`
   const rows = await context.database
     .select({

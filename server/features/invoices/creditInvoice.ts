@@ -12,10 +12,11 @@ import type { Viewer } from '../../lib/viewer'
 import { recordAuditEntry } from '../audit/recordAuditEntry'
 import { expireLiveAttempts } from '../payments/reconciliation'
 import { notifyRefundDue } from '../payments/refunds'
+import { getTowerDate } from '../tower/tower'
 import { notifyAdmins } from './announcements'
 import { runBillingTransaction } from './billingTransaction'
 import { refreshInvoiceState } from './invoicePayable'
-import { getInvoiceDetail, getToday, lockInvoice } from './invoices'
+import { getInvoiceDetail, lockInvoice } from './invoices'
 import { mailInvoiceJob } from './mailInvoice'
 import { allocateCreditNoteNumber } from './numbers'
 import { getInvoiceTitle } from './texts'
@@ -33,7 +34,7 @@ export function creditInvoice(
     if (invoice.state === 'draft') throw new ApiError(invoiceErrors.invoice_not_issued)
     if (invoice.state === 'credited') return getInvoiceDetail(context, viewer, id)
 
-    const date = await getToday(context)
+    const date = await getTowerDate(context)
     const creditNote = { number: await allocateCreditNoteNumber(context, date), date, reason }
     await database
       .update(invoices)

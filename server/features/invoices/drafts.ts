@@ -15,10 +15,10 @@ import type { Context } from '../../context'
 import { isAnyId } from '../../db/queries'
 import { billedItems, invoices } from '../../db/schema/invoices'
 import type { Viewer } from '../../lib/viewer'
-import { getTower } from '../tower/tower'
+import { getTower, getTowerDate } from '../tower/tower'
 import { type BillableItem, listBillableItems } from './billableItems'
 import { runBillingTransaction } from './billingTransaction'
-import { getToday, isDraftInvoice, listDrafts } from './invoices'
+import { isDraftInvoice, listDrafts } from './invoices'
 
 /** The drafts of `month` for some companies or, without `companyIds`, for all. */
 type DraftScope = { month: string; companyIds?: string[] }
@@ -122,7 +122,7 @@ export function runBilling(
   month: string
 ): Promise<{ draftCount: number }> {
   return runBillingTransaction(context, async (context) => {
-    const latestMonth = getLatestBillableMonth(await getToday(context))
+    const latestMonth = getLatestBillableMonth(await getTowerDate(context))
     assertNoFieldErrors(month > latestMonth ? { month: 'month_too_far_ahead' } : {})
     return { draftCount: await rebuildDrafts(context, viewer, { month }) }
   })

@@ -10,7 +10,6 @@ import {
 import type { Page, PageQuery } from '@oriel/contract/pagination'
 import { CURRENCY } from '@oriel/contract/payments/schemas'
 import { buildRoutePath } from '@oriel/contract/route'
-import { getLocalDate } from '@oriel/contract/time'
 import { and, asc, count, eq, inArray, lt, min, ne, or, type SQL, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
@@ -20,7 +19,7 @@ import { invoices } from '../../db/schema/invoices'
 import { companies } from '../../db/schema/people'
 import { getViewerCompanyId, type Viewer } from '../../lib/viewer'
 import { listPayments } from '../payments/payments'
-import { getTower } from '../tower/tower'
+import { getTower, getTowerDate } from '../tower/tower'
 
 export type InvoiceRow = typeof invoices.$inferSelect
 type InvoiceRecord = InvoiceRow & Invoice
@@ -35,10 +34,6 @@ function getInvoiceAccessFilter(viewer: Viewer): SQL | undefined {
   if (viewer.accessRole === 'management') return undefined
   if (viewer.accessRole !== 'admin') return sql`false`
   return and(eq(invoices.companyId, getViewerCompanyId(viewer)), isIssuedInvoice)
-}
-
-export async function getToday(context: Context): Promise<string> {
-  return getLocalDate(context.clock.now(), (await getTower(context)).timeZone)
 }
 
 export function getBalanceCents({ state, amountCents, paidCents }: InvoiceRow): number {
@@ -64,7 +59,7 @@ export async function selectInvoices(
   viewer: Viewer,
   { view, companyId, search, filter, orderBy = [], limit }: InvoiceSelection
 ): Promise<InvoiceRecord[]> {
-  const today = await getToday(context)
+  const today = await getTowerDate(context)
   const viewFilters = {
     all: isIssuedInvoice,
     open: isOpenInvoice,
@@ -148,7 +143,7 @@ export async function lockInvoice({ database }: Context, id: string): Promise<In
 
 export async function getInvoiceSummary(context: Context, viewer: Viewer): Promise<InvoiceSummary> {
   const balanceSum = sql`sum(${invoices.amountCents} - ${invoices.paidCents})`
-  const overdueFilter = sql`filter (where ${lt(invoices.dueDate, await getToday(context))})`
+  const overdueFilter = sql`filter (where ${lt(invoices.dueDate, await getTowerDate(context))})`
   const rows = await context.database
     .select({
       unpaidCount: count(),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { ApiError, commonErrors, createFieldConflict } from '@oriel/contract/errors'
 import { getMonthRange } from '@oriel/contract/invoices/rules'
 import {
   type ExternalInvoiceInput,
@@ -14,10 +14,11 @@ import { getSingleRow, isAnyId, isCreateRetry } from '../../db/queries'
 import { invoiceDocuments, invoices } from '../../db/schema/invoices'
 import type { Viewer } from '../../lib/viewer'
 import { recordAuditEntry } from '../audit/recordAuditEntry'
+import { getTowerDate } from '../tower/tower'
 import { notifyAdmins, publishInvoiceUpdated } from './announcements'
 import { runBillingTransaction } from './billingTransaction'
 import { getIssueDates, refreshDrafts } from './drafts'
-import { getInvoiceDetail, getToday, type InvoiceRow, listDrafts } from './invoices'
+import { getInvoiceDetail, type InvoiceRow, listDrafts } from './invoices'
 import { mailInvoiceJob } from './mailInvoice'
 import { allocateInvoiceNumber, isNumberTaken } from './numbers'
 import { assertCompleteParties, getCurrentParties } from './parties'
@@ -80,8 +81,7 @@ function isPdf(content: Buffer): boolean {
 
 async function assertNoConflict(context: Context, input: ExternalInvoiceInput): Promise<void> {
   if (await isNumberTaken(context, input.number)) {
-    const error = invoiceErrors.invoice_number_taken
-    throw new ApiError(error, { fields: { number: error.code } })
+    throw createFieldConflict(invoiceErrors.invoice_number_taken, 'number')
   }
   const coversSameMonth = and(
     eq(invoices.companyId, input.companyId),
@@ -90,8 +90,7 @@ async function assertNoConflict(context: Context, input: ExternalInvoiceInput): 
     notInArray(invoices.state, ['draft', 'credited'])
   )
   if (input.coversMonthlyCharges && (await context.database.$count(invoices, coversSameMonth))) {
-    const error = invoiceErrors.month_already_billed
-    throw new ApiError(error, { fields: { month: error.code } })
+    throw createFieldConflict(invoiceErrors.month_already_billed, 'month')
   }
 }
 
@@ -118,7 +117,7 @@ export function createExternalInvoice(
         id,
         periodStart,
         periodEnd,
-        issueDate: await getToday(context),
+        issueDate: await getTowerDate(context),
         state: 'unpaid',
         isExternal: true,
         parties: await getCurrentParties(context, viewer, input.companyId),

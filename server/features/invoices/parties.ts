@@ -2,12 +2,12 @@ import { ApiError } from '@oriel/contract/errors'
 import type { Locale } from '@oriel/contract/fields'
 import { formatIban } from '@oriel/contract/invoices/rules'
 import { invoiceErrors } from '@oriel/contract/invoices/schemas'
-import { and, eq, isNull } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { getRowOrNotFound } from '../../db/queries'
+import { getRowOrNotFound, isAnyId } from '../../db/queries'
 import type { InvoiceParties } from '../../db/schema/invoices'
-import { companies, users } from '../../db/schema/people'
+import { companies } from '../../db/schema/people'
 import type { Statement } from '../../lib/pdf/renderStatement'
 import type { Viewer } from '../../lib/viewer'
 import { getTower, type TowerRow } from '../tower/tower'
@@ -20,7 +20,26 @@ export function getIssuer(tower: TowerRow): Issuer {
   return { name, legalName, address, vatId, bankName, iban, bic }
 }
 
-/** The language is that of the company's first admin or, without one, the viewer's. */
+/** A subquery over the outer company: the language of its first admin, or else of its first user. */
+const companyLocale = sql<Locale | null>`(
+  select locale from users where users.company_id = companies.id
+  order by role = 'admin' desc, deactivated_at desc nulls first, users.created_at, users.id
+  limit 1
+)`
+
+/** Returns the language of each company's invoices. It is null for a company without users. */
+export async function getCompanyLocales(
+  { database }: Context,
+  companyIds: string[]
+): Promise<Map<string, Locale | null>> {
+  const rows = await database
+    .select({ id: companies.id, locale: companyLocale })
+    .from(companies)
+    .where(isAnyId(companies.id, companyIds))
+  return new Map(rows.map(({ id, locale }) => [id, locale]))
+}
+
+/** A company without users gets the viewer's language. */
 export async function getCurrentParties(
   context: Context,
   viewer: Viewer,
@@ -28,15 +47,9 @@ export async function getCurrentParties(
 ): Promise<InvoiceParties> {
   const { legalName, billingAddress: address, vatId } = companies
   const rows = await context.database
-    .select({ legalName, address, vatId, locale: users.locale })
+    .select({ legalName, address, vatId, locale: companyLocale })
     .from(companies)
-    .leftJoin(
-      users,
-      and(eq(users.companyId, companies.id), eq(users.role, 'admin'), isNull(users.deactivatedAt))
-    )
     .where(eq(companies.id, companyId))
-    .orderBy(users.createdAt, users.id)
-    .limit(1)
   const { locale, ...recipient } = getRowOrNotFound(rows)
   return { locale: locale ?? viewer.locale, issuer: getIssuer(await getTower(context)), recipient }
 }

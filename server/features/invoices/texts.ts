@@ -5,7 +5,7 @@ import type {
   NotificationText
 } from '@oriel/contract/notifications/schemas'
 
-import { getFormats } from '../../lib/pdf/formats'
+import { getFormats } from '../../lib/formats'
 
 export type InvoiceNotificationReason =
   'issued' | 'due_soon' | 'overdue' | 'still_open' | 'paid' | 'failed' | 'credited'

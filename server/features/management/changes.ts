@@ -1,4 +1,4 @@
-import { ApiError, type ErrorDefinition } from '@oriel/contract/errors'
+import { createFieldConflict, type ErrorDefinition } from '@oriel/contract/errors'
 
 import type { Context } from '../../context'
 import { isConstraintViolation } from '../../db/errors'
@@ -6,11 +6,6 @@ import { publishEvent } from '../../lib/realtime/publish'
 import type { Topic } from '../../lib/realtime/topics'
 
 export type UniqueField = { constraintName: string; field: string; error: ErrorDefinition }
-
-/** Returns an error that a form shows under `field`. */
-export function createFieldConflict(error: ErrorDefinition, field: string): ApiError {
-  return new ApiError(error, { fields: { [field]: error.code } })
-}
 
 /** Runs `statement`, and reports a violation of the field's unique constraint as a field conflict. */
 export async function writeUniqueField<Result>(

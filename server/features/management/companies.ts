@@ -1,4 +1,4 @@
-import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { ApiError, commonErrors, createFieldError } from '@oriel/contract/errors'
 import {
   type Company,
   type CompanyDetail,
@@ -108,7 +108,7 @@ export async function lockReferencedCompany(
   const company = await lockCompany(context, companyId)
   if (company && !company.archivedAt) return company
   const errorCode = company ? managementErrors.company_moved_out.code : 'invalid'
-  throw new ApiError(commonErrors.invalid_input, { fields: { companyId: errorCode } })
+  throw createFieldError('companyId', errorCode)
 }
 
 export async function findCompanyName(

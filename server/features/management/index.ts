@@ -10,7 +10,7 @@ import { moveOutCompany } from './moveOutCompany'
 import { createParking, deleteParking, updateParking } from './parking'
 import { createCompany, updateCompany } from './saveCompany'
 import { createUnit, updateUnit } from './saveUnit'
-import { getSetupProgress } from './setupProgress'
+import { getSetupProgress, skipSetupStep } from './setupProgress'
 import { listTimeZones, updateTowerSettings } from './towerSettings'
 import { archiveUnit, listArchivedUnits, restoreUnit } from './unitArchive'
 
@@ -20,6 +20,7 @@ export const managementFeature: Feature = {
     updateTowerSettings: ({ context, viewer, body }) => updateTowerSettings(context, viewer, body),
     listTimeZones: ({ context }) => listTimeZones(context).then(toSinglePage),
     getSetupProgress: ({ context }) => getSetupProgress(context),
+    skipSetupStep: ({ context, params }) => skipSetupStep(context, params.step),
     listCompanies: ({ context, viewer, query }) =>
       listCompanies(context, viewer, { isArchived: query.archived === 'true' }).then(toSinglePage),
     getCompany: ({ context, viewer, params }) => getCompany(context, viewer, params.id),

@@ -1,5 +1,7 @@
+import { authRoutes } from '@oriel/contract/auth/routes'
+import { invoiceRoutes } from '@oriel/contract/invoices/routes'
 import { managementRoutes as routes } from '@oriel/contract/management/routes'
-import { createCharge, issueInvoice } from '@oriel/test/fixtures/invoices'
+import { createCharge, extractPdfPages, issueInvoice } from '@oriel/test/fixtures/invoices'
 import { getUnit } from '@oriel/test/fixtures/office'
 import { test } from '@oriel/test/support/serverTest'
 import { waitUntil } from '@oriel/test/support/waitUntil'
@@ -34,4 +36,18 @@ test('a move-out mails the open invoices to the billing address', async ({
 
   await management.call(routes.moveOutCompany, { params })
   expect((await waitUntil(() => findMail(billingEmail))).subject).toContain(invoice.number)
+})
+
+test("an invoice after a move-out keeps the company's language", async ({
+  server,
+  admin,
+  management
+}) => {
+  await admin.call(authRoutes.updateCurrentUser, { body: { locale: 'de' } })
+  await management.call(routes.moveOutCompany, { params: { id: admin.user.companyId } })
+  const params = await issueInvoice(server)
+  const [page] = await extractPdfPages(
+    await management.call(invoiceRoutes.getInvoicePdf, { params })
+  )
+  expect(page).toContain('Gesamtbetrag')
 })

@@ -79,3 +79,16 @@ serverTest('a plan is needed once a gym is offered', async ({ server, management
     expect(await management.call(routes.getSetupProgress)).toMatchObject({ amenities: true, plans })
   }
 })
+
+test('a tower without rooms or amenities can skip those steps', async ({ server }) => {
+  await createFirstManager(server, FIRST_MANAGER)
+  const manager = await server.getClient('management')
+  for (const step of ['rooms', 'amenities'])
+    await manager.call(routes.skipSetupStep, { params: { step } })
+  expect(await manager.call(routes.getSetupProgress)).toMatchObject({
+    staff: false,
+    rooms: true,
+    amenities: true,
+    plans: true
+  })
+})

@@ -15,9 +15,10 @@ import { containsText } from '../../db/queries'
 import { memberships } from '../../db/schema/memberships'
 import { users } from '../../db/schema/people'
 import type { Viewer } from '../../lib/viewer'
+import { getTowerDate } from '../tower/tower'
 import { getManagerFilter } from './access'
 import { clearScheduledChange, scheduleEnd } from './changes'
-import { assertStatus, getTowerDate, listRecords, lockRecord } from './records'
+import { assertStatus, listRecords, lockRecord } from './records'
 import { getDeclinedText, getRevocationText, getStatusText } from './texts'
 import {
   closeMembership,

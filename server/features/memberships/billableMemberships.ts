@@ -10,7 +10,8 @@ import { listRecords } from './records'
 export type BillableMembership = {
   membershipId: string
   companyId: string
-  description: string
+  userName: string
+  planName: string
   /** The price of a whole month, including VAT. */
   grossMonthlyCents: number
   startDate: string
@@ -41,7 +42,8 @@ export async function listBillableMemberships(
     return {
       membershipId: id,
       companyId,
-      description: `${term.planName} membership, ${userName}`,
+      userName,
+      planName: term.planName,
       grossMonthlyCents: term.monthlyCents,
       startDate: startDate && startDate > monthStart ? startDate : monthStart,
       endDate: endDate && endDate < monthEnd ? endDate : monthEnd

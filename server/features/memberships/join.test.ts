@@ -12,20 +12,16 @@ import {
   setTowerTime,
   SPA_PLAN_ID
 } from '@oriel/test/fixtures/memberships'
+import { startSecondServer } from '@oriel/test/fixtures/servers'
 import { test } from '@oriel/test/support/serverTest'
 import { createTestClient } from '@oriel/test/support/testClient'
-import { startTestServer } from '@oriel/test/support/testServer'
-import { expect, onTestFinished } from 'vitest'
+import { expect } from 'vitest'
 
 const JOIN_INPUT = { body: { planId: GYM_PLAN_ID } }
 
 /** Returns `client`'s session on a second server of the same database. */
 async function connectToSecondServer(server, client, services = {}) {
-  const secondServer = await startTestServer({
-    databaseUrl: server.environment.DATABASE_URL,
-    services
-  })
-  onTestFinished(secondServer.stop)
+  const secondServer = await startSecondServer(server, { services })
   return createTestClient(secondServer.url, client)
 }
 

@@ -8,23 +8,22 @@ import {
   membershipErrors,
   type MembershipPlan
 } from '@oriel/contract/memberships/schemas'
-import { and, eq, isNull, ne } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
-import { acquireTransactionLock, getRowOrNotFound } from '../../db/queries'
+import { acquireTransactionLock } from '../../db/queries'
 import { memberships, membershipTerms } from '../../db/schema/memberships'
-import { users } from '../../db/schema/people'
 import { getViewerCompanyId, type Viewer } from '../../lib/viewer'
 import { recordAuditEntry } from '../audit/recordAuditEntry'
 import { notifyUsers } from '../notifications/notifyUsers'
-import { listActiveUserIds } from '../people/people'
+import { listCompanyAdminIds, lockActiveViewer } from '../people/people'
+import { getTowerDate } from '../tower/tower'
 import { getOwnerFilter } from './access'
 import { listBillingMethods } from './overview'
 import { getOfferedPlan } from './plans'
 import {
   assertStatus,
   getRecord,
-  getTowerDate,
   listRecords,
   lockOpenRecord,
   lockRecord,
@@ -32,6 +31,7 @@ import {
 } from './records'
 import { getApprovalRequestText } from './texts'
 import {
+  APPROVALS_APP_PATH,
   cancelOpenCharge,
   closeMembership,
   findOpenCharge,
@@ -44,14 +44,6 @@ import {
 const PASS_TOKEN_BYTES = 16
 
 type Selection = { plan: MembershipPlan; billing: BillingMethod }
-
-/** Serializes a user's joins with each other and with the user's deactivation. */
-async function lockActiveUser({ database }: Context, userId: string): Promise<void> {
-  const isActiveUser = and(eq(users.id, userId), isNull(users.deactivatedAt))
-  getRowOrNotFound(
-    await database.select({ id: users.id }).from(users).where(isActiveUser).for('no key update')
-  )
-}
 
 /** Locks the user's membership. One whose end date has passed is closed and not returned. */
 async function lockCurrentRecord(
@@ -118,17 +110,13 @@ async function updatePendingMembership(
 }
 
 async function requestApproval(context: Context, record: MembershipRecord): Promise<void> {
-  const isOtherAdmin = and(
-    eq(users.companyId, record.companyId),
-    eq(users.role, 'admin'),
-    ne(users.id, record.userId)
-  )
+  const adminIds = await listCompanyAdminIds(context, record.companyId)
   await notifyUsers(context, [
     {
-      userIds: await listActiveUserIds(context, isOtherAdmin),
+      userIds: adminIds.filter((adminId) => adminId !== record.userId),
       kind: 'membership',
       text: getApprovalRequestText(record),
-      path: '/company/memberships',
+      path: APPROVALS_APP_PATH,
       collapseKey: getApprovalCollapseKey(record.id)
     }
   ])
@@ -145,7 +133,8 @@ export function joinPlan(
     if (retried?.userId === viewer.userId) return retried
     if (retried) throw new ApiError(commonErrors.id_conflict)
 
-    await lockActiveUser(context, viewer.userId)
+    await acquireTransactionLock(context.database, `membership-join:${viewer.userId}`)
+    await lockActiveViewer(context, viewer)
     const current = await lockCurrentRecord(context, viewer)
     if (current && current.status !== 'pending') throw new ApiError(membershipErrors.already_member)
     if (current?.planId === planId && current.billing === billing) return current

@@ -10,7 +10,6 @@ import {
   membershipErrors,
   type MembershipStatus
 } from '@oriel/contract/memberships/schemas'
-import { getLocalDate } from '@oriel/contract/time'
 import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
@@ -21,7 +20,7 @@ import {
   membershipTerms as terms
 } from '../../db/schema/memberships'
 import { companies, users } from '../../db/schema/people'
-import { getTower } from '../tower/tower'
+import { getTowerDate } from '../tower/tower'
 
 /** A membership's row and terms, with the state that they give on the tower's date `today`. */
 export type MembershipRecord = typeof memberships.$inferSelect &
@@ -42,10 +41,6 @@ const orderedTerms = sql<MembershipTimeline['terms']>`(
   from ${terms} join ${plans} on ${plans.id} = ${terms.planId}
   where ${terms.membershipId} = ${memberships.id}
 )`
-
-export async function getTowerDate(context: Context): Promise<string> {
-  return getLocalDate(context.clock.now(), (await getTower(context)).timeZone)
-}
 
 export async function listRecords(
   context: Context,

@@ -9,10 +9,21 @@ import type {
 import type { LocalizedNotificationText } from '@oriel/contract/notifications/schemas'
 import { addDays } from '@oriel/contract/time'
 
-import { getFormats } from '../../lib/pdf/formats'
+import { getFormats } from '../../lib/formats'
 
 const ENGLISH = getFormats('en')
 const GERMAN = getFormats('de')
+
+function getMembershipTitle(planName: string, locale: Locale): string {
+  return { en: `${planName} membership`, de: `Mitgliedschaft „${planName}“` }[locale]
+}
+
+export function getInvoiceLineDescription(
+  { planName, userName }: Pick<Membership, 'planName' | 'userName'>,
+  locale: Locale
+): string {
+  return `${getMembershipTitle(planName, locale)}, ${userName}`
+}
 
 /** The text of a card charge on the provider's page and on the receipt. */
 export function getChargeDescription(
@@ -24,9 +35,8 @@ export function getChargeDescription(
   const period = formatDateRange(periodStart, periodEnd)
   const rate = formatRate(vatBasisPoints)
   const vat = formatMoney(amountCents - getNetCents(amountCents, vatBasisPoints))
-  return locale === 'de'
-    ? `Mitgliedschaft „${planName}“, ${period}, inklusive ${vat} MwSt. (${rate})`
-    : `${planName} membership, ${period}, including ${vat} VAT (${rate})`
+  const includedVat = { en: `including ${vat} VAT`, de: `inklusive ${vat} USt.` }[locale]
+  return `${getMembershipTitle(planName, locale)}, ${period}, ${includedVat} (${rate})`
 }
 
 export function getApprovalRequestText(membership: Membership): LocalizedNotificationText {

@@ -5,13 +5,26 @@ import type { UserDataHooks } from '../../context'
 import { isAnyId } from '../../db/queries'
 import { membershipCharges, memberships } from '../../db/schema/memberships'
 import { notifications } from '../../db/schema/notifications'
+import { deleteNotifications } from '../notifications/notifications'
 import { expireLiveAttempts } from '../payments/reconciliation'
 import { getOwnerFilter } from './access'
 import { listRecords, lockRecord } from './records'
-import { closeMembership, findOpenCharge, finishWrite, getApprovalCollapseKey } from './writes'
+import {
+  APPROVALS_APP_PATH,
+  closeMembership,
+  findOpenCharge,
+  finishWrite,
+  getApprovalCollapseKey
+} from './writes'
 
 export const membershipUserData: UserDataHooks = {
   name: 'memberships',
+
+  async applyRoleChange(context, { userId, role }) {
+    if (role === 'admin') return
+    const isApprovalRequest = eq(notifications.path, APPROVALS_APP_PATH)
+    await deleteNotifications(context, and(eq(notifications.userId, userId), isApprovalRequest))
+  },
 
   async countHoldings(context, userId) {
     const records = await listRecords(context, eq(memberships.userId, userId))
@@ -50,15 +63,13 @@ export const membershipUserData: UserDataHooks = {
   },
 
   /** Dates and amounts stay as accounting records. Free text and the member's name are removed. */
-  async eraseData({ database }, userId) {
-    const rows = await database
+  async eraseData(context, userId) {
+    const rows = await context.database
       .update(memberships)
       .set({ declineNote: '', storeReceipt: null, storePurchaseId: null })
       .where(eq(memberships.userId, userId))
       .returning({ id: memberships.id })
-    const ids = rows.map(({ id }) => id)
-    await database
-      .delete(notifications)
-      .where(inArray(notifications.collapseKey, ids.map(getApprovalCollapseKey)))
+    const collapseKeys = rows.map(({ id }) => getApprovalCollapseKey(id))
+    await deleteNotifications(context, inArray(notifications.collapseKey, collapseKeys))
   }
 }

@@ -13,6 +13,8 @@ import { getRecord, type MembershipRecord } from './records'
 
 // The steps that membership operations share. The caller holds the lock of `lockRecord`.
 
+export const APPROVALS_APP_PATH = '/company/memberships'
+
 export function getApprovalCollapseKey(membershipId: string): string {
   return `membership-approval:${membershipId}`
 }

@@ -2,10 +2,8 @@ import type { Locale } from '@oriel/contract/fields'
 import type { NoticeKind } from '@oriel/contract/notices/schemas'
 import type { LocalizedNotificationText } from '@oriel/contract/notifications/schemas'
 
+import { getExcerpt } from '../notifications/truncateText'
 import type { NoticeRow } from './queries'
-
-// The text is stored once per recipient, and a push payload is limited to 4 KB.
-const PREVIEW_MAX_LENGTH = 160
 
 const KIND_SUMMARIES: Record<NoticeKind, Record<Locale, string>> = {
   disruption: { en: 'We are working on it.', de: 'Wir arbeiten daran.' },
@@ -19,16 +17,10 @@ export const STILL_BROKEN_MESSAGES: Record<Locale, string> = {
   de: 'Noch gestört'
 }
 
-function getPreview(text: string): string {
-  const codePoints = [...text]
-  if (codePoints.length <= PREVIEW_MAX_LENGTH) return text
-  return `${codePoints.slice(0, PREVIEW_MAX_LENGTH).join('')}…`
-}
-
 export function getPostedText({ kind, title, body }: NoticeRow): LocalizedNotificationText {
   return {
-    en: { title, body: getPreview(body) || KIND_SUMMARIES[kind].en },
-    de: { title, body: getPreview(body) || KIND_SUMMARIES[kind].de }
+    en: { title, body: getExcerpt(body) || KIND_SUMMARIES[kind].en },
+    de: { title, body: getExcerpt(body) || KIND_SUMMARIES[kind].de }
   }
 }
 
@@ -36,12 +28,12 @@ export function getUpdatedText(
   { title }: NoticeRow,
   updateBody: string
 ): LocalizedNotificationText {
-  const body = getPreview(updateBody)
+  const body = getExcerpt(updateBody)
   return { en: { title: `Update: ${title}`, body }, de: { title: `Neuer Stand: ${title}`, body } }
 }
 
 export function getResolvedText({ title, resolutionNote }: NoticeRow): LocalizedNotificationText {
-  const body = getPreview(resolutionNote)
+  const body = getExcerpt(resolutionNote)
   return {
     en: { title: `Resolved: ${title}`, body: body || 'Thank you for your patience.' },
     de: { title: `Erledigt: ${title}`, body: body || 'Vielen Dank für Ihre Geduld.' }

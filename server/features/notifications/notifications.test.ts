@@ -3,17 +3,17 @@ import {
   MAX_UNREAD_ITEMS,
   NOTIFICATION_RETENTION_DAYS
 } from '@oriel/contract/notifications/schemas'
-import { eq, sql } from 'drizzle-orm'
-import fc from 'fast-check'
-import { expect, vi } from 'vitest'
-
 import {
   createNotification,
   listJobStates,
   notifyClient,
   registerPushToken
-} from '../../../test/fixtures/notifications'
-import { test } from '../../../test/support/serverTest'
+} from '@oriel/test/fixtures/notifications'
+import { test } from '@oriel/test/support/serverTest'
+import { eq, sql } from 'drizzle-orm'
+import fc from 'fast-check'
+import { expect, vi } from 'vitest'
+
 import { runInTransaction } from '../../context'
 import { users } from '../../db/schema/people'
 import { loadViewer } from '../auth/viewers'

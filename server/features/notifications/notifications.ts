@@ -110,6 +110,18 @@ export function markNotificationsRead(
   return runInTransaction(context, (context) => markRowsRead(context, filter))
 }
 
+/** Deletes the notifications that match `filter`, and makes their recipients refetch. */
+export async function deleteNotifications(
+  { database }: Context,
+  filter: SQL | undefined
+): Promise<void> {
+  const rows = await database
+    .delete(notifications)
+    .where(filter)
+    .returning({ userId: notifications.userId })
+  await publishEvent(database, getUserTopics(rows), { type: 'notifications.updated' })
+}
+
 export const deleteOldNotificationsJob: Job = {
   name: 'delete-old-notifications',
   cron: '23 2 * * *',

@@ -30,6 +30,13 @@ type StoredNotification = {
   pushSessionIds: string[]
 }
 
+/** One change of these kinds can cause thousands of pushes, which must not delay a personal one. */
+const BROADCAST_KINDS: NotificationKind[] = ['notices', 'unit_status']
+
+function getPushPriority(items: NewNotification[]): number {
+  return items.every(({ kind }) => BROADCAST_KINDS.includes(kind)) ? 0 : 1
+}
+
 async function storeNotifications(
   context: Context,
   items: NewNotification[],
@@ -75,7 +82,8 @@ export async function notifyUsers(context: Context, items: NewNotification[]): P
     sendPushJob,
     alerting.flatMap(({ notificationId, revision, pushSessionIds }) =>
       pushSessionIds.map((sessionId) => ({ notificationId, revision, sessionId }))
-    )
+    ),
+    { priority: getPushPriority(items) }
   )
 }
 

@@ -1,10 +1,7 @@
 import { authRoutes } from '@oriel/contract/auth/routes'
 import { notificationRoutes } from '@oriel/contract/notifications/routes'
 import { PUSH_PLATFORMS } from '@oriel/contract/notifications/schemas'
-import { sql } from 'drizzle-orm'
-import { expect } from 'vitest'
-
-import { getConversationId, sendMessages } from '../../../test/fixtures/chat'
+import { getConversationId, sendMessages } from '@oriel/test/fixtures/chat'
 import {
   createNotification,
   getPushes,
@@ -12,9 +9,12 @@ import {
   notifyClient,
   registerPushToken,
   waitForPushJobs
-} from '../../../test/fixtures/notifications'
-import { setUnitStatus } from '../../../test/fixtures/office'
-import { test } from '../../../test/support/serverTest'
+} from '@oriel/test/fixtures/notifications'
+import { setUnitStatus } from '@oriel/test/fixtures/office'
+import { test } from '@oriel/test/support/serverTest'
+import { sql } from 'drizzle-orm'
+import { expect } from 'vitest'
+
 import { runInTransaction } from '../../context'
 import { sessions } from '../../db/schema/auth'
 import { pendingMessageAlerts } from '../../db/schema/chat'
@@ -185,4 +185,21 @@ test('a message that is sent again after a lost acknowledgement is pushed once',
   expect(getPushes(server, token)).toMatchObject([
     { body: 'A parcel', path: `/chat/${conversationId}` }
   ])
+})
+
+test('a chat push overtakes the queued pushes of a notice', async ({ server, member }) => {
+  const token = await registerPushToken(member)
+  const userIds = [member.user.id]
+  const noticeCount = 150
+
+  await runInTransaction(server.context, async (context) => {
+    const notices = Array.from({ length: noticeCount }, () => createNotification(userIds))
+    await notifyUsers(context, notices)
+    await context.database.execute(sql`update pgboss.job set created_on = now() - interval '1s'`)
+    await notifyUsers(context, [createNotification(userIds, { kind: 'chat', title: 'Reply' })])
+  })
+
+  await waitForPushJobs(server)
+  const titles = getPushes(server, token).map(({ title }) => title)
+  expect(titles.slice(0, noticeCount / 2)).toContain('Reply')
 })

@@ -1,11 +1,11 @@
 import { authRoutes } from '@oriel/contract/auth/routes'
 import { chatRoutes } from '@oriel/contract/chat/routes'
 import { notificationRoutes } from '@oriel/contract/notifications/routes'
+import { getConversationId, sendMessages } from '@oriel/test/fixtures/chat'
+import { registerPushToken, waitForJobs } from '@oriel/test/fixtures/notifications'
+import { test } from '@oriel/test/support/serverTest'
 import { expect } from 'vitest'
 
-import { getConversationId, sendMessages } from '../../../test/fixtures/chat'
-import { registerPushToken, waitForJobs } from '../../../test/fixtures/notifications'
-import { test } from '../../../test/support/serverTest'
 import { queueUnreadReplyMailsJob, sendUnreadReplyMailJob } from './unreadReplyMails'
 
 async function sendReplies(server, bodies = ['Your parcel is here']) {

@@ -1,12 +1,18 @@
-import { eq } from 'drizzle-orm'
+import { NOTIFICATION_KINDS_BY_ROLE } from '@oriel/contract/notifications/schemas'
+import { and, eq, notInArray } from 'drizzle-orm'
 
 import type { UserDataHooks } from '../../context'
 import { mutedNotificationKinds, notifications } from '../../db/schema/notifications'
-import { getNotificationFilter, notificationColumns } from './notifications'
+import { deleteNotifications, getNotificationFilter, notificationColumns } from './notifications'
 import { getNotificationSettings } from './notificationSettings'
 
 export const notificationUserData: UserDataHooks = {
   name: 'notifications',
+
+  applyRoleChange(context, { userId, accessRole }) {
+    const hasOtherKind = notInArray(notifications.kind, [...NOTIFICATION_KINDS_BY_ROLE[accessRole]])
+    return deleteNotifications(context, and(eq(notifications.userId, userId), hasOtherKind))
+  },
 
   async exportData(context, viewer) {
     const { mutedKinds } = await getNotificationSettings(context, viewer)

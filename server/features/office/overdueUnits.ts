@@ -6,7 +6,7 @@ import { isAnyId } from '../../db/queries'
 import { units } from '../../db/schema/office'
 import type { Job } from '../../lib/jobQueue'
 import { dismissNotifications, notifyUsers } from '../notifications/notifyUsers'
-import { listDeskRecipientIds } from './recipients'
+import { listDeskRecipientIds } from '../people/people'
 import { getOverdueText, getUnitsLabel } from './texts'
 import { lockUnits, type UnitRow } from './unitRows'
 

@@ -1,12 +1,10 @@
 import type { Headcount } from '@oriel/contract/office/schemas'
-import type { Desk } from '@oriel/contract/roles'
-import { and, count, eq, isNotNull, isNull, sql } from 'drizzle-orm'
+import { and, count, isNotNull, isNull, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { isAnyId } from '../../db/queries'
 import { users } from '../../db/schema/people'
 import type { Topic } from '../../lib/realtime/topics'
-import { listActiveUserIds } from '../people/people'
 
 type Tenancy = { companyId: string | null }
 
@@ -41,11 +39,4 @@ export async function groupUnitsByTenant<Row extends Tenancy>(
     userIds,
     units: units.filter((unit) => unit.companyId === companyId)
   }))
-}
-
-/** Returns the active staff of `desk`, or of management if `desk` has none. */
-export async function listDeskRecipientIds(context: Context, desk: Desk): Promise<string[]> {
-  const userIds = await listActiveUserIds(context, eq(users.staffDesk, desk))
-  if (userIds.length > 0) return userIds
-  return listActiveUserIds(context, eq(users.staffDesk, 'management'))
 }

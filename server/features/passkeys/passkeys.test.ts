@@ -1,17 +1,17 @@
 import { authRoutes } from '@oriel/contract/auth/routes'
 import { passkeyRoutes } from '@oriel/contract/passkeys/routes'
-import { eq } from 'drizzle-orm'
-import { expect, onTestFinished } from 'vitest'
-
 import {
   addPasskey,
   backdateSessions,
   createRegistrationInput,
   createSignInInput
-} from '../../../test/fixtures/passkeys'
-import { createNodeServices, startApp } from '../../../test/support/appRuntime'
-import { test } from '../../../test/support/serverTest'
-import { startTestServer } from '../../../test/support/testServer'
+} from '@oriel/test/fixtures/passkeys'
+import { createNodeServices, startApp } from '@oriel/test/support/appRuntime'
+import { test } from '@oriel/test/support/serverTest'
+import { startTestServer } from '@oriel/test/support/testServer'
+import { eq } from 'drizzle-orm'
+import { expect, onTestFinished } from 'vitest'
+
 import { sessions, verifications } from '../../db/schema/auth'
 import { users } from '../../db/schema/people'
 

@@ -10,6 +10,7 @@ import {
   startPayment
 } from '@oriel/test/fixtures/invoices'
 import { submitTestCard } from '@oriel/test/fixtures/payments'
+import { startSecondServer } from '@oriel/test/fixtures/servers'
 import { test } from '@oriel/test/support/serverTest'
 import { startTestServer } from '@oriel/test/support/testServer'
 import { eq } from 'drizzle-orm'
@@ -79,11 +80,9 @@ test('a failed invoice counts as unpaid, and as late after its due date', async 
 test('two admins on two servers get one live attempt', async ({ server, admin }) => {
   const invoice = await issueInvoice(server)
   await promoteColleague(server)
-  const secondServer = await startTestServer({
-    databaseUrl: server.environment.DATABASE_URL,
+  const secondServer = await startSecondServer(server, {
     environment: server.standIns.payments.environment
   })
-  onTestFinished(secondServer.stop)
   const clients = [admin, await secondServer.signIn('colleague')]
   const responses = await Promise.all(
     Array.from({ length: 10 }, (_, index) =>

@@ -84,7 +84,14 @@ export function exportCardPayments({ database }: Context, viewer: Viewer): Promi
   return database
     .select({ reference, description, status, amountCents, cardLast4, at })
     .from(payments)
-    .where(and(eq(payments.createdBy, viewer.userId), eq(payments.method, 'card')))
+    .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
+    .where(
+      and(
+        getPaymentAccessFilter(viewer),
+        eq(payments.createdBy, viewer.userId),
+        eq(payments.method, 'card')
+      )
+    )
     .orderBy(payments.seq)
 }
 

@@ -4,11 +4,10 @@ import { eq } from 'drizzle-orm'
 import { type Context, runInTransaction } from '../../context'
 import { getSingleRow } from '../../db/queries'
 import { payments } from '../../db/schema/payments'
-import { users } from '../../db/schema/people'
 import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
 import { notifyUsers } from '../notifications/notifyUsers'
-import { listActiveUserIds } from '../people/people'
+import { listDeskRecipientIds } from '../people/people'
 import { getPayment, updatePayment } from './payments'
 import { getRefundDueText } from './texts'
 
@@ -21,7 +20,7 @@ export async function notifyRefundDue(
   if (cents <= 0) return
   await notifyUsers(context, [
     {
-      userIds: await listActiveUserIds(context, eq(users.staffDesk, 'management')),
+      userIds: await listDeskRecipientIds(context, 'management'),
       kind: 'invoices',
       text: getRefundDueText(description, cents),
       path: '/billing/refunds'

@@ -7,9 +7,10 @@ import { getRowOrNotFound } from '../../db/queries'
 import { payments } from '../../db/schema/payments'
 import { users } from '../../db/schema/people'
 import type { FileResponse } from '../../lib/http/handlers'
+import { renderHtmlPage } from '../../lib/http/htmlPage'
 import { RETURN_PAGE_TEXTS } from './texts'
 
-const STYLE = `
+const STYLES = `
   :root { color-scheme: light dark; font: 15px/1.45 Inter, system-ui, sans-serif }
   main { max-width: 340px; margin: 22vh auto 0; padding: 0 20px; text-align: center }
   h1 { font-size: 22px; margin: 0 }
@@ -37,19 +38,11 @@ export async function getReturnPage(
   reply.raw.removeHeader('x-frame-options')
   reply.header(
     'content-security-policy',
-    `default-src 'none'; style-src 'unsafe-inline'; frame-ancestors ${ancestors}`
+    `default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors ${ancestors}`
   )
-  return {
-    contentType: 'text/html; charset=utf-8',
-    content: `<!doctype html>
-      <html lang="${locale}">
-      <meta name="viewport" content="width=device-width, initial-scale=1">
-      <title>Oriel</title><style>${STYLE}</style>
-      <main>
-        <h1>${texts.title}</h1>
+  const bodyHtml = `<h1>${texts.title}</h1>
         <p>${texts.body}</p>
         <a class="primary" href="oriel:/${path}">${texts.openApp}</a>
-        <a href="/app${path}" target="_blank">${texts.openBrowserApp}</a>
-      </main>`
-  }
+        <a href="/app${path}" target="_blank">${texts.openBrowserApp}</a>`
+  return renderHtmlPage({ locale, title: 'Oriel', styles: STYLES, bodyHtml })
 }

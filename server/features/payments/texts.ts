@@ -1,6 +1,6 @@
 import type { LocalizedNotificationText } from '@oriel/contract/notifications/schemas'
 
-import { getFormats } from '../../lib/pdf/formats'
+import { getFormats } from '../../lib/formats'
 
 export const RETURN_PAGE_TEXTS = {
   en: {

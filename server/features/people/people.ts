@@ -1,6 +1,8 @@
+import { ApiError, commonErrors } from '@oriel/contract/errors'
 import { idSchema, textSchema } from '@oriel/contract/fields'
 import type { Page, PageQuery } from '@oriel/contract/pagination'
 import type { PeopleFilter, Person } from '@oriel/contract/people/routes'
+import type { Desk } from '@oriel/contract/roles'
 import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
@@ -58,4 +60,37 @@ export async function listActiveUserIds(
     .from(users)
     .where(and(filter, isNull(users.deactivatedAt)))
   return rows.map(({ id }) => id)
+}
+
+export function listCompanyAdminIds(context: Context, companyId: string): Promise<string[]> {
+  return listActiveUserIds(context, and(eq(users.companyId, companyId), eq(users.role, 'admin')))
+}
+
+/** Returns the active staff of `desk`, or of management if `desk` has none. */
+export async function listDeskRecipientIds(context: Context, desk: Desk): Promise<string[]> {
+  const userIds = await listActiveUserIds(context, eq(users.staffDesk, desk))
+  if (userIds.length > 0) return userIds
+  return listActiveUserIds(context, eq(users.staffDesk, 'management'))
+}
+
+/**
+ * Returns undefined unless the user is active. Call it before giving the user a holding: the share
+ * lock makes a concurrent deactivation wait, so that it releases the new holding too.
+ */
+export async function lockUserIfActive(
+  { database }: Context,
+  userId: string
+): Promise<Pick<Viewer, 'companyId' | 'role'> | undefined> {
+  const [user] = await database
+    .select({ companyId: users.companyId, role: users.role })
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deactivatedAt)))
+    .for('share')
+  return user
+}
+
+/** `lockUserIfActive` for the caller, who may have been deactivated since authentication. */
+export async function lockActiveViewer(context: Context, viewer: Viewer): Promise<void> {
+  const user = await lockUserIfActive(context, viewer.userId)
+  if (!user) throw new ApiError(commonErrors.unauthenticated)
 }

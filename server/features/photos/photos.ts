@@ -1,4 +1,4 @@
-import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { ApiError, commonErrors, createFieldError } from '@oriel/contract/errors'
 import type { PhotoSize } from '@oriel/contract/photos/routes'
 import { addMinutes } from '@oriel/contract/time'
 import { and, eq, lt, not } from 'drizzle-orm'
@@ -53,7 +53,7 @@ export async function attachPhoto(
     .set({ isAttached: true })
     .where(and(eq(photos.id, id), eq(photos.uploadedBy, viewer.userId)))
     .returning(photoInfoColumns)
-  if (!photo) throw new ApiError(commonErrors.invalid_input, { fields: { photoId: 'invalid' } })
+  if (!photo) throw createFieldError('photoId')
   return photo
 }
 

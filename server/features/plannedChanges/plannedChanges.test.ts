@@ -14,10 +14,11 @@ import {
   createPlannedChange,
   PLANNED_START
 } from '@oriel/test/fixtures/plannedChanges'
+import { startSecondServer } from '@oriel/test/fixtures/servers'
 import { test } from '@oriel/test/support/serverTest'
 import { DEFAULT_TEST_TIME, startTestServer } from '@oriel/test/support/testServer'
 import { waitUntil } from '@oriel/test/support/waitUntil'
-import { expect, onTestFinished } from 'vitest'
+import { expect } from 'vitest'
 
 import { startPlannedChangesJob } from './startJob'
 
@@ -26,13 +27,6 @@ const { listPlannedChanges, cancelPlannedChange } = plannedChangeRoutes
 /** Runs the job with a clock at `instant`, which leaves the clients' access tokens valid. */
 function runJobAt(server, instant = PLANNED_START) {
   return startPlannedChangesJob.run({ ...server.context, clock: { now: () => instant } }, {})
-}
-
-async function startServerOnSameDatabase(server, options = {}) {
-  const { DATABASE_URL: databaseUrl } = server.environment
-  const secondServer = await startTestServer({ databaseUrl, ...options })
-  onTestFinished(secondServer.stop)
-  return secondServer
 }
 
 async function listTitles(server, { user }) {
@@ -111,7 +105,7 @@ test('the delayed job starts a change after a restart, without the cron schedule
   await createPlannedChange(firstServer, { startsAt })
   await firstServer.stop()
 
-  const restartedServer = await startServerOnSameDatabase(firstServer, { now: startsAt })
+  const restartedServer = await startSecondServer(firstServer, { now: startsAt })
   await waitUntil(async () => (await getUnit(restartedServer)).statusVersion > 0)
   expect((await getUnit(restartedServer)).status).toBe('maintenance')
 })
@@ -120,7 +114,7 @@ test('two processes start each overdue change once, in the planned order', async
   server,
   member
 }) => {
-  const secondServer = await startServerOnSameDatabase(server)
+  const secondServer = await startSecondServer(server)
   await createPlannedChange(server, { status: 'active', startsAt: addMinutes(PLANNED_START, 20) })
   await createPlannedChange(server, { status: 'fit_out', startsAt: addMinutes(PLANNED_START, 10) })
   await createPlannedChange(server)

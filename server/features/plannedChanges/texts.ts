@@ -1,21 +1,15 @@
 import type { Locale } from '@oriel/contract/fields'
 import type { LocalizedNotificationText } from '@oriel/contract/notifications/schemas'
 import type { PlannedChange } from '@oriel/contract/plannedChanges/schemas'
+import { getLocalDate, getLocalTime } from '@oriel/contract/time'
 
+import { getFormats } from '../../lib/formats'
 import { getUnitsLabel, UNIT_STATUS_LABELS } from '../office/texts'
-
-const INTL_LOCALES: Record<Locale, string> = { en: 'en-GB', de: 'de-DE' }
 
 /** `Sat 19 Jun, 08:00` */
 function formatStart({ startsAt }: PlannedChange, locale: Locale, timeZone: string): string {
-  return new Date(startsAt).toLocaleString(INTL_LOCALES[locale], {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-    timeZone
-  })
+  const date = getFormats(locale).formatShortDate(getLocalDate(startsAt, timeZone))
+  return `${date}, ${getLocalTime(startsAt, timeZone)}`
 }
 
 export function getScheduledText(

@@ -1,13 +1,8 @@
-import { REQUEST_DESKS } from '@oriel/contract/requests/rules'
-import { eq } from 'drizzle-orm'
-
 import type { Context } from '../../context'
-import { users } from '../../db/schema/people'
 import { publishEvent } from '../../lib/realtime/publish'
 import type { Topic } from '../../lib/realtime/topics'
 import type { Viewer } from '../../lib/viewer'
 import { notifyUsers } from '../notifications/notifyUsers'
-import { listActiveUserIds } from '../people/people'
 import { getRequestTopics } from './access'
 import type { RequestRow } from './requestRows'
 import { type AlertReason, getRequestAlertText } from './texts'
@@ -20,10 +15,6 @@ export function getRequestAppPath(requestId: string): string {
 
 export function getUrgentCollapseKey(request: RequestRow): string {
   return `request-urgent:${request.id}`
-}
-
-export function listDeskUserIds(context: Context, request: RequestRow): Promise<string[]> {
-  return listActiveUserIds(context, eq(users.staffDesk, REQUEST_DESKS[request.type]))
 }
 
 export function publishRequestUpdate(

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto'
 
-import { ApiError, assertNoFieldErrors, commonErrors } from '@oriel/contract/errors'
+import {
+  ApiError,
+  assertNoFieldErrors,
+  commonErrors,
+  createFieldError
+} from '@oriel/contract/errors'
 import type { RequestInput } from '@oriel/contract/requests/inputs'
-import { isVehicleType, validatePreferredTime } from '@oriel/contract/requests/rules'
+import { isVehicleType, REQUEST_DESKS, validatePreferredTime } from '@oriel/contract/requests/rules'
 import { type RequestDetail, requestErrors } from '@oriel/contract/requests/schemas'
 import { getSearchTerms } from '@oriel/contract/searchTerms'
 import { and, eq, isNull, ne } from 'drizzle-orm'
@@ -10,30 +15,20 @@ import { and, eq, isNull, ne } from 'drizzle-orm'
 import { type Context, runInTransaction } from '../../context'
 import { getSingleRow, isCreateRetry } from '../../db/queries'
 import { units } from '../../db/schema/office'
-import { users } from '../../db/schema/people'
 import { requestEvents, serviceRequests } from '../../db/schema/requests'
 import type { Viewer } from '../../lib/viewer'
 import { recordAuditEntry } from '../audit/recordAuditEntry'
 import { getConversationRow } from '../chat/conversationRows'
 import { getMessageRow } from '../chat/messages'
+import { listDeskRecipientIds, lockUserIfActive } from '../people/people'
 import { attachPhoto } from '../photos/photos'
-import {
-  getUrgentCollapseKey,
-  listDeskUserIds,
-  publishRequestUpdate,
-  sendRequestAlert
-} from './alerts'
+import { getUrgentCollapseKey, publishRequestUpdate, sendRequestAlert } from './alerts'
 import { getRequestDetail, lockRequest, type RequestRow } from './requestRows'
 
 type Owner = Pick<RequestRow, 'createdBy' | 'companyId'>
 
-function createFieldError(field: keyof RequestInput, code = 'invalid'): ApiError {
-  return new ApiError(commonErrors.invalid_input, { fields: { [field]: code } })
-}
-
-/** The share lock makes a concurrent deactivation wait, so that it releases the new request too. */
 async function lockOwner(
-  { database }: Context,
+  context: Context,
   viewer: Viewer,
   tenantId: string | null
 ): Promise<Owner> {
@@ -41,11 +36,7 @@ async function lockOwner(
   if (viewer.role === 'staff' && tenantId === null) throw createFieldError('tenantId', 'required')
   if (viewer.role !== 'staff' && createdBy !== viewer.userId)
     throw new ApiError(commonErrors.forbidden)
-  const [tenant] = await database
-    .select({ companyId: users.companyId })
-    .from(users)
-    .where(and(eq(users.id, createdBy), isNull(users.deactivatedAt)))
-    .for('share')
+  const tenant = await lockUserIfActive(context, createdBy)
   if (!tenant?.companyId) throw createFieldError('tenantId')
   return { createdBy, companyId: tenant.companyId }
 }
@@ -143,7 +134,7 @@ async function sendCreationAlerts(
   }
   if (request.isUrgent) {
     await sendRequestAlert(context, viewer, request, {
-      userIds: await listDeskUserIds(context, request),
+      userIds: await listDeskRecipientIds(context, REQUEST_DESKS[request.type]),
       reason: 'urgent',
       collapseKey: getUrgentCollapseKey(request)
     })

@@ -1,4 +1,4 @@
-import { isOpenStatus } from '@oriel/contract/requests/rules'
+import { isOpenStatus, REQUEST_DESKS } from '@oriel/contract/requests/rules'
 import type { RequestStatus } from '@oriel/contract/requests/schemas'
 import { eq } from 'drizzle-orm'
 
@@ -8,12 +8,8 @@ import { requestEvents, serviceRequests } from '../../db/schema/requests'
 import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
 import { dismissNotifications } from '../notifications/notifyUsers'
-import {
-  getUrgentCollapseKey,
-  listDeskUserIds,
-  publishRequestUpdate,
-  sendRequestAlert
-} from './alerts'
+import { listDeskRecipientIds } from '../people/people'
+import { getUrgentCollapseKey, publishRequestUpdate, sendRequestAlert } from './alerts'
 import type { RequestRow } from './requestRows'
 
 // The caller of these functions holds the request's row lock and has checked the rules.
@@ -59,7 +55,8 @@ export async function writeRequestVersion(
 /** A cancellation is reported to the assignee or the desk, and every other status to the owner. */
 async function listStatusRecipientIds(context: Context, request: RequestRow): Promise<string[]> {
   if (request.status !== 'cancelled') return [request.createdBy]
-  return request.assigneeId ? [request.assigneeId] : listDeskUserIds(context, request)
+  if (request.assigneeId) return [request.assigneeId]
+  return listDeskRecipientIds(context, REQUEST_DESKS[request.type])
 }
 
 /** A staff member who moves an unassigned request towards `done` becomes its assignee. */

@@ -2,6 +2,8 @@ import type { Locale } from '@oriel/contract/fields'
 import type { LocalizedNotificationText } from '@oriel/contract/notifications/schemas'
 import type { RequestStatus } from '@oriel/contract/requests/schemas'
 
+import { getExcerpt } from '../notifications/truncateText'
+
 export type AlertReason =
   | Exclude<RequestStatus, 'submitted'>
   | 'filed'
@@ -25,21 +27,12 @@ const ALERT_HEADLINES: Record<AlertReason, Record<Locale, string>> = {
   note: { en: 'New note', de: 'Neue Notiz' }
 }
 
-const NOTE_PREVIEW_LENGTH = 140
-
-function getNotePreview(note: string): string {
-  // Slicing by code point keeps surrogate pairs intact.
-  const characters = [...note]
-  if (characters.length <= NOTE_PREVIEW_LENGTH) return note
-  return `${characters.slice(0, NOTE_PREVIEW_LENGTH).join('')}…`
-}
-
 export function getRequestAlertText(
   { number, title }: { number: number; title: string },
   reason: AlertReason,
   note = ''
 ): LocalizedNotificationText {
-  const body = note ? `${title} · ${getNotePreview(note)}` : title
+  const body = note ? `${title} · ${getExcerpt(note)}` : title
   return {
     en: { title: `Request ${number}: ${ALERT_HEADLINES[reason].en}`, body },
     de: { title: `Anfrage ${number}: ${ALERT_HEADLINES[reason].de}`, body }

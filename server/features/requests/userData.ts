@@ -7,6 +7,7 @@ import { notifications } from '../../db/schema/notifications'
 import { requestEvents, serviceRequests } from '../../db/schema/requests'
 import type { Viewer } from '../../lib/viewer'
 import { loadViewer } from '../auth/viewers'
+import { deleteNotifications } from '../notifications/notifications'
 import { deleteUnreferencedPhotos } from '../photos/photos'
 import { getRequestAppPath, publishRequestUpdate, sendRequestAlert } from './alerts'
 import { writeRequestAssignee, writeRequestStatus, writeRequestVersion } from './requestChanges'
@@ -90,9 +91,7 @@ export const requestUserData: UserDataHooks = {
       })
       .where(isAnyId(serviceRequests.id, ids))
     // Notifications to staff quote the title.
-    await database
-      .delete(notifications)
-      .where(inArray(notifications.path, ids.map(getRequestAppPath)))
+    await deleteNotifications(context, inArray(notifications.path, ids.map(getRequestAppPath)))
     const photoIds = [...requests, ...events].flatMap(({ photoId }) => photoId ?? [])
     await deleteUnreferencedPhotos(context, photoIds)
     for (const request of requests) await publishRequestUpdate(context, request)

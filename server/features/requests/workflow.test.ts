@@ -10,10 +10,10 @@ import {
   createRequestInStatus,
   setRequestStatus
 } from '@oriel/test/fixtures/requests'
+import { startSecondServer } from '@oriel/test/fixtures/servers'
 import { test } from '@oriel/test/support/serverTest'
 import { createTestClient } from '@oriel/test/support/testClient'
-import { startTestServer } from '@oriel/test/support/testServer'
-import { expect, onTestFinished } from 'vitest'
+import { expect } from 'vitest'
 
 /** Status, next status, and the personas that may make the change. `member` is the creator. */
 const EXPECTED_TRANSITIONS = {
@@ -109,11 +109,7 @@ test('of a cancel and an accept on two servers, one wins and the other learns th
   member,
   facilities
 }) => {
-  const secondServer = await startTestServer({
-    databaseUrl: server.environment.DATABASE_URL,
-    environment: { PUBLIC_URL: server.url }
-  })
-  onTestFinished(secondServer.stop)
+  const secondServer = await startSecondServer(server, { environment: { PUBLIC_URL: server.url } })
   const remoteStaff = createTestClient(secondServer.url, facilities)
   for (let round = 0; round < 5; round++) {
     const request = await createRequest(server)

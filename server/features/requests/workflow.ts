@@ -1,4 +1,9 @@
-import { ApiError, commonErrors, type ErrorDefinition } from '@oriel/contract/errors'
+import {
+  ApiError,
+  commonErrors,
+  createFieldError,
+  type ErrorDefinition
+} from '@oriel/contract/errors'
 import type {
   RequestAssignment,
   RequestNoteInput,
@@ -6,14 +11,14 @@ import type {
 } from '@oriel/contract/requests/inputs'
 import { canTransition, isOpenStatus } from '@oriel/contract/requests/rules'
 import { type RequestDetail, requestErrors } from '@oriel/contract/requests/schemas'
-import { and, eq, isNull } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
 import { isCreateRetry } from '../../db/queries'
-import { users } from '../../db/schema/people'
 import { requestEvents, serviceRequests } from '../../db/schema/requests'
 import type { Viewer } from '../../lib/viewer'
 import { loadViewer } from '../auth/viewers'
+import { lockUserIfActive } from '../people/people'
 import { attachPhoto } from '../photos/photos'
 import { publishRequestUpdate, sendRequestAlert } from './alerts'
 import { writeRequestAssignee, writeRequestStatus } from './requestChanges'
@@ -55,16 +60,9 @@ function assertOwner(viewer: Viewer, request: RequestRow): void {
   if (request.createdBy !== viewer.userId) throw new ApiError(commonErrors.forbidden)
 }
 
-/** The share lock makes a concurrent deactivation wait, so that it releases this assignment too. */
-async function lockAssignee({ database }: Context, userId: string): Promise<void> {
-  const rows = await database
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, userId), eq(users.role, 'staff'), isNull(users.deactivatedAt)))
-    .for('share')
-  if (rows.length === 0) {
-    throw new ApiError(commonErrors.invalid_input, { fields: { assigneeId: 'invalid' } })
-  }
+async function lockAssignee(context: Context, userId: string): Promise<void> {
+  const assignee = await lockUserIfActive(context, userId)
+  if (assignee?.role !== 'staff') throw createFieldError('assigneeId')
 }
 
 async function isEventRetry(

@@ -10,6 +10,7 @@ import { isConstraintViolation } from '../../db/errors'
 import { acquireTransactionLock, isCreateRetry } from '../../db/queries'
 import { bookings } from '../../db/schema/rooms'
 import { getViewerCompanyId, type Viewer } from '../../lib/viewer'
+import { lockActiveViewer } from '../people/people'
 import { getTower } from '../tower/tower'
 import { getBooking, getBookingQuota } from './bookingQueries'
 import { listClosuresInPeriod } from './closures'
@@ -42,6 +43,7 @@ export function createBooking(
     const { timeZone } = await getTower(context)
     assertNoFieldErrors(validateBookingPeriod(input, createdAt, timeZone))
 
+    await lockActiveViewer(context, viewer)
     const companyId = getViewerCompanyId(viewer)
     await acquireTransactionLock(context.database, `booking-quota:${companyId}`)
     const room = await lockRoom(context, viewer, input.roomId)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import type { AuditAction } from '@oriel/contract/audit/schemas'
-import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { createFieldError } from '@oriel/contract/errors'
 import { validateRoomFit } from '@oriel/contract/rooms/rules'
 import type { Booking, Room, RoomInput, RoomUpdate } from '@oriel/contract/rooms/schemas'
 import { and, eq, gte } from 'drizzle-orm'
@@ -22,7 +22,7 @@ import { getRoomChangeText } from './texts'
 
 function rethrowWriteError(error: unknown): never {
   if (!isConstraintViolation(error, 'rooms_active_name')) throw error
-  throw new ApiError(commonErrors.invalid_input, { fields: { name: 'room_name_taken' } })
+  throw createFieldError('name', 'room_name_taken')
 }
 
 async function recordRoomChange(

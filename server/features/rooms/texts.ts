@@ -3,13 +3,9 @@ import type { LocalizedNotificationText } from '@oriel/contract/notifications/sc
 import type { Booking, CancellationCause } from '@oriel/contract/rooms/schemas'
 import { getLocalDate, getLocalTime } from '@oriel/contract/time'
 
-type NotifiedCause = Exclude<CancellationCause, 'owner' | 'owner_left'>
+import { getFormats } from '../../lib/formats'
 
-const DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' } as const
-const DATE_FORMATS: Record<Locale, Intl.DateTimeFormat> = {
-  en: new Intl.DateTimeFormat('en-GB', DATE_OPTIONS),
-  de: new Intl.DateTimeFormat('de-DE', DATE_OPTIONS)
-}
+type NotifiedCause = Exclude<CancellationCause, 'owner' | 'owner_left'>
 
 const CAUSE_TEXTS: Record<NotifiedCause, Record<Locale, string>> = {
   admin: { en: 'Your admin cancelled it', de: 'Ihr Admin hat sie storniert' },
@@ -28,7 +24,7 @@ export function formatRoomLocation({ roomName, roomLevel }: Booking, locale: Loc
 
 /** `Boardroom, level 2, Tue 15 Jun 10:00` */
 function formatPlacement(booking: Booking, locale: Locale, timeZone: string): string {
-  const date = DATE_FORMATS[locale].format(new Date(getLocalDate(booking.start, timeZone)))
+  const date = getFormats(locale).formatShortDate(getLocalDate(booking.start, timeZone))
   return `${formatRoomLocation(booking, locale)}, ${date} ${getLocalTime(booking.start, timeZone)}`
 }
 

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto'
 import { ApiError, assertNoFieldErrors, commonErrors } from '@oriel/contract/errors'
 import { ASSIGNABLE_ROLES, validateUserRole } from '@oriel/contract/team/rules'
 import type { NewUser, User, UserDetail } from '@oriel/contract/team/schemas'
-import { and, eq } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
 import { isCreateRetry } from '../../db/queries'
@@ -13,7 +12,7 @@ import type { Viewer } from '../../lib/viewer'
 import { recordAuditEntry } from '../audit/recordAuditEntry'
 import { lockReferencedCompany } from '../management/companies'
 import { notifyUsers } from '../notifications/notifyUsers'
-import { listActiveUserIds } from '../people/people'
+import { listCompanyAdminIds } from '../people/people'
 import { reserveEmail } from './emailAddresses'
 import { NEW_ADDRESSES_PER_USER } from './limits'
 import { getUserAddedText } from './texts'
@@ -37,8 +36,7 @@ function assertCanCreate(viewer: Viewer, user: NewUser): void {
 /** Tells a company's admins about a colleague whom staff added. */
 async function notifyAdmins(context: Context, viewer: Viewer, user: User): Promise<void> {
   if (!viewer.staffDesk || !user.companyId) return
-  const isAdmin = and(eq(users.companyId, user.companyId), eq(users.role, 'admin'))
-  const adminIds = await listActiveUserIds(context, isAdmin)
+  const adminIds = await listCompanyAdminIds(context, user.companyId)
   await notifyUsers(context, [
     {
       userIds: adminIds.filter((adminId) => adminId !== user.id),

@@ -1,3 +1,4 @@
+import { createFieldConflict } from '@oriel/contract/errors'
 import { teamErrors } from '@oriel/contract/team/schemas'
 import { and, eq, isNull } from 'drizzle-orm'
 
@@ -5,7 +6,6 @@ import type { Context } from '../../context'
 import { acquireTransactionLock } from '../../db/queries'
 import { users } from '../../db/schema/people'
 import type { Viewer } from '../../lib/viewer'
-import { createFieldConflict } from '../management/changes'
 
 /** `users.email` is unique and not null. The `.invalid` domain can receive no mail. */
 export function getTombstoneEmail(userId: string): string {

@@ -1,12 +1,13 @@
 import { ApiError } from '@oriel/contract/errors'
 import { teamErrors } from '@oriel/contract/team/schemas'
-import { eq, or } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
 import { notifications } from '../../db/schema/notifications'
 import { users } from '../../db/schema/people'
 import type { Viewer } from '../../lib/viewer'
 import { recordAuditEntry } from '../audit/recordAuditEntry'
+import { deleteNotifications } from '../notifications/notifications'
 import { getUserAddedCollapseKey } from './createUser'
 import { getTombstoneEmail } from './emailAddresses'
 import { listUserDataHooks } from './leavers'
@@ -24,8 +25,10 @@ export function eraseUser(context: Context, viewer: Viewer, userId: string): Pro
 
     const erasedName = ERASED_USER_NAMES[viewer.locale]
     for (const hooks of listUserDataHooks(context)) await hooks.eraseData?.(context, userId)
-    const isAboutUser = eq(notifications.collapseKey, getUserAddedCollapseKey(userId))
-    await database.delete(notifications).where(or(eq(notifications.userId, userId), isAboutUser))
+    await deleteNotifications(
+      context,
+      eq(notifications.collapseKey, getUserAddedCollapseKey(userId))
+    )
     await redactAuditEntries(context, user, erasedName)
     await database
       .update(users)

@@ -5,14 +5,13 @@ import { teamRoutes } from '@oriel/contract/team/routes'
 import { getConversationId, listAllMessages, sendMessages } from '@oriel/test/fixtures/chat'
 import { getPushes, registerPushToken, waitForPushJobs } from '@oriel/test/fixtures/notifications'
 import { setUnitStatus } from '@oriel/test/fixtures/office'
+import { startSecondServer } from '@oriel/test/fixtures/servers'
 import { createUser, deactivateUser, updateUser } from '@oriel/test/fixtures/team'
 import { test } from '@oriel/test/support/serverTest'
-import { startTestServer } from '@oriel/test/support/testServer'
-import { expect, onTestFinished } from 'vitest'
+import { expect } from 'vitest'
 
 async function signInOnSecondServer(server, login) {
-  const secondServer = await startTestServer({ databaseUrl: server.environment.DATABASE_URL })
-  onTestFinished(secondServer.stop)
+  const secondServer = await startSecondServer(server)
   return secondServer.signIn(login)
 }
 

@@ -1,4 +1,4 @@
-import { ApiError, commonErrors } from '@oriel/contract/errors'
+import { createFieldError } from '@oriel/contract/errors'
 import { HOLDING_KINDS, type Holdings, type User } from '@oriel/contract/team/schemas'
 import { and, eq, isNull, sql } from 'drizzle-orm'
 
@@ -74,7 +74,7 @@ async function getSuccessor(
     .from(users)
     .where(and(eq(users.id, successorId), isNull(users.deactivatedAt)))
   if (user && user.id !== leaver.id && user.companyId === leaver.companyId) return user
-  throw new ApiError(commonErrors.invalid_input, { fields: { successorId: 'invalid_successor' } })
+  throw createFieldError('successorId', 'invalid_successor')
 }
 
 export function deactivateUser(

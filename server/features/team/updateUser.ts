@@ -11,7 +11,9 @@ import { disconnectSockets, publishEvent } from '../../lib/realtime/publish'
 import type { Viewer } from '../../lib/viewer'
 import { getAuditChanges, recordAuditEntry } from '../audit/recordAuditEntry'
 import { revokeSessions } from '../auth/sessions'
+import { loadViewer } from '../auth/viewers'
 import { reserveEmail } from './emailAddresses'
+import { listUserDataHooks } from './leavers'
 import { NEW_ADDRESSES_PER_USER } from './limits'
 import { assertNotLastInRole, getUser, lockActiveUser, publishTeamChange } from './users'
 import { enqueueWelcomeMail } from './welcomeMail'
@@ -30,6 +32,11 @@ async function changeEmail(
   await enqueueWelcomeMail(context, user.id)
 }
 
+async function applyRoleChange(context: Context, userId: string): Promise<void> {
+  const user = await loadViewer(context.database, userId)
+  for (const hooks of listUserDataHooks(context)) await hooks.applyRoleChange?.(context, user)
+}
+
 export async function updateUser(
   context: Context,
   viewer: Viewer,
@@ -46,13 +53,15 @@ export async function updateUser(
     assertNoFieldErrors(validateUserRole({ ...before, ...fields }))
     const changes = getAuditChanges<UserDetail>(before, input)
     if (Object.keys(changes).length === 0) return before
-    if (changes.role || changes.staffDesk) assertNotLastInRole(before)
+    const isRoleChange = 'role' in changes || 'staffDesk' in changes
+    if (isRoleChange) assertNotLastInRole(before)
 
     if (email && changes.email) await changeEmail(context, viewer, before, email)
     await database
       .update(users)
       .set({ ...fields, updatedAt: new Date(clock.now()) })
       .where(eq(users.id, userId))
+    if (isRoleChange) await applyRoleChange(context, userId)
     await recordAuditEntry(context, {
       actorId: viewer.userId,
       entity: 'user',

@@ -1,6 +1,6 @@
 import { randomBytes, randomInt, randomUUID } from 'node:crypto'
 
-import { ApiError, assertNoFieldErrors, commonErrors } from '@oriel/contract/errors'
+import { assertNoFieldErrors, createFieldError } from '@oriel/contract/errors'
 import { getLocalDate, getLocalTime } from '@oriel/contract/time'
 import { PASS_CODE_ALPHABET, PASS_CODE_LENGTH } from '@oriel/contract/visits/passCodes'
 import { validateArrivalWindow } from '@oriel/contract/visits/rules'
@@ -10,19 +10,19 @@ import type {
   VisitInput,
   WalkInInput
 } from '@oriel/contract/visits/schemas'
-import { and, asc, eq, isNull, or } from 'drizzle-orm'
+import { and, asc, eq, or } from 'drizzle-orm'
 
 import { type Context, runInTransaction } from '../../context'
 import { getRowOrNotFound, isCreateRetry } from '../../db/queries'
-import { users } from '../../db/schema/people'
 import { visits } from '../../db/schema/visits'
 import type { Viewer } from '../../lib/viewer'
-import { getTower } from '../tower/tower'
+import { lockUserIfActive } from '../people/people'
+import { getTower, getTowerDate } from '../tower/tower'
 import { getVisitAccessFilter } from './access'
 import { enqueuePassMail } from './passMail'
 import { getArrivalText, getHostAssignmentText } from './texts'
 import { notifyVisitOwners, recordVisitChange } from './visitChanges'
-import { getTowerDate, getVisit, selectVisits } from './visitRows'
+import { getVisit, selectVisits } from './visitRows'
 
 type NewVisit = Omit<typeof visits.$inferInsert, 'passToken' | 'passCode'>
 
@@ -46,19 +46,10 @@ async function insertVisit(context: Context, values: NewVisit): Promise<void> {
 }
 
 /** Throws unless `hostId` is an active tenant and, if `viewer` is a tenant, in the same company. */
-async function getHostCompanyId(
-  { database }: Context,
-  viewer: Viewer,
-  hostId: string
-): Promise<string> {
-  // The lock makes a concurrent deactivation wait, so that it finds the new visit.
-  const [host] = await database
-    .select({ companyId: users.companyId })
-    .from(users)
-    .where(and(eq(users.id, hostId), isNull(users.deactivatedAt)))
-    .for('share')
+async function getHostCompanyId(context: Context, viewer: Viewer, hostId: string): Promise<string> {
+  const host = await lockUserIfActive(context, hostId)
   if (!host?.companyId || (viewer.role !== 'staff' && host.companyId !== viewer.companyId)) {
-    throw new ApiError(commonErrors.invalid_input, { fields: { hostId: 'unknown_host' } })
+    throw createFieldError('hostId', 'unknown_host')
   }
   return host.companyId
 }

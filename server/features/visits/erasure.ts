@@ -5,21 +5,11 @@ import { type Context, runInTransaction } from '../../context'
 import { notifications } from '../../db/schema/notifications'
 import { visits } from '../../db/schema/visits'
 import type { Job } from '../../lib/jobQueue'
-import { publishEvent } from '../../lib/realtime/publish'
-import type { Topic } from '../../lib/realtime/topics'
+import { deleteNotifications } from '../notifications/notifications'
 import { getTower } from '../tower/tower'
 import { getVisitCollapseKey, publishVisitsUpdated } from './visitChanges'
 
 const BATCH_SIZE = 1000
-
-async function deleteVisitNotifications({ database }: Context, visitIds: string[]): Promise<void> {
-  const deleted = await database
-    .delete(notifications)
-    .where(inArray(notifications.collapseKey, visitIds.map(getVisitCollapseKey)))
-    .returning({ userId: notifications.userId })
-  const topics = deleted.map(({ userId }): Topic => `user:${userId}`)
-  await publishEvent(database, topics, { type: 'notifications.updated' })
-}
 
 /** Returns the number of erased visits. */
 async function eraseBatch(context: Context, filter: SQL): Promise<number> {
@@ -40,10 +30,8 @@ async function eraseBatch(context: Context, filter: SQL): Promise<number> {
     })
     .where(inArray(visits.id, batchIds))
     .returning()
-  await deleteVisitNotifications(
-    context,
-    erased.map(({ id }) => id)
-  )
+  const collapseKeys = erased.map(({ id }) => getVisitCollapseKey(id))
+  await deleteNotifications(context, inArray(notifications.collapseKey, collapseKeys))
   await publishVisitsUpdated(context, erased)
   return erased.length
 }

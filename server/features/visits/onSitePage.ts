@@ -4,10 +4,11 @@ import type { Visit } from '@oriel/contract/visits/schemas'
 import escapeHtml from 'escape-html'
 
 import type { Context } from '../../context'
+import { getFormats } from '../../lib/formats'
 import type { FileResponse } from '../../lib/http/handlers'
+import { renderHtmlPage } from '../../lib/http/htmlPage'
 import { getTower } from '../tower/tower'
-import { renderHtmlPage } from './htmlPage'
-import { formatVisitDate, VISIT_TEXTS } from './texts'
+import { VISIT_TEXTS } from './texts'
 import { listOnSiteVisits } from './visitLists'
 
 const STYLES = `
@@ -43,7 +44,7 @@ export async function getOnSitePage(context: Context, locale: Locale): Promise<F
     <tbody>${onSiteVisits.map((visit) => renderRow(visit, timeZone)).join('')}</tbody>
   </table>`
   const bodyHtml = `<h1>${title}: ${onSiteVisits.length}</h1>
-    <p>${escapeHtml(name)} · ${formatVisitDate(getLocalDate(now, timeZone), locale)}, ${getLocalTime(now, timeZone)}</p>
+    <p>${escapeHtml(name)} · ${getFormats(locale).formatFullDate(getLocalDate(now, timeZone))}, ${getLocalTime(now, timeZone)}</p>
     ${onSiteVisits.length > 0 ? table : `<p>${empty}</p>`}`
   return renderHtmlPage({ locale, title, styles: STYLES, bodyHtml })
 }

@@ -12,12 +12,13 @@ import type { FastifyRequest } from 'fastify'
 import QRCode from 'qrcode'
 
 import { CALENDAR_CONTENT_TYPE } from '../../lib/calendarFile'
+import { getFormats } from '../../lib/formats'
 import type { FileResponse, HandlerInput } from '../../lib/http/handlers'
+import { renderHtmlPage } from '../../lib/http/htmlPage'
 import { getTower, type TowerRow } from '../tower/tower'
-import { renderHtmlPage } from './htmlPage'
 import { createVisitCalendarFile } from './passMail'
 import { PASS_PAGE_STYLES } from './passPageStyles'
-import { formatVisitDate, VISIT_TEXTS } from './texts'
+import { VISIT_TEXTS } from './texts'
 import { findVisitByToken } from './visitRows'
 
 type PassRequest = HandlerInput<typeof visitRoutes.getPassPage>
@@ -58,7 +59,7 @@ async function renderPass(
   const texts = VISIT_TEXTS[locale]
   const isUsable = state === 'valid' || state === 'early'
   const facts = [
-    [texts.date, formatVisitDate(visit.date, locale)],
+    [texts.date, getFormats(locale).formatFullDate(visit.date)],
     [texts.arrival, formatWindow(visit)],
     [texts.host, visit.hostName],
     [texts.address, tower.address]

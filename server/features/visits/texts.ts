@@ -3,17 +3,10 @@ import type { LocalizedNotificationText } from '@oriel/contract/notifications/sc
 import { EARLY_ARRIVAL_MINUTES, formatWindow } from '@oriel/contract/visits/rules'
 import type { Visit } from '@oriel/contract/visits/schemas'
 
-const DATE_FORMATS: Record<Locale, Intl.DateTimeFormat> = {
-  en: new Intl.DateTimeFormat('en-GB', { dateStyle: 'full', timeZone: 'UTC' }),
-  de: new Intl.DateTimeFormat('de-DE', { dateStyle: 'full', timeZone: 'UTC' })
-}
-
-export function formatVisitDate(date: string, locale: Locale): string {
-  return DATE_FORMATS[locale].format(new Date(date))
-}
+import { getFormats } from '../../lib/formats'
 
 export function formatSchedule(visit: Visit, locale: Locale): string {
-  return `${formatVisitDate(visit.date, locale)}, ${formatWindow(visit)}`
+  return `${getFormats(locale).formatFullDate(visit.date)}, ${formatWindow(visit)}`
 }
 
 export function getArrivalText({ visitorName, isWalkIn }: Visit): LocalizedNotificationText {

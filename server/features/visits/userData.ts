@@ -5,12 +5,13 @@ import type { Context, UserDataHooks } from '../../context'
 import { isAnyId } from '../../db/queries'
 import { visits } from '../../db/schema/visits'
 import type { Viewer } from '../../lib/viewer'
+import { getTowerDate } from '../tower/tower'
 import { getOwnerFilter, getVisitAccessFilter } from './access'
 import { cancelVisit } from './cancelVisit'
 import { eraseVisitorDetails } from './erasure'
 import { getHostAssignmentText } from './texts'
 import { notifyAboutVisit, recordVisitChange } from './visitChanges'
-import { getTowerDate, lockVisits, selectVisits, updateVisit } from './visitRows'
+import { lockVisits, selectVisits, updateVisit } from './visitRows'
 
 async function getOpenVisitFilter(context: Context, hostIds: string[]): Promise<SQL | undefined> {
   return and(

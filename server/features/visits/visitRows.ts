@@ -1,5 +1,4 @@
 import { buildRoutePath } from '@oriel/contract/route'
-import { getLocalDate } from '@oriel/contract/time'
 import { visitRoutes } from '@oriel/contract/visits/routes'
 import { getVisitStatus } from '@oriel/contract/visits/rules'
 import type { Visit } from '@oriel/contract/visits/schemas'
@@ -12,7 +11,7 @@ import { units } from '../../db/schema/office'
 import { companies, users } from '../../db/schema/people'
 import { visits } from '../../db/schema/visits'
 import type { Viewer } from '../../lib/viewer'
-import { getTower } from '../tower/tower'
+import { getTowerDate } from '../tower/tower'
 import { getVisitAccessFilter } from './access'
 
 const creators = alias(users, 'creators')
@@ -22,10 +21,6 @@ const hostLevels = sql<number[]>`array(
   where ${units.companyId} = ${visits.companyId} and ${units.archivedAt} is null
   order by 1
 )`
-
-export async function getTowerDate(context: Context): Promise<string> {
-  return getLocalDate(context.clock.now(), (await getTower(context)).timeZone)
-}
 
 /** Applies no access rule. `filter` may refer to `visits`, the host in `users`, and `companies`. */
 export async function selectVisits(

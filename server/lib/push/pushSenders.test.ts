@@ -1,11 +1,11 @@
 import { generateKeyPairSync } from 'node:crypto'
 
+import { startTcpProxy } from '@oriel/test/support/tcpProxy'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { z } from 'zod'
 
 import { startPushStandIn } from '../../../dev/server/standIns/push'
 import { exportPrivateKey } from '../../../dev/server/standIns/push/pushService'
-import { startTcpProxy } from '../../../test/support/tcpProxy'
 import { createPushSenders, listPushPlatforms } from './pushSenders'
 import { apnsSettings, fcmSettings } from './settings'
 import { TokenCache } from './TokenCache'

@@ -45,6 +45,7 @@ export const expectations: AccessExpectations = {
     expectManagementOnly(routes.updateTowerSettings, () => ({ body: { paymentTermDays: 30 } })),
     expectManagementOnly(routes.listTimeZones),
     expectManagementOnly(routes.getSetupProgress),
+    expectManagementOnly(routes.skipSetupStep, () => ({ params: { step: 'rooms' } })),
     {
       route: routes.listCompanies,
       allowed: SIGNED_IN,

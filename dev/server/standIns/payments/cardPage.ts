@@ -1,4 +1,4 @@
-import { getFormats } from '@oriel/server/lib/pdf/formats'
+import { getFormats } from '@oriel/server/lib/formats'
 import escapeHtml from 'escape-html'
 
 import { type PaymentIntent, TEST_CARDS } from './PaymentSimulator'

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net'
 import { networkInterfaces } from 'node:os'
 
 import { paymentRoutes } from '@oriel/contract/payments/routes'
-import { getFormats } from '@oriel/server/lib/pdf/formats'
+import { getFormats } from '@oriel/server/lib/formats'
 
 import { type LogEntry, registerLogPage } from '../logPage'
 import type { StandIn } from '../standIn'

@@ -1,7 +1,7 @@
 import type { Locale } from '@oriel/contract/fields'
 import escapeHtml from 'escape-html'
 
-import type { FileResponse } from '../../lib/http/handlers'
+import type { FileResponse } from './handlers'
 
 type HtmlPage = { locale: Locale; title: string; styles: string; bodyHtml: string }
 
