@@ -138,7 +138,7 @@ export const externalInvoiceInputSchema = z.object({
   dueDate: dateSchema,
   /** Including VAT. */
   amountCents: z.coerce.number<number>().pipe(amountCentsSchema),
-  /** Whether the invoice stands for the month's monthly charges, so that the run skips them. */
+  /** Whether the invoice covers the month's monthly charges, so that the run skips them. */
   coversMonthlyCharges: z.stringbool().default(false)
 })
 export type ExternalInvoiceInput = z.output<typeof externalInvoiceInputSchema>

@@ -133,7 +133,7 @@ export type MembershipCharge = z.infer<typeof membershipChargeSchema>
 export const ownMembershipSchema = membershipSchema.extend({
   /** Null unless the status is `active`. `validThrough` lets a cached pass expire offline. */
   pass: z.object({ code: z.string(), validThrough: z.string().nullable() }).nullable(),
-  /** The card payment that the member is asked for. */
+  /** The card payment that is due. */
   paymentDue: billingPeriodSchema.nullable(),
   /** The day on which an unpaid month pauses, or paused, the membership. */
   lapseDate: z.string().nullable(),

@@ -88,7 +88,7 @@ export const noticeInputSchema = z.object({
   unitIds: unitIdsSchema.default([]),
   /** For works only. Null means that they have started. */
   startsAt: instantSchema.nullable().default(null),
-  /** An announcement is closed at this time. For the other kinds, the desk is asked. */
+  /** An announcement is closed at this time. For the other kinds, the desk is alerted. */
   expectedEndAt: instantSchema.nullable().default(null)
 })
 export type NoticeInput = z.output<typeof noticeInputSchema>

@@ -9,10 +9,14 @@ import {
   useForm,
   type UseFormReturn
 } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
 import type { z } from 'zod'
 
 import { draftActions } from '@/lib/store/draftsSlice'
+import { showSuccessToast } from '@/lib/toast'
 
+import type { MutationCallbacks } from './api'
+import { useAppNavigation } from './navigation'
 import { useRuntime } from './runtime'
 
 export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
@@ -64,6 +68,24 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     showServerErrors: (error) => error instanceof ApiError && showFieldErrors(error.fields ?? {}),
     clearDraft() {
       if (draftKey) store.dispatch(draftActions.cleared(draftKey))
+    }
+  }
+}
+
+/** The callbacks of a mutation that saves `form`. `onSaved` defaults to going back. */
+export function useSaveCallbacks(
+  form: { showServerErrors: (error: Error) => boolean; clearDraft: () => void },
+  onSaved?: () => void
+): MutationCallbacks<unknown, unknown> {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  return {
+    onError: form.showServerErrors,
+    onSuccess() {
+      form.clearDraft()
+      if (onSaved) onSaved()
+      else navigation.goBack()
+      showSuccessToast(t('common.saved'))
     }
   }
 }

@@ -22,7 +22,7 @@ type ExternalInvoiceUpload = { input: ExternalInvoiceInput; document: PickedDocu
 
 const CHANGED_ROUTES = [...new Set([...BILLING_QUERY_ROUTES, ...INVOICE_QUERY_ROUTES])]
 
-export function useDrafts(): ListQuery<Invoice> {
+export function useInvoiceDrafts(): ListQuery<Invoice> {
   return useRouteList(invoiceRoutes.listDrafts, {})
 }
 

@@ -8,12 +8,10 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { DIRECTORY_QUERIES } from '@/lib/events/management'
-import { showSuccessToast } from '@/lib/toast'
+import { DIRECTORY_QUERY_ROUTES } from '@/lib/events/management'
 
 import {
   type ListQuery,
-  type MutationCallbacks,
   type RouteMutation,
   type RouteMutationCallbacks,
   type RouteQuery,
@@ -21,14 +19,13 @@ import {
   useRouteMutation,
   useRouteQuery
 } from './api'
-import { useAppNavigation } from './navigation'
 import { useAccessRole, useCurrentUser } from './session'
 import { useFormatter } from './tower'
 
 type Routes = typeof managementRoutes
 
-const MANAGED_QUERIES = [
-  ...DIRECTORY_QUERIES,
+const MANAGED_QUERY_ROUTES = [
+  ...DIRECTORY_QUERY_ROUTES,
   managementRoutes.getTowerSettings,
   towerRoutes.getTower,
   officeRoutes.listUnits,
@@ -81,25 +78,10 @@ export function useManagementMutation<Name extends keyof Routes>(
   name: Name,
   callbacks?: RouteMutationCallbacks<Routes[Name]>
 ): RouteMutation<Routes[Name]> {
-  return useRouteMutation(managementRoutes[name], { ...callbacks, invalidates: MANAGED_QUERIES })
-}
-
-/** The callbacks of a mutation that saves `form`. `onSaved` defaults to going back. */
-export function useSaveCallbacks(
-  form: { showServerErrors: (error: Error) => boolean; clearDraft: () => void },
-  onSaved?: () => void
-): MutationCallbacks<unknown, unknown> {
-  const { t } = useTranslation()
-  const navigation = useAppNavigation()
-  return {
-    onError: form.showServerErrors,
-    onSuccess() {
-      form.clearDraft()
-      if (onSaved) onSaved()
-      else navigation.goBack()
-      showSuccessToast(t('common.saved'))
-    }
-  }
+  return useRouteMutation(managementRoutes[name], {
+    ...callbacks,
+    invalidates: MANAGED_QUERY_ROUTES
+  })
 }
 
 /** Returns a function that formats a rule's hours. A missing rule grants no access. */

@@ -25,7 +25,7 @@ import { useRuntime } from './runtime'
 import { useCurrentUser } from './session'
 
 type CardPaymentOptions = {
-  /** The newest payment towards the thing to pay, as the screen's own query has it. */
+  /** The newest payment towards the invoice or charge, as the screen's own query has it. */
   latestPayment: Payment | null | undefined
   startPayment: () => Promise<Payment>
   /** Replaces opening the receipt. */

@@ -1,7 +1,7 @@
 import { teamRoutes } from '@oriel/contract/team/routes'
 import type { User, UserFilter } from '@oriel/contract/team/schemas'
 
-import { TEAM_QUERIES } from '@/lib/events/team'
+import { TEAM_QUERY_ROUTES } from '@/lib/events/team'
 
 import {
   type PagedQuery,
@@ -34,7 +34,7 @@ export function useTeamMutation<Name extends keyof Routes>(
   name: Name,
   callbacks?: RouteMutationCallbacks<Routes[Name]>
 ): RouteMutation<Routes[Name]> {
-  return useRouteMutation(teamRoutes[name], { ...callbacks, invalidates: TEAM_QUERIES })
+  return useRouteMutation(teamRoutes[name], { ...callbacks, invalidates: TEAM_QUERY_ROUTES })
 }
 
 export function useOwnDataDownload(): { startDownload: () => void; isPending: boolean } {

@@ -28,7 +28,7 @@ export class Formatter {
     })
   }
 
-  /** Returns the tower date of `instant`. Memoized, because a long list asks for every row. */
+  /** Returns the tower date of `instant`. Memoized, because a long list calls it for every row. */
   getDate(instant: string): string {
     const minute = instant.slice(0, 'YYYY-MM-DDTHH:MM'.length)
     const date = this.datesByMinute.get(minute) ?? getLocalDate(instant, this.timeZone)

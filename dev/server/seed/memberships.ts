@@ -101,7 +101,7 @@ async function seedCardMember(seed: Seed, member: CardMember): Promise<void> {
   }
 }
 
-async function seedRequests(seed: Seed): Promise<void> {
+async function seedPendingMemberships(seed: Seed): Promise<void> {
   const input = { planId: GYM_AND_SPA, billing: 'invoice' } as const
   const lastMonth = getContextInMonth(seed, 1, '21')
   const declinedEmail = 'member@orbis.example'
@@ -119,6 +119,6 @@ async function seedRequests(seed: Seed): Promise<void> {
 export async function seedMemberships(seed: Seed): Promise<void> {
   for (const member of COMPANY_MEMBERS) await seedCompanyMember(seed, member)
   for (const member of CARD_MEMBERS) await seedCardMember(seed, member)
-  await seedRequests(seed)
+  await seedPendingMemberships(seed)
   await reviewMembershipsJob.run(getContextInMonth(seed, 0), {})
 }

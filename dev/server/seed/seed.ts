@@ -15,7 +15,7 @@ export type Seed = {
   today: string
   timeZone: string
   getPastInstant: (minutesAgo: number) => string
-  /** Returns a context whose clock stands at `instant`. */
+  /** Returns a context whose clock is fixed at `instant`. */
   getContextAt: (instant: string) => Context
   getViewer: (email: string) => Viewer
   getUnitId: (unitNumber: string) => string

@@ -53,7 +53,7 @@ async function seedInvitation(seed: Seed, invitation: DemoInvitation): Promise<v
   const start = getStartInstant(seed, invitation.start)
   const windowStart = getLocalTime(start, seed.timeZone)
 
-  /** The clock never stands in the future. */
+  /** The clock is never set to a future instant. */
   function getContextAfterStart(minutes: number): Seed['context'] {
     const instant = addMinutes(start, minutes)
     return seed.getContextAt(instant < seed.now ? instant : seed.now)

@@ -10,16 +10,17 @@ import { VirtualList } from '@/components/common/VirtualList'
 import { useBillingAccounts } from '@/hooks/invoiceBilling'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
+import { filterQuery, matchesSearch } from '@/lib/search'
 import { joinDetails } from '@/lib/text'
 
 export default function BillingAccountsScreen(): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const formatter = useFormatter()
-  const accounts = useBillingAccounts()
   const [searchText, setSearchText] = useState('')
-  const search = searchText.trim().toLowerCase()
-  const matches = accounts.data?.filter(({ name }) => name.toLowerCase().includes(search))
+  const accounts = filterQuery(useBillingAccounts(), ({ name }) =>
+    matchesSearch([name], searchText)
+  )
   return (
     <Screen
       title={t('invoices.charges.title')}
@@ -34,7 +35,7 @@ export default function BillingAccountsScreen(): ReactNode {
         />
       }>
       <VirtualList
-        query={{ ...accounts, data: matches }}
+        query={accounts}
         empty={
           <EmptyState
             icon="business-outline"

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react'
 
 import { DraftListPane } from '@/components/invoices/DraftListPane'
 import { InvoiceSplitView } from '@/components/invoices/InvoiceSplitView'
-import { useDrafts } from '@/hooks/invoiceBilling'
+import { useInvoiceDrafts } from '@/hooks/invoiceBilling'
 import { useFormatter } from '@/hooks/tower'
 
 type Props = { month?: string; invoiceId?: string }
 
 export default function BillingRunScreen({ month: monthParam, invoiceId }: Props): ReactNode {
   const { today } = useFormatter()
-  const query = useDrafts()
+  const query = useInvoiceDrafts()
   const month =
     monthSchema.safeParse(monthParam).data ?? getMonth(query.data?.[0]?.periodStart ?? today)
   const drafts = query.data?.filter(({ periodStart }) => getMonth(periodStart) === month)

@@ -12,8 +12,8 @@ import { FormTextField } from '@/components/common/FormTextField'
 import { PickerField } from '@/components/common/PickerField'
 import { Screen } from '@/components/common/Screen'
 import { SelectField } from '@/components/common/SelectField'
-import { SwitchRow } from '@/components/common/SwitchRow'
-import { FormDateField } from '@/components/invoices/FormDateField'
+import { FormDateField } from '@/components/forms/FormDateField'
+import { FormSwitchRow } from '@/components/forms/FormSwitchRow'
 import { useSchemaForm } from '@/hooks/forms'
 import { useBillingAccounts, useCreateExternalInvoice } from '@/hooks/invoiceBilling'
 import { useAppNavigation } from '@/hooks/navigation'
@@ -47,7 +47,6 @@ export default function ExternalInvoiceScreen(): ReactNode {
   const { control } = form
   const company = useController({ control, name: 'companyId' })
   const month = useController({ control, name: 'month' })
-  const coverage = useController({ control, name: 'coversMonthlyCharges' })
   const creation = useCreateExternalInvoice({
     onSuccess(invoice) {
       form.clearDraft()
@@ -141,11 +140,11 @@ export default function ExternalInvoiceScreen(): ReactNode {
         onChange={month.field.onChange}
         error={month.fieldState.error?.message}
       />
-      <SwitchRow
+      <FormSwitchRow
+        control={control}
+        name="coversMonthlyCharges"
         title={t('invoices.external.covers')}
         subtitle={t('invoices.external.coversHint')}
-        value={coverage.field.value}
-        onChange={coverage.field.onChange}
       />
     </Screen>
   )

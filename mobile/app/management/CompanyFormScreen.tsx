@@ -1,15 +1,14 @@
 import { type Company, companyFieldsSchema } from '@oriel/contract/management/schemas'
 import { type ReactNode, useState } from 'react'
-import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/common/FormTextField'
-import { SwitchRow } from '@/components/common/SwitchRow'
-import { FormHeading, FormScreen } from '@/components/management/FormScreen'
+import { FormHeading, FormScreen } from '@/components/forms/FormScreen'
+import { FormSwitchRow } from '@/components/forms/FormSwitchRow'
 import { ScreenLoader } from '@/components/management/ScreenLoader'
 import { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS } from '@/constants/management'
-import { useSchemaForm } from '@/hooks/forms'
-import { useCompany, useManagementMutation, useSaveCallbacks } from '@/hooks/management'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
+import { useCompany, useManagementMutation } from '@/hooks/management'
 import { useAppNavigation } from '@/hooks/navigation'
 import { createId } from '@/lib/device/createId'
 
@@ -74,17 +73,11 @@ function CompanyForm({ company }: { company?: Company }): ReactNode {
         name="billingEmail"
         label={t('management.companies.billingEmail')}
       />
-      <Controller
+      <FormSwitchRow
         control={control}
         name="billingEmailHidden"
-        render={({ field }) => (
-          <SwitchRow
-            title={t('management.companies.hideEmail')}
-            subtitle={t('management.companies.hideEmailHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        title={t('management.companies.hideEmail')}
+        subtitle={t('management.companies.hideEmailHint')}
       />
     </FormScreen>
   )

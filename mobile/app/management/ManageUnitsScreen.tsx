@@ -5,13 +5,13 @@ import { Button } from '@/components/common/Button'
 import { EmptyState } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
 import { VirtualList } from '@/components/common/VirtualList'
+import { ListToolbar } from '@/components/lists/ListToolbar'
+import { NoMatchState } from '@/components/lists/NoMatchState'
 import { ArchivedUnitList } from '@/components/management/ArchivedUnitList'
-import { ListToolbar } from '@/components/management/ListToolbar'
-import { NoMatchState } from '@/components/management/NoMatchState'
 import { UnitRow } from '@/components/management/UnitRow'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useUnits } from '@/hooks/office'
-import { filterQuery, matchesSearch } from '@/lib/management/search'
+import { filterQuery, matchesSearch } from '@/lib/search'
 
 const FILTERS = ['all', 'vacant', 'archived'] as const
 

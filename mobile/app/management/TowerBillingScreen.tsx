@@ -9,12 +9,13 @@ import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/common/FormTextField'
 import { Text } from '@/components/common/Text'
-import { FormHeading, FormScreen } from '@/components/management/FormScreen'
-import { FormDecimalField, FormStepper } from '@/components/management/numberFields'
+import { FormDecimalField } from '@/components/forms/FormDecimalField'
+import { FormHeading, FormScreen } from '@/components/forms/FormScreen'
+import { FormStepper } from '@/components/forms/FormStepper'
 import { ScreenLoader } from '@/components/management/ScreenLoader'
 import { CODE_INPUT_PROPS } from '@/constants/management'
-import { useSchemaForm } from '@/hooks/forms'
-import { useManagementMutation, useSaveCallbacks, useTowerSettings } from '@/hooks/management'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
+import { useManagementMutation, useTowerSettings } from '@/hooks/management'
 import { formatIban } from '@/lib/management/formats'
 
 function TowerBillingForm({ tower }: { tower: TowerSettings }): ReactNode {

@@ -9,12 +9,12 @@ import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/common/FormTextField'
-import { FormScreen } from '@/components/management/FormScreen'
-import { FormStepper } from '@/components/management/numberFields'
+import { FormScreen } from '@/components/forms/FormScreen'
+import { FormStepper } from '@/components/forms/FormStepper'
 import { ScreenLoader } from '@/components/management/ScreenLoader'
 import { TimeZoneField } from '@/components/management/TimeZoneField'
-import { useSchemaForm } from '@/hooks/forms'
-import { useManagementMutation, useSaveCallbacks, useTowerSettings } from '@/hooks/management'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
+import { useManagementMutation, useTowerSettings } from '@/hooks/management'
 
 function TowerDetailsForm({ tower }: { tower: TowerSettings }): ReactNode {
   const { t } = useTranslation()

@@ -2,41 +2,26 @@ import { authRoutes } from '@oriel/contract/auth/routes'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
 import { FormTextField } from '@/components/common/FormTextField'
 import { ListRow } from '@/components/common/ListRow'
 import { RowGroup } from '@/components/common/RowGroup'
-import { Screen } from '@/components/common/Screen'
-import { useSchemaForm } from '@/hooks/forms'
-import { useAppNavigation } from '@/hooks/navigation'
+import { FormScreen } from '@/components/forms/FormScreen'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useAccessRole, useCurrentUser, useUpdateProfile } from '@/hooks/session'
 import { useTower } from '@/hooks/tower'
-import { showSuccessToast } from '@/lib/toast'
 
 export default function ProfileScreen(): ReactNode {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
   const user = useCurrentUser()
   const tower = useTower()
   const form = useSchemaForm(authRoutes.updateCurrentUser.body, {
     defaultValues: { name: user.name },
     draftKey: 'profile'
   })
-  const update = useUpdateProfile({
-    onError: form.showServerErrors,
-    onSuccess() {
-      form.clearDraft()
-      navigation.goBack()
-      showSuccessToast(t('common.saved'))
-    }
-  })
+  const update = useUpdateProfile(useSaveCallbacks(form))
   const submitForm = form.handleSubmit((body) => update.mutate({ body }))
   return (
-    <Screen
-      title={t('more.profile')}
-      footer={
-        <Button label={t('common.save')} isLoading={update.isPending} onPress={submitForm} />
-      }>
+    <FormScreen title={t('more.profile')} isSaving={update.isPending} onSubmit={submitForm}>
       <FormTextField
         control={form.control}
         name="name"
@@ -53,6 +38,6 @@ export default function ProfileScreen(): ReactNode {
           subtitle={t(`common.roles.${useAccessRole()}`)}
         />
       </RowGroup>
-    </Screen>
+    </FormScreen>
   )
 }

@@ -14,8 +14,7 @@ import { PersonAccessSection } from '@/components/team/PersonAccessSection'
 import { PersonCard } from '@/components/team/PersonCard'
 import { RoleSection } from '@/components/team/RoleSection'
 import { WelcomeCallout } from '@/components/team/WelcomeCallout'
-import { useOpenConversation } from '@/hooks/chat/conversations'
-import { useInboxMutation } from '@/hooks/chat/inbox'
+import { useStartConversation } from '@/hooks/chat/inbox'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useAccessRole, useCurrentUser } from '@/hooks/session'
 import { useUser } from '@/hooks/team'
@@ -24,10 +23,7 @@ type Props = { userId: string; isPane?: boolean }
 
 function MessageButton({ userId }: Props): ReactNode {
   const { t } = useTranslation()
-  const openConversation = useOpenConversation()
-  const start = useInboxMutation('startConversation', {
-    onSuccess: (conversation) => openConversation(conversation)
-  })
+  const start = useStartConversation()
   return (
     <Button
       label={t('team.person.message')}

@@ -6,7 +6,7 @@ import { z } from 'zod'
 
 import { Button } from '@/components/common/Button'
 import { Screen } from '@/components/common/Screen'
-import { HostField } from '@/components/visits/HostField'
+import { TenantPickerField } from '@/components/forms/TenantPickerField'
 import { VisitorFields } from '@/components/visits/VisitorFields'
 import { useSchemaForm } from '@/hooks/forms'
 import { useAppNavigation } from '@/hooks/navigation'
@@ -58,8 +58,9 @@ export default function WalkInScreen(): ReactNode {
         control={form.control}
         name="hostId"
         render={({ field, fieldState }) => (
-          <HostField
-            hostName={hostLabel}
+          <TenantPickerField
+            label={t('visits.fields.host')}
+            valueText={hostLabel}
             hint={t('visits.walkIn.hostHint')}
             error={fieldState.error?.message}
             onChange={(host) => {

@@ -7,38 +7,27 @@ import type { ReactNode } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
 import { Card } from '@/components/common/Card'
 import { FormTextField } from '@/components/common/FormTextField'
-import { Screen } from '@/components/common/Screen'
 import { SelectField } from '@/components/common/SelectField'
-import { SwitchRow } from '@/components/common/SwitchRow'
 import { WeeklyHoursField } from '@/components/common/WeeklyHoursField'
+import { FormScreen } from '@/components/forms/FormScreen'
+import { FormSwitchRow } from '@/components/forms/FormSwitchRow'
 import { useAmenityFormatter, useUpdateAmenity } from '@/hooks/amenities'
-import { useSchemaForm } from '@/hooks/forms'
-import { useAppNavigation } from '@/hooks/navigation'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useTower } from '@/hooks/tower'
-import { showSuccessToast } from '@/lib/toast'
 
 type Props = { amenity: Amenity }
 
 export function AmenityForm({ amenity }: Props): ReactNode {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
   const { formatLevel } = useAmenityFormatter()
   const { kind, level, description, hours, isOffered } = amenity
   const form = useSchemaForm(amenityInputSchema, {
     defaultValues: { level, description, hours, isOffered },
     draftKey: `amenity.${kind}`
   })
-  const update = useUpdateAmenity({
-    onSuccess() {
-      form.clearDraft()
-      navigation.goBack()
-      showSuccessToast(t('common.saved'))
-    },
-    onError: form.showServerErrors
-  })
+  const update = useUpdateAmenity(useSaveCallbacks(form))
   const submitForm = form.handleSubmit((body) => update.mutate({ params: { kind }, body }))
 
   const roofLevel = useTower().floorCount + 1
@@ -48,23 +37,16 @@ export function AmenityForm({ amenity }: Props): ReactNode {
   )
 
   return (
-    <Screen
+    <FormScreen
       title={t(`amenities.names.${kind}`)}
-      footer={
-        <Button label={t('common.save')} isLoading={update.isPending} onPress={submitForm} />
-      }>
+      isSaving={update.isPending}
+      onSubmit={submitForm}>
       <Card className="!py-1.5">
-        <Controller
+        <FormSwitchRow
           control={form.control}
           name="isOffered"
-          render={({ field }) => (
-            <SwitchRow
-              title={t('amenities.form.isOffered')}
-              subtitle={t('amenities.form.isOfferedHint')}
-              value={field.value ?? false}
-              onChange={field.onChange}
-            />
-          )}
+          title={t('amenities.form.isOffered')}
+          subtitle={t('amenities.form.isOfferedHint')}
         />
       </Card>
       <Controller
@@ -93,6 +75,6 @@ export function AmenityForm({ amenity }: Props): ReactNode {
         placeholder={t(`amenities.descriptions.${kind}`)}
         hint={t('amenities.form.descriptionHint')}
       />
-    </Screen>
+    </FormScreen>
   )
 }

@@ -41,10 +41,6 @@ function usePreview(conversation: Conversation, isSelected: boolean): string {
   return lastMessage.senderId === user.id ? t('chat.preview.own', { text }) : text
 }
 
-export function ConversationRowDivider(): ReactNode {
-  return <View className="mx-5 h-px bg-line" />
-}
-
 export function ConversationRow({
   conversation,
   isSelected,

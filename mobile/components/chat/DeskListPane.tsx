@@ -6,13 +6,14 @@ import { Avatar } from '@/components/common/Avatar'
 import { Screen } from '@/components/common/Screen'
 import { SearchField } from '@/components/common/SearchField'
 import { VirtualList } from '@/components/common/VirtualList'
+import { InsetDivider } from '@/components/lists/InsetDivider'
 import { DESK_ICONS } from '@/constants/icons'
 import { useDeskConversations } from '@/hooks/chat/conversations'
 import { useDeskStatus } from '@/hooks/chat/deskStatus'
 import { useSearchTerm } from '@/hooks/search'
 import { useFormatter } from '@/hooks/tower'
 
-import { ConversationRow, ConversationRowDivider } from './ConversationRow'
+import { ConversationRow } from './ConversationRow'
 import { MessageSearchResults } from './MessageSearchResults'
 
 type Props = { selectedId?: string }
@@ -59,7 +60,7 @@ export function DeskListPane({ selectedId }: Props): ReactNode {
         <VirtualList
           query={conversations}
           isPadded={false}
-          separator={ConversationRowDivider}
+          separator={InsetDivider}
           renderItem={(conversation) => (
             <DeskRow conversation={conversation} isSelected={conversation.id === selectedId} />
           )}

@@ -23,7 +23,7 @@ import { getFirstName, joinDetails } from '@/lib/text'
 import { Shortcuts } from './Shortcuts'
 import { UnitOverview } from './UnitOverview'
 
-function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
+function getGreetingKey(time: string): 'morning' | 'afternoon' | 'evening' {
   if (time < '12:00') return 'morning'
   return time < '18:00' ? 'afternoon' : 'evening'
 }
@@ -32,7 +32,7 @@ export function TenantHome(): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const units = useUnits()
-  const dayPeriod = getDayPeriod(formatter.formatTime(useNow()))
+  const greetingKey = getGreetingKey(formatter.formatTime(useNow()))
   // Loaded here, so that My Office and the gym pass open from the cache.
   useParking()
   useAccessEntitlements()
@@ -41,7 +41,7 @@ export function TenantHome(): ReactNode {
     <Screen
       variant="tab"
       eyebrow={joinDetails(useTower().name, formatter.formatDate(formatter.today))}
-      title={t(`home.greeting.${dayPeriod}`, { name: getFirstName(useCurrentUser().name) })}
+      title={t(`home.greeting.${greetingKey}`, { name: getFirstName(useCurrentUser().name) })}
       width="wide"
       actions={<NotificationBell />}
       query={units}>

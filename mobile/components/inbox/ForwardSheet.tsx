@@ -17,6 +17,7 @@ import { useMessageWindow } from '@/hooks/chat/messages'
 import { useFormatter } from '@/hooks/tower'
 import { joinDetails } from '@/lib/text'
 import { showSuccessToast } from '@/lib/toast'
+import { toggleValues } from '@/lib/toggleValues'
 
 type Props = { conversation: Conversation; firstSeq: number; onClose: () => void }
 
@@ -34,10 +35,6 @@ export function ForwardSheet({ conversation, firstSeq, onClose }: Props): ReactN
       showSuccessToast(t('inbox.forward.done', { desk: t(`common.desks.${body.desk}`) }))
     }
   })
-
-  function toggleMessage(seq: number): void {
-    setSeqs(seqs.includes(seq) ? seqs.filter((selected) => selected !== seq) : [...seqs, seq])
-  }
 
   return (
     <Sheet
@@ -79,7 +76,7 @@ export function ForwardSheet({ conversation, firstSeq, onClose }: Props): ReactN
                   title={body || t(imageUrl ? 'common.photo.label' : 'chat.preview.card')}
                   subtitle={joinDetails(senderName, formatter.formatTimestamp(at))}
                   isSelected={seqs.includes(seq)}
-                  onPress={() => toggleMessage(seq)}
+                  onPress={() => setSeqs(toggleValues(seqs, [seq]))}
                 />
               ))}
           </RowGroup>

@@ -3,7 +3,6 @@ import { type Desk, DESKS } from '@oriel/contract/roles'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ConversationRowDivider } from '@/components/chat/ConversationRow'
 import { MessageSearchResults } from '@/components/chat/MessageSearchResults'
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
@@ -13,6 +12,7 @@ import { OptionSheet } from '@/components/common/OptionSheet'
 import { Screen } from '@/components/common/Screen'
 import { SearchField } from '@/components/common/SearchField'
 import { VirtualList } from '@/components/common/VirtualList'
+import { InsetDivider } from '@/components/lists/InsetDivider'
 import { DESK_ICONS } from '@/constants/icons'
 import { useConversationCounts } from '@/hooks/chat/conversations'
 import { type InboxFilter, useInbox } from '@/hooks/chat/inbox'
@@ -93,7 +93,7 @@ export function InboxPane({ ownDesk, selectedId }: Props): ReactNode {
         <VirtualList
           query={inbox}
           isPadded={false}
-          separator={ConversationRowDivider}
+          separator={InsetDivider}
           empty={
             <EmptyState
               icon="file-tray-outline"

@@ -6,14 +6,14 @@ import { Callout } from '@/components/common/Callout'
 import { Card } from '@/components/common/Card'
 import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
-import { useDrafts } from '@/hooks/invoiceBilling'
+import { useInvoiceDrafts } from '@/hooks/invoiceBilling'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useRefundsDue } from '@/hooks/payments'
 
 export function BillingShortcuts(): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const draftCount = useDrafts().data?.length ?? 0
+  const draftCount = useInvoiceDrafts().data?.length ?? 0
   const hasRefundsDue = Boolean(useRefundsDue().data?.length)
   const shortcuts = [
     {

@@ -17,14 +17,13 @@ import { ChipRow } from '@/components/common/ChipRow'
 import { ConfirmSheet } from '@/components/common/ConfirmSheet'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Sheet } from '@/components/common/Sheet'
+import { FormDateField } from '@/components/forms/FormDateField'
 import { useSchemaForm } from '@/hooks/forms'
 import { useBillingMutation, useSaveCharge } from '@/hooks/invoiceBilling'
 import { useLocale } from '@/hooks/session'
 import { useFormatter } from '@/hooks/tower'
 import { createId } from '@/lib/device/createId'
 import { formatDecimalInput } from '@/lib/invoiceText'
-
-import { FormDateField } from './FormDateField'
 
 type Props = { account: BillingAccount; charge?: Charge; onClose: () => void }
 

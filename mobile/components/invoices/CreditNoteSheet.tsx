@@ -1,13 +1,12 @@
 import { creditNoteInputSchema, type Invoice } from '@oriel/contract/invoices/schemas'
 import type { ReactNode } from 'react'
-import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Sheet } from '@/components/common/Sheet'
-import { SwitchRow } from '@/components/common/SwitchRow'
 import { Text } from '@/components/common/Text'
+import { FormSwitchRow } from '@/components/forms/FormSwitchRow'
 import { useSchemaForm } from '@/hooks/forms'
 import { useBillingMutation } from '@/hooks/invoiceBilling'
 import { joinDetails } from '@/lib/text'
@@ -21,7 +20,6 @@ export function CreditNoteSheet({ invoice, onClose }: Props): ReactNode {
     draftKey: `credit-note:${invoice.id}`,
     defaultValues: { reason: '', rebill: true }
   })
-  const rebill = useController({ control: form.control, name: 'rebill' }).field
   const credit = useBillingMutation('creditInvoice', {
     onSuccess() {
       form.clearDraft()
@@ -51,11 +49,11 @@ export function CreditNoteSheet({ invoice, onClose }: Props): ReactNode {
         hint={t('invoices.credit.reasonHint')}
       />
       {!invoice.isExternal && (
-        <SwitchRow
+        <FormSwitchRow
+          control={form.control}
+          name="rebill"
           title={t('invoices.credit.rebill')}
           subtitle={t('invoices.credit.rebillHint')}
-          value={rebill.value ?? true}
-          onChange={rebill.onChange}
         />
       )}
     </Sheet>

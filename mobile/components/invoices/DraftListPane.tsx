@@ -13,6 +13,7 @@ import type { QueryState } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { VirtualList } from '@/components/common/VirtualList'
+import { InsetDivider } from '@/components/lists/InsetDivider'
 import { useBillingMutation } from '@/hooks/invoiceBilling'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
@@ -20,7 +21,7 @@ import { formatMonth } from '@/lib/invoiceText'
 import { showToast } from '@/lib/toast'
 
 import { AmountCard } from './AmountCard'
-import { InvoiceRow, InvoiceRowDivider } from './InvoiceRow'
+import { InvoiceRow } from './InvoiceRow'
 import type { InvoiceSelection } from './InvoiceSplitView'
 import { IssueDraftsButton, sumAmountCents } from './IssueDraftsButton'
 
@@ -104,7 +105,7 @@ export function DraftListPane({ month, query, selectedId, onSelect }: Props): Re
       <VirtualList
         query={query}
         header={count > 0 ? header : undefined}
-        separator={InvoiceRowDivider}
+        separator={InsetDivider}
         isPadded={false}
         empty={
           <EmptyState

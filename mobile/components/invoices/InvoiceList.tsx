@@ -7,12 +7,13 @@ import { EmptyState } from '@/components/common/EmptyState'
 import { QueryView } from '@/components/common/QueryView'
 import { Text } from '@/components/common/Text'
 import { VirtualList } from '@/components/common/VirtualList'
+import { InsetDivider } from '@/components/lists/InsetDivider'
 import type { useInvoices } from '@/hooks/invoices'
 import { useAccessRole } from '@/hooks/session'
 import { useFormatter } from '@/hooks/tower'
 import { formatMonth } from '@/lib/invoiceText'
 
-import { InvoiceRow, InvoiceRowDivider } from './InvoiceRow'
+import { InvoiceRow } from './InvoiceRow'
 import type { InvoiceSelection } from './InvoiceSplitView'
 
 type Props = InvoiceSelection & {
@@ -38,7 +39,7 @@ export function InvoiceList({ query, header, isFiltered, selectedId, onSelect }:
     return (
       <>
         {previous && getGroupTitle(previous) === getGroupTitle(invoice) ? (
-          <InvoiceRowDivider />
+          <InsetDivider />
         ) : (
           <Text role="heading" aria-level={2} variant="section" className="px-5 pb-1 pt-3">
             {getGroupTitle(invoice)}

@@ -41,7 +41,3 @@ export function InvoiceRow({ invoice, title, isSelected, onPress }: Props): Reac
     </View>
   )
 }
-
-export function InvoiceRowDivider(): ReactNode {
-  return <View className="mx-5 h-px bg-line" />
-}

@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Sheet } from '@/components/common/Sheet'
+import { FormDateField } from '@/components/forms/FormDateField'
 import { useSchemaForm } from '@/hooks/forms'
 import { useBillingMutation } from '@/hooks/invoiceBilling'
 import { useLocale } from '@/hooks/session'
@@ -16,8 +17,6 @@ import { createId } from '@/lib/device/createId'
 import { formatDecimalInput } from '@/lib/invoiceText'
 import { joinDetails } from '@/lib/text'
 import { showSuccessToast } from '@/lib/toast'
-
-import { FormDateField } from './FormDateField'
 
 type Props = { invoice: Invoice; onClose: () => void }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/common/Button'
 import { VirtualList } from '@/components/common/VirtualList'
 import { useArchivedUnits, useManagementMutation } from '@/hooks/management'
-import { filterQuery, matchesSearch } from '@/lib/management/search'
+import { filterQuery, matchesSearch } from '@/lib/search'
 import { showSuccessToast } from '@/lib/toast'
 
 import { UnitRow } from './UnitRow'

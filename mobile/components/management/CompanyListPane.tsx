@@ -9,13 +9,13 @@ import { ListRow } from '@/components/common/ListRow'
 import { Screen } from '@/components/common/Screen'
 import { StatusBadge } from '@/components/common/StatusBadge'
 import { VirtualList } from '@/components/common/VirtualList'
+import { ListToolbar } from '@/components/lists/ListToolbar'
+import { NoMatchState } from '@/components/lists/NoMatchState'
 import { useCompanies } from '@/hooks/management'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
-import { filterQuery, matchesSearch } from '@/lib/management/search'
+import { filterQuery, matchesSearch } from '@/lib/search'
 
-import { ListToolbar } from './ListToolbar'
-import { NoMatchState } from './NoMatchState'
 import { SelectableRow } from './SelectableRow'
 
 type Props = { selectedId?: string; onSelect: (companyId: string) => void }

@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useUnits } from '@/hooks/office'
-import { filterQuery } from '@/lib/management/search'
+import { filterQuery } from '@/lib/search'
 
 import { UnitRow } from './UnitRow'
 

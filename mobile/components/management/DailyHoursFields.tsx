@@ -3,8 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { TimeField } from '@/components/common/TimeField'
-
-import { FieldPair } from './FormScreen'
+import { FieldPair } from '@/components/forms/FieldPair'
 
 type Props = { hours: DailyHours; onChange: (hours: DailyHours) => void }
 

@@ -9,10 +9,10 @@ import { View } from 'react-native'
 import { Callout } from '@/components/common/Callout'
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
+import { FormHeading } from '@/components/forms/FormScreen'
 import type { SchemaForm } from '@/hooks/forms'
 
 import { CompanyField } from './CompanyField'
-import { FormHeading } from './FormScreen'
 import { LeaseDateField } from './LeaseDateField'
 
 type Props = { form: SchemaForm<UnitFields, UnitFields>; unit?: Unit }

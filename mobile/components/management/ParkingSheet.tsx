@@ -9,12 +9,12 @@ import { Button } from '@/components/common/Button'
 import { ConfirmSheet } from '@/components/common/ConfirmSheet'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Sheet } from '@/components/common/Sheet'
+import { FormChips } from '@/components/forms/FormChips'
 import { CODE_INPUT_PROPS } from '@/constants/management'
-import { useSchemaForm } from '@/hooks/forms'
-import { useManagementMutation, useSaveCallbacks } from '@/hooks/management'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
+import { useManagementMutation } from '@/hooks/management'
 import { createId } from '@/lib/device/createId'
 
-import { FormChips } from './FormChips'
 import { getParkingTitle } from './ParkingList'
 
 type Props = { companyId: string; parking?: ParkingEntitlement; onClose: () => void }

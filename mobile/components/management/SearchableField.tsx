@@ -7,10 +7,9 @@ import { OptionRow } from '@/components/common/OptionRow'
 import { PickerField } from '@/components/common/PickerField'
 import type { QueryState } from '@/components/common/QueryView'
 import { VirtualList } from '@/components/common/VirtualList'
-import { filterQuery, matchesSearch } from '@/lib/management/search'
-
-import { NoMatchState } from './NoMatchState'
-import { SearchSheet } from './SearchSheet'
+import { NoMatchState } from '@/components/lists/NoMatchState'
+import { SearchSheet } from '@/components/lists/SearchSheet'
+import { filterQuery, matchesSearch } from '@/lib/search'
 
 export type SearchableFieldProps = FieldProps & {
   /** The selected item's id. */

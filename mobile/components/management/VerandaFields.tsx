@@ -8,10 +8,9 @@ import { View } from 'react-native'
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { IconButton } from '@/components/common/IconButton'
+import { FormDecimalField } from '@/components/forms/FormDecimalField'
+import { FormHeading } from '@/components/forms/FormScreen'
 import type { SchemaForm } from '@/hooks/forms'
-
-import { FormHeading } from './FormScreen'
-import { FormDecimalField } from './numberFields'
 
 type Props = { form: SchemaForm<UnitFields, UnitFields> }
 

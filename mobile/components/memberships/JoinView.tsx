@@ -7,12 +7,12 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { Callout } from '@/components/common/Callout'
 import { Columns } from '@/components/common/Columns'
 import { EmptyState } from '@/components/common/EmptyState'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
+import { OfflineCallout } from '@/components/forms/OfflineCallout'
 import { useMembershipMutation, usePlans } from '@/hooks/memberships'
 import { useStorePlanIds } from '@/hooks/membershipStore'
 import { useIsOffline } from '@/hooks/runtime'
@@ -49,8 +49,7 @@ export function JoinView({ overview, onJoined, onCancel }: Props): ReactNode {
 
   function renderFooter(): ReactNode {
     if (!plan) return undefined
-    if (isOffline)
-      return <Callout icon="cloud-offline-outline" text={t('memberships.join.offline')} />
+    if (isOffline) return <OfflineCallout text={t('memberships.join.offline')} />
     return (
       <Button
         label={pending ? t('common.continue') : t('memberships.join.submit')}

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
+import { useScheduledChangeText } from '@/hooks/membershipChangeText'
 import { useMembershipMutation } from '@/hooks/memberships'
 import { useAccessRole } from '@/hooks/session'
 import { useFormatter } from '@/hooks/tower'
@@ -14,7 +15,6 @@ import { showSuccessToast } from '@/lib/toast'
 import { DeclineSheet } from './DeclineSheet'
 import { DetailRows } from './DetailRows'
 import { MembershipStatusBadge } from './MembershipStatusBadge'
-import { useScheduledChangeText } from './useScheduledChangeText'
 
 type Props = { membership: Membership; onClose: () => void }
 

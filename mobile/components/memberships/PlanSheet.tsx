@@ -13,11 +13,11 @@ import { RowGroup } from '@/components/common/RowGroup'
 import { Sheet } from '@/components/common/Sheet'
 import { AMENITY_ICONS } from '@/constants/amenities'
 import { useAmenities } from '@/hooks/amenities'
-import { useSchemaForm } from '@/hooks/forms'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { usePlanMutation } from '@/hooks/memberships'
 import { useFormatter } from '@/hooks/tower'
 import { createId } from '@/lib/device/createId'
-import { showSuccessToast } from '@/lib/toast'
+import { toggleValues } from '@/lib/toggleValues'
 
 type Props = {
   /** Undefined adds a plan. */
@@ -42,14 +42,7 @@ export function PlanSheet({ plan, onClose }: Props): ReactNode {
     },
     draftKey: `plan.${plan?.id ?? 'new'}`
   })
-  const callbacks = {
-    onSuccess(): void {
-      form.clearDraft()
-      onClose()
-      showSuccessToast(t('common.saved'))
-    },
-    onError: form.showServerErrors
-  }
+  const callbacks = useSaveCallbacks(form, onClose)
   const creation = usePlanMutation('createPlan', callbacks)
   const update = usePlanMutation('updatePlan', callbacks)
   const archival = usePlanMutation('setPlanArchived', { onSuccess: onClose })
@@ -97,13 +90,7 @@ export function PlanSheet({ plan, onClose }: Props): ReactNode {
                       : undefined
                   }
                   isSelected={value.includes(kind)}
-                  onPress={() =>
-                    onChange(
-                      value.includes(kind)
-                        ? value.filter((item) => item !== kind)
-                        : [...value, kind]
-                    )
-                  }
+                  onPress={() => onChange(toggleValues(value, [kind]))}
                 />
               ))}
             </RowGroup>

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Callout } from '@/components/common/Callout'
+import { useScheduledChangeText } from '@/hooks/membershipChangeText'
 import { useMembershipMutation } from '@/hooks/memberships'
 import type { StorePurchase } from '@/hooks/membershipStore'
-
-import { useScheduledChangeText } from './useScheduledChangeText'
 
 type Props = { membership: Membership; storePurchase: StorePurchase }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { Callout } from '@/components/common/Callout'
+import { OfflineCallout } from '@/components/forms/OfflineCallout'
 import type { StorePurchase } from '@/hooks/membershipStore'
 import { useIsOffline } from '@/hooks/runtime'
 
@@ -14,7 +14,7 @@ export function StorePurchaseActions({ membership, storePurchase }: Props): Reac
   const { id: membershipId, planId } = membership
   const { mutate, isPending } = storePurchase
   if (useIsOffline()) {
-    return <Callout icon="cloud-offline-outline" text={t('payments.needsConnection')} />
+    return <OfflineCallout text={t('payments.needsConnection')} />
   }
   return (
     <>

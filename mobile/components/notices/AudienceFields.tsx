@@ -4,41 +4,37 @@ import {
   type noticeInputSchema
 } from '@oriel/contract/notices/schemas'
 import type { ReactNode } from 'react'
-import { type Control, useController } from 'react-hook-form'
+import { type Control, useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { z } from 'zod'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { Field } from '@/components/common/Field'
+import { FormChips } from '@/components/forms/FormChips'
 import { UnitsField } from '@/components/office/UnitsField'
 import { useUnits } from '@/hooks/office'
-import { getLevels, toggleValues } from '@/lib/office/units'
+import { getLevels } from '@/lib/office/units'
+import { toggleValues } from '@/lib/toggleValues'
 
 type Props = { control: Control<z.input<typeof noticeInputSchema>, unknown, NoticeInput> }
 
 export function AudienceFields({ control }: Props): ReactNode {
   const { t } = useTranslation()
   const { data: units = [] } = useUnits()
-  const { field: scope } = useController({ control, name: 'scope' })
+  const scope = useWatch({ control, name: 'scope' })
   const levels = useController({ control, name: 'levels' })
   const unitIds = useController({ control, name: 'unitIds' })
   const selectedLevels = levels.field.value ?? []
   return (
     <>
-      <Field label={t('notices.form.scope')}>
-        <ChipRow wraps>
-          {NOTICE_SCOPES.map((option) => (
-            <Chip
-              key={option}
-              label={t(`notices.scopes.${option}`)}
-              isSelected={option === scope.value}
-              onPress={() => scope.onChange(option)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
-      {scope.value === 'floors' && (
+      <FormChips
+        control={control}
+        name="scope"
+        label={t('notices.form.scope')}
+        options={NOTICE_SCOPES.map((value) => ({ value, title: t(`notices.scopes.${value}`) }))}
+      />
+      {scope === 'floors' && (
         <Field label={t('notices.form.levels')} error={levels.fieldState.error?.message}>
           <ChipRow wraps>
             {getLevels(units).map((level) => (
@@ -52,7 +48,7 @@ export function AudienceFields({ control }: Props): ReactNode {
           </ChipRow>
         </Field>
       )}
-      {scope.value === 'units' && (
+      {scope === 'units' && (
         <UnitsField
           unitIds={unitIds.field.value ?? []}
           onChange={unitIds.field.onChange}

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { ConversationRowDivider } from '@/components/chat/ConversationRow'
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { EmptyState } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
 import { VirtualList } from '@/components/common/VirtualList'
+import { InsetDivider } from '@/components/lists/InsetDivider'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useNotices } from '@/hooks/notices'
 import { useCurrentUser } from '@/hooks/session'
@@ -53,7 +53,7 @@ export function NoticeListPane({ view: viewParam, selectedId }: Props): ReactNod
       <VirtualList
         query={query}
         isPadded={false}
-        separator={ConversationRowDivider}
+        separator={InsetDivider}
         empty={
           <EmptyState
             icon={view === 'resolved' ? 'time-outline' : 'checkmark-circle-outline'}

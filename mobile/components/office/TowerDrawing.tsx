@@ -17,7 +17,7 @@ const FACADE = { left: 29, right: 103, firstRowTop: 18, baseHeight: 9 }
 const WINDOW = { lefts: [33, 50, 67, 84], width: 15 }
 const ROW_COUNT = { min: 12, max: 24 }
 
-// The drawing always stands on the dark hero colour.
+// The drawing's background is always the dark hero colour.
 const PALETTE = PALETTES.dark
 
 type FloorMarkerProps = { top: number; height: number; color: string }

@@ -7,8 +7,8 @@ import { QueryView } from '@/components/common/QueryView'
 import { Sheet } from '@/components/common/Sheet'
 import { useRecipientsLabel, useSelectedUnits, useUnits } from '@/hooks/office'
 import { playHaptic } from '@/lib/device/haptics'
-import { toggleValues } from '@/lib/office/units'
 import { joinDetails } from '@/lib/text'
+import { toggleValues } from '@/lib/toggleValues'
 
 import { StackingPlan } from './StackingPlan'
 

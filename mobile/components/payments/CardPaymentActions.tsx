@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
+import { OfflineCallout } from '@/components/forms/OfflineCallout'
 import type { CardPayment } from '@/hooks/payments'
 import { useIsOffline } from '@/hooks/runtime'
 import { useFormatter } from '@/hooks/tower'
@@ -69,7 +70,7 @@ export function CardPaymentActions({ cardPayment, amountCents }: Props): ReactNo
   return (
     <>
       {isOffline ? (
-        <Callout icon="cloud-offline-outline" text={t('payments.needsConnection')} />
+        <OfflineCallout text={t('payments.needsConnection')} />
       ) : (
         <>
           {!isStarting && <PaymentCallout {...cardPayment} />}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/common/Button'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
+import { MessageTenantButton } from '@/components/inbox/MessageTenantButton'
 import { useOpenDeskChat } from '@/hooks/chat/conversations'
 import { useRequest } from '@/hooks/requests'
 import { useCurrentUser } from '@/hooks/session'
@@ -32,6 +33,15 @@ export function RequestDetailPane({ requestId, variant }: Props): ReactNode {
           variant={variant}
           title={t('requests.detail.title', { number: request.number })}
           query={query}
+          actions={
+            isStaff && (
+              <MessageTenantButton
+                label={t('inbox.messageTenant')}
+                userId={request.createdBy}
+                card={{ type: 'request', id: requestId }}
+              />
+            )
+          }
           footer={
             isStaff ? (
               <StaffActionBar request={request} />

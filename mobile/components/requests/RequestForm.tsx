@@ -11,6 +11,7 @@ import { Callout } from '@/components/common/Callout'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
+import { OfflineCallout } from '@/components/forms/OfflineCallout'
 import { DisruptionCallout } from '@/components/notices/DisruptionCallout'
 import { UnitSwitcher } from '@/components/office/UnitSwitcher'
 import { useUnits } from '@/hooks/office'
@@ -73,7 +74,7 @@ export function RequestForm({ initialType, prefilledDraftId }: Props): ReactNode
       title={t('requests.form.title')}
       footer={
         <>
-          {isOffline && <Callout icon="cloud-offline-outline" text={t('requests.form.offline')} />}
+          {isOffline && <OfflineCallout text={t('requests.form.offline')} />}
           {hasErrors && (
             <Text variant="small" color="bad" className="text-center">
               {t('requests.form.hasErrors')}

@@ -4,8 +4,8 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { DateTimeField } from '@/components/common/DateTimeField'
 import { EmergencyCallout } from '@/components/common/EmergencyCallout'
+import { FormDateTimeField } from '@/components/common/FormDateTimeField'
 import { SwitchRow } from '@/components/common/SwitchRow'
 import type { RequestFormControl } from '@/hooks/requestForm'
 
@@ -14,17 +14,15 @@ type Props = { control: RequestFormControl }
 export function ScheduleFields({ control }: Props): ReactNode {
   const { t } = useTranslation()
   const type = useWatch({ control, name: 'type' })
-  const preferredAt = useController({ control, name: 'preferredAt' })
   const urgency = useController({ control, name: 'isUrgent' }).field
   const isTimeRequired = isVehicleType(type)
   return (
     <>
-      <DateTimeField
+      <FormDateTimeField
+        control={control}
+        name="preferredAt"
         label={t(isTimeRequired ? 'requests.form.requiredTime' : 'requests.form.preferredTime')}
         emptyLabel={isTimeRequired ? undefined : t('requests.asSoonAsPossible')}
-        value={preferredAt.field.value ?? null}
-        onChange={preferredAt.field.onChange}
-        error={preferredAt.fieldState.error?.message}
       />
       {canBeUrgent(type) && (
         <View className="-my-1">

@@ -1,13 +1,13 @@
 import { MAX_PASSENGERS, MIN_PASSENGERS } from '@oriel/contract/requests/inputs'
 import type { ReactNode } from 'react'
-import { Controller, useController, useWatch } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { FormTextField } from '@/components/common/FormTextField'
-import { Stepper } from '@/components/common/Stepper'
+import { FormStepper } from '@/components/forms/FormStepper'
 import { useParking } from '@/hooks/office'
 import type { RequestFormControl } from '@/hooks/requestForm'
 
@@ -47,19 +47,12 @@ export function VehicleFields({ control }: Props): ReactNode {
   const type = useWatch({ control, name: 'type' })
   return (
     <>
-      <Controller
+      <FormStepper
         control={control}
         name="passengers"
-        render={({ field, fieldState }) => (
-          <Stepper
-            label={t('requests.form.passengers')}
-            min={MIN_PASSENGERS}
-            max={MAX_PASSENGERS}
-            value={field.value ?? null}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t('requests.form.passengers')}
+        min={MIN_PASSENGERS}
+        max={MAX_PASSENGERS}
       />
       {type === 'parking' ? (
         <BayField control={control} />

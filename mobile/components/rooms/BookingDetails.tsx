@@ -12,6 +12,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { RowGroup } from '@/components/common/RowGroup'
 import { Text } from '@/components/common/Text'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
+import { MessageTenantButton } from '@/components/inbox/MessageTenantButton'
 import { ROOM_ICON } from '@/constants/rooms'
 import { useOpenDeskChat } from '@/hooks/chat/conversations'
 import { useAppNavigation } from '@/hooks/navigation'
@@ -89,6 +90,15 @@ export function BookingDetails({ booking }: Props): ReactNode {
           leading={<Avatar name={userName} size={44} />}
           title={userName}
           subtitle={booking.companyName}
+          trailing={
+            !isTenant && (
+              <MessageTenantButton
+                label={t('inbox.messageTenant')}
+                userId={booking.userId}
+                card={{ type: 'booking', id: booking.id }}
+              />
+            )
+          }
         />
         {room && (
           <ListRow

@@ -13,6 +13,7 @@ import { FormTextField } from '@/components/common/FormTextField'
 import { Screen } from '@/components/common/Screen'
 import { Stepper } from '@/components/common/Stepper'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
+import { OfflineCallout } from '@/components/forms/OfflineCallout'
 import { useSchemaForm } from '@/hooks/forms'
 import { type AppNavigation, useAppNavigation } from '@/hooks/navigation'
 import { useRequestPushPermissionOnce } from '@/hooks/notificationPermission'
@@ -95,7 +96,7 @@ export function BookingForm({ room, placement }: Props): ReactNode {
       query={query}
       footer={
         <>
-          {isOffline && <Callout icon="cloud-offline-outline" text={t('rooms.form.offline')} />}
+          {isOffline && <OfflineCallout text={t('rooms.form.offline')} />}
           <Button
             label={t('rooms.form.submit')}
             disabled={isOffline}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Chip } from '@/components/common/Chip'
 import { EQUIPMENT_ICONS } from '@/constants/rooms'
+import { toggleValues } from '@/lib/toggleValues'
 
 type Props = {
   options: readonly RoomEquipment[]
@@ -20,11 +21,7 @@ export function EquipmentChips({ options, value, onChange }: Props): ReactNode {
       icon={EQUIPMENT_ICONS[option]}
       label={t(`rooms.equipment.${option}`)}
       isSelected={value.includes(option)}
-      onPress={() =>
-        onChange(
-          value.includes(option) ? value.filter((item) => item !== option) : [...value, option]
-        )
-      }
+      onPress={() => onChange(toggleValues(value, [option]))}
     />
   ))
 }

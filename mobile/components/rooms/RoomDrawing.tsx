@@ -10,7 +10,7 @@ type Layout = {
   seats: { cx: number; cy: number; r: number }[]
 }
 
-// The drawing always stands on the dark hero colour. Its view box is 100 by 100.
+// The drawing's background is always the dark hero colour. Its view box is 100 by 100.
 const PALETTE = PALETTES.dark
 const MAX_SEATS = { round: 6, long: 18, theatre: 40 }
 

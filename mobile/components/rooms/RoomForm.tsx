@@ -9,16 +9,15 @@ import {
 import { type ReactNode, useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { ChipRow } from '@/components/common/ChipRow'
 import { Field } from '@/components/common/Field'
 import { FormTextField } from '@/components/common/FormTextField'
-import { Screen } from '@/components/common/Screen'
-import { Stepper } from '@/components/common/Stepper'
 import { WeeklyHoursField } from '@/components/common/WeeklyHoursField'
+import { FieldPair } from '@/components/forms/FieldPair'
+import { FormScreen } from '@/components/forms/FormScreen'
+import { FormStepper } from '@/components/forms/FormStepper'
 import { useSchemaForm } from '@/hooks/forms'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useAffectedBookings, useCreateRoom, useUpdateRoom } from '@/hooks/rooms/rooms'
@@ -45,8 +44,6 @@ export function RoomForm({ room }: Props): ReactNode {
     defaultValues: room ?? NEW_ROOM,
     draftKey: `room:${room?.id ?? 'new'}`
   })
-  const level = useController({ control: form.control, name: 'level' })
-  const capacity = useController({ control: form.control, name: 'capacity' })
   const equipment = useController({ control: form.control, name: 'equipment' })
   const hours = useController({ control: form.control, name: 'hours' })
   const affected = useAffectedBookings()
@@ -72,40 +69,29 @@ export function RoomForm({ room }: Props): ReactNode {
   }
 
   return (
-    <Screen
+    <FormScreen
       title={t(room ? 'rooms.editor.title' : 'rooms.catalog.add')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={creation.isPending || update.isPending}
-          onPress={() => submitForm([])}
-        />
-      }>
+      isSaving={creation.isPending || update.isPending}
+      onSubmit={() => void submitForm([])}>
       {room?.active === false && (
         <Callout tone="neutral" icon="archive-outline" text={t('rooms.editor.archivedNote')} />
       )}
       <FormTextField control={form.control} name="name" label={t('rooms.editor.name')} />
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <Stepper
-            label={t('rooms.editor.level')}
-            {...ROOM_LEVEL_RANGE}
-            value={level.field.value}
-            onChange={level.field.onChange}
-            error={level.fieldState.error?.message}
-          />
-        </View>
-        <View className="flex-1">
-          <Stepper
-            label={t('rooms.editor.capacity')}
-            min={1}
-            max={MAX_ROOM_CAPACITY}
-            value={capacity.field.value}
-            onChange={capacity.field.onChange}
-            error={capacity.fieldState.error?.message}
-          />
-        </View>
-      </View>
+      <FieldPair>
+        <FormStepper
+          {...ROOM_LEVEL_RANGE}
+          control={form.control}
+          name="level"
+          label={t('rooms.editor.level')}
+        />
+        <FormStepper
+          control={form.control}
+          name="capacity"
+          label={t('rooms.editor.capacity')}
+          min={1}
+          max={MAX_ROOM_CAPACITY}
+        />
+      </FieldPair>
       <Field label={t('rooms.editor.equipment')}>
         <ChipRow wraps>
           <EquipmentChips
@@ -126,6 +112,6 @@ export function RoomForm({ room }: Props): ReactNode {
         isLoading={update.isPending}
         onConfirm={submitForm}
       />
-    </Screen>
+    </FormScreen>
   )
 }

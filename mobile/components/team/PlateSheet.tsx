@@ -8,8 +8,8 @@ import { FormTextField } from '@/components/common/FormTextField'
 import { Sheet } from '@/components/common/Sheet'
 import { getParkingTitle } from '@/components/management/ParkingList'
 import { CODE_INPUT_PROPS } from '@/constants/management'
-import { useSchemaForm } from '@/hooks/forms'
-import { useManagementMutation, useSaveCallbacks } from '@/hooks/management'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
+import { useManagementMutation } from '@/hooks/management'
 
 type Props = { parking: ParkingEntitlement; onClose: () => void }
 

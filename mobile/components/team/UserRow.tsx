@@ -22,7 +22,7 @@ export function UserRow({ user, showsAffiliation, onPress }: Props): ReactNode {
   const isViewer = useCurrentUser().id === user.id
   const affiliation = staffDesk ? t(`common.desks.${staffDesk}`) : companyName
   const isAdmin = role === 'admin' && !user.deactivatedAt
-  // Unlike in a ListRow the second line is truncated, because an address has no place to wrap.
+  // Unlike in a ListRow the second line is truncated, because an address cannot wrap.
   return (
     <Pressable
       role="button"

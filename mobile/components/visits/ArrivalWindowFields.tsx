@@ -16,6 +16,7 @@ import { DateField } from '@/components/common/DateField'
 import { Text } from '@/components/common/Text'
 import { TimeField } from '@/components/common/TimeField'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
+import { FieldPair } from '@/components/forms/FieldPair'
 import { useNow } from '@/hooks/runtime'
 import { useFormatter } from '@/hooks/tower'
 import type { InviteFormState } from '@/hooks/visits/inviteForm'
@@ -50,23 +51,19 @@ export function ArrivalWindowFields({ form: { control } }: Props): ReactNode {
         onChange={date.onChange}
       />
       <View className="gap-1.5">
-        <View className="flex-row gap-2.5">
-          <View className="flex-1">
-            <TimeField
-              label={t('visits.fields.windowStart')}
-              value={start.value}
-              onChange={changeStart}
-            />
-          </View>
-          <View className="flex-1">
-            <TimeField
-              label={t('visits.fields.windowEnd')}
-              value={end.value}
-              error={errors.windowEnd}
-              onChange={end.onChange}
-            />
-          </View>
-        </View>
+        <FieldPair>
+          <TimeField
+            label={t('visits.fields.windowStart')}
+            value={start.value}
+            onChange={changeStart}
+          />
+          <TimeField
+            label={t('visits.fields.windowEnd')}
+            value={end.value}
+            error={errors.windowEnd}
+            onChange={end.onChange}
+          />
+        </FieldPair>
         {hasEnded ? (
           <Callout text={t('visits.invite.windowEnded')} />
         ) : (

@@ -4,15 +4,15 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { Callout } from '@/components/common/Callout'
 import { Columns } from '@/components/common/Columns'
 import { Screen } from '@/components/common/Screen'
+import { OfflineCallout } from '@/components/forms/OfflineCallout'
+import { TenantPickerField } from '@/components/forms/TenantPickerField'
 import { useIsOffline } from '@/hooks/runtime'
 import { useInviteForm } from '@/hooks/visits/inviteForm'
 
 import { ArrivalWindowFields } from './ArrivalWindowFields'
 import { GuestListFields } from './GuestListFields'
-import { HostField } from './HostField'
 
 type Props = { previousVisit?: Visit }
 
@@ -29,7 +29,7 @@ export function InviteForm({ previousVisit }: Props): ReactNode {
       width="wide"
       footer={
         <>
-          {isOffline && <Callout icon="cloud-offline-outline" text={t('visits.invite.offline')} />}
+          {isOffline && <OfflineCallout text={t('visits.invite.offline')} />}
           <Button
             icon="qr-code-outline"
             label={t('visits.invite.submit', { count: visitors.length })}
@@ -44,8 +44,9 @@ export function InviteForm({ previousVisit }: Props): ReactNode {
         second={
           <>
             <ArrivalWindowFields form={form} />
-            <HostField
-              hostName={hostName}
+            <TenantPickerField
+              label={t('visits.fields.host')}
+              valueText={hostName}
               error={host.fieldState.error?.message}
               onChange={({ id, name }) => {
                 host.field.onChange(id)

@@ -27,7 +27,7 @@ type Props = {
   onDone: () => void
 }
 
-/** Stands in the result's position while the server checks a code. */
+/** Replaces the result while the server checks a code. */
 export function ScanPendingCard(): ReactNode {
   const { t } = useTranslation()
   return (

@@ -2,13 +2,11 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Avatar } from '@/components/common/Avatar'
-import { IconButton } from '@/components/common/IconButton'
 import { ListRow } from '@/components/common/ListRow'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
-import { useOpenConversation } from '@/hooks/chat/conversations'
-import { useInboxMutation } from '@/hooks/chat/inbox'
+import { MessageTenantButton } from '@/components/inbox/MessageTenantButton'
 import { useFormatter } from '@/hooks/tower'
 import { useVisit } from '@/hooks/visits/visits'
 
@@ -23,9 +21,6 @@ export function StaffVisitDetail({ visitId, variant }: Props): ReactNode {
   const { t } = useTranslation()
   const { today } = useFormatter()
   const query = useVisit(visitId)
-  const startConversation = useInboxMutation('startConversation', {
-    onSuccess: useOpenConversation()
-  })
   const action = query.data && getPresenceAction(query.data, today)
   return (
     <Screen
@@ -42,11 +37,10 @@ export function StaffVisitDetail({ visitId, variant }: Props): ReactNode {
               title={visit.hostName}
               subtitle={visit.companyName}
               trailing={
-                <IconButton
-                  icon="chatbubbles-outline"
+                <MessageTenantButton
                   label={t('visits.reception.messageHost')}
-                  disabled={startConversation.isPending}
-                  onPress={() => startConversation.mutate({ body: { userId: visit.hostId } })}
+                  userId={visit.hostId}
+                  card={{ type: 'visit', id: visit.id }}
                 />
               }
             />

@@ -1,5 +1,11 @@
 import { chatRoutes, inboxRoutes } from '@oriel/contract/chat/routes'
-import type { Conversation, InboxView, SavedReply, StaffNote } from '@oriel/contract/chat/schemas'
+import type {
+  Card,
+  Conversation,
+  InboxView,
+  SavedReply,
+  StaffNote
+} from '@oriel/contract/chat/schemas'
 import type { Desk } from '@oriel/contract/roles'
 import { useEffect, useMemo } from 'react'
 
@@ -12,7 +18,9 @@ import {
   useRouteMutation,
   useRoutePages
 } from '../api'
-import { useViewerSide } from './conversations'
+import { useRuntime } from '../runtime'
+import { useOpenConversation, useViewerSide } from './conversations'
+import { attachCardToDraft } from './messageDraft'
 
 export type InboxFilter = { view: InboxView; desk: Desk }
 
@@ -41,6 +49,18 @@ export function useInboxMutation<Name extends keyof typeof INVALIDATED_ROUTES>(
   return useRouteMutation(inboxRoutes[name], {
     ...callbacks,
     invalidates: INVALIDATED_ROUTES[name]
+  })
+}
+
+/** For staff: opens their desk's conversation with a tenant, with `card` attached to its draft. */
+export function useStartConversation(card?: Card): RouteMutation<InboxRoutes['startConversation']> {
+  const { store } = useRuntime()
+  const openConversation = useOpenConversation()
+  return useInboxMutation('startConversation', {
+    onSuccess(conversation) {
+      if (card) attachCardToDraft(store, conversation.id, card)
+      openConversation(conversation)
+    }
   })
 }
 

@@ -54,7 +54,7 @@ export function useDeleteRoomClosure(
 }
 
 export type AffectedBookings = {
-  /** The bookings that the server wants confirmed. Empty while there is no such question. */
+  /** The bookings whose cancellation must be confirmed. Empty until the server lists any. */
   bookings: Booking[]
   /** A mutation's `onError`. Returns true for a `bookings_affected` error. */
   captureError: (error: Error) => boolean

@@ -5,7 +5,7 @@ import type { Route } from '@oriel/contract/route'
 
 import type { EventHandlers } from './types'
 
-export const DIRECTORY_QUERIES: Route[] = [
+export const DIRECTORY_QUERY_ROUTES: Route[] = [
   managementRoutes.listCompanies,
   managementRoutes.getCompany,
   managementRoutes.listArchivedUnits,
@@ -14,5 +14,5 @@ export const DIRECTORY_QUERIES: Route[] = [
 ]
 
 export const managementEventHandlers: EventHandlers<keyof typeof managementEvents> = {
-  'directory.updated': (_event, { cache }) => cache.invalidateRoutes(DIRECTORY_QUERIES)
+  'directory.updated': (_event, { cache }) => cache.invalidateRoutes(DIRECTORY_QUERY_ROUTES)
 }

@@ -4,7 +4,7 @@ import { requestRoutes } from '@oriel/contract/requests/routes'
 import { getRouteKey, type RouteCache } from '../query/RouteCache'
 import type { EventHandlers } from './types'
 
-export function invalidateRequest(cache: RouteCache, id: string): Promise<void> {
+function invalidateRequest(cache: RouteCache, id: string): Promise<void> {
   return cache.invalidate(getRouteKey(requestRoutes.getRequest, { params: { id } }))
 }
 

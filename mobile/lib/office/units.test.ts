@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { groupOverdueUnits, toggleValues } from './units'
+import { groupOverdueUnits } from './units'
 
 const NOW = '2027-06-15T12:00:00.000Z'
 
@@ -19,12 +19,4 @@ test('overdue units are grouped by their work, longest overdue first', () => {
   ]
   const groups = groupOverdueUnits(units, NOW).map((work) => work.units.map(({ id }) => id))
   expect(groups).toEqual([['2A'], ['1A', '3A']])
-})
-
-test('toggling a partly selected floor selects all of it', () => {
-  expect(toggleValues(['7A', '8A'], ['8A', '8B'])).toEqual(['7A', '8A', '8B'])
-})
-
-test('toggling a fully selected floor clears it', () => {
-  expect(toggleValues(['7A', '8A', '8B'], ['8A', '8B'])).toEqual(['7A'])
 })

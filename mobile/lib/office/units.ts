@@ -23,13 +23,6 @@ export function getStatusVersions(units: Unit[]): Record<string, number> {
   return Object.fromEntries(units.map(({ id, statusVersion }) => [id, statusVersion]))
 }
 
-/** Removes `values` from `selection` if it contains all of them, and otherwise adds them. */
-export function toggleValues<Value>(selection: Value[], values: Value[]): Value[] {
-  const otherValues = selection.filter((value) => !values.includes(value))
-  const containsAll = values.every((value) => selection.includes(value))
-  return containsAll ? otherValues : [...otherValues, ...values]
-}
-
 /** The longest overdue work comes first. */
 export function groupOverdueUnits(units: Unit[], now: string): OverdueWork[] {
   const worksByKey = new Map<string, OverdueWork>()

@@ -74,7 +74,7 @@ export const invoices = pgTable(
     lines: jsonb().$type<InvoiceLine[]>().notNull().default([]),
     parties: jsonb().$type<InvoiceParties>(),
     isExternal: boolean().notNull().default(false),
-    /** Whether the invoice bills monthly charges or, if it is external, stands for them. */
+    /** Whether the invoice bills monthly charges or, if it is external, covers them. */
     coversMonthlyCharges: boolean().notNull(),
     creditNote: jsonb().$type<InvoiceDetail['creditNote']>(),
     lastReminder: text({ enum: ['due_soon', 'overdue'] }),

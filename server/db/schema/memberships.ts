@@ -54,7 +54,7 @@ export const memberships = pgTable(
     paidThrough: date(),
     storePurchaseId: text(),
     storeReceipt: text(),
-    /** The next day on which the state changes by itself, and the member has to be told. */
+    /** The next day on which the state changes by itself, and the member is notified. */
     reviewDate: date()
   },
   (table) => [

@@ -30,7 +30,7 @@ export const notices = pgTable(
     levels: integer().array().notNull(),
     startsAt: instant(),
     expectedEndAt: instant(),
-    /** Whether the desk was asked about the current `expectedEndAt`. */
+    /** Whether the desk was alerted about the current `expectedEndAt`. */
     isOverdueAlertSent: boolean().notNull().default(false),
     /** Incremented by every update and by the resolution. */
     version: integer().notNull().default(1),

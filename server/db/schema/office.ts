@@ -39,7 +39,7 @@ export const units = pgTable(
     statusDesk: text({ enum: DESKS }),
     statusUpdatedAt: instant().notNull(),
     statusVersion: integer().notNull().default(0),
-    /** The `statusVersion` whose passed expected end the desk was last asked about. */
+    /** The `statusVersion` whose passed expected end the desk was last alerted about. */
     overdueAlertVersion: integer(),
     createdBy: uuid().references(() => users.id),
     archivedAt: instant()

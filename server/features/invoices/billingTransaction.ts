@@ -2,7 +2,7 @@ import { type Context, runInTransaction } from '../../context'
 import { acquireTransactionLock } from '../../db/queries'
 import { publishEvent } from '../../lib/realtime/publish'
 
-/** Serializes changes to charges, drafts and invoice numbers, and tells management about them. */
+/** Serializes changes to charges, drafts and invoice numbers, and publishes them to management. */
 export function runBillingTransaction<Result>(
   context: Context,
   operation: (context: Context) => Promise<Result>

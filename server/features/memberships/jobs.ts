@@ -26,7 +26,7 @@ async function processMemberships(
   }
 }
 
-/** Returns what the member has to be told about the changes since `previousDate`. */
+/** Returns the member's notification about the changes since `previousDate`. */
 function getReviewText(
   record: MembershipRecord,
   previousDate: string

@@ -51,7 +51,7 @@ async function processNoticeEnds(context: Context): Promise<void> {
   }
 }
 
-/** At its expected end an announcement closes. Works and disruptions stay open, and the desk is asked. */
+/** At its expected end an announcement closes. Works and disruptions stay open, with an alert. */
 export const processNoticeEndsJob: Job = {
   name: 'process-notice-ends',
   cron: '* * * * *',

@@ -84,7 +84,7 @@ export async function createNotice(
   return getNotice(context, viewer, id)
 }
 
-/** Stores the next version of a locked notice, and tells its audience. */
+/** Stores the next version of a locked notice, and notifies its audience. */
 export async function reviseNotice(
   context: Context,
   notice: NoticeRow,

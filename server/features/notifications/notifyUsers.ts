@@ -65,7 +65,7 @@ async function storeNotifications(
 }
 
 /**
- * The one way to tell users about something. Call it in the transaction of the change. It runs at
+ * Creates every notification of the product. Call it in the transaction of the change. It runs at
  * most four statements for any number of items and users.
  */
 export async function notifyUsers(context: Context, items: NewNotification[]): Promise<void> {

@@ -56,7 +56,7 @@ async function alertOverdueUnits(context: Context): Promise<void> {
   }
 }
 
-/** Asks the desk that set a status, once, when its expected end has passed. The status stays. */
+/** Alerts the desk that set a status, once, when its expected end has passed. The status stays. */
 export const alertOverdueUnitsJob: Job = {
   name: 'alert-overdue-units',
   cron: '* * * * *',

@@ -104,7 +104,7 @@ async function getDebtorTopic({ database }: Context, payment: PaymentRow): Promi
   return `company-admins:${getSingleRow(rows).companyId}`
 }
 
-/** Writes `changes` and tells the payment's readers. Call it in a transaction. */
+/** Writes `changes` and publishes `payment.updated`. Call it in a transaction. */
 export async function updatePayment(
   context: Context,
   id: string,

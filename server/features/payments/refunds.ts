@@ -11,7 +11,7 @@ import { listDeskRecipientIds } from '../people/people'
 import { getPayment, updatePayment } from './payments'
 import { getRefundDueText } from './texts'
 
-/** Tells management about money that was not owed. Does nothing unless `cents` is positive. */
+/** Notifies management of an overpayment. Does nothing unless `cents` is positive. */
 export async function notifyRefundDue(
   context: Context,
   description: string,

@@ -8,7 +8,7 @@ import { getTower } from '../tower/tower'
 import type { PlannedChangeRow } from './queries'
 import { getCancelledText, getScheduledText, getSkippedText } from './texts'
 
-export function getCollapseKey(change: PlannedChangeRow): string {
+export function getPlannedChangeCollapseKey(change: PlannedChangeRow): string {
   return `planned-change:${change.id}`
 }
 
@@ -23,7 +23,7 @@ export function publishPlannedChange(
   })
 }
 
-/** Tells each company that `change` was scheduled or cancelled, naming only its own units. */
+/** Notifies each company that `change` was scheduled or cancelled, naming only its own units. */
 export async function notifyTenants(
   context: Context,
   change: PlannedChangeRow,
@@ -37,7 +37,7 @@ export async function notifyTenants(
     kind: 'unit_status',
     text: getText({ ...change, units }, timeZone),
     path: `/office?unitId=${units[0]?.id}`,
-    collapseKey: getCollapseKey(change)
+    collapseKey: getPlannedChangeCollapseKey(change)
   }))
   await notifyUsers(context, items)
 }

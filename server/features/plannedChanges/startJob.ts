@@ -6,7 +6,11 @@ import { plannedChanges } from '../../db/schema/plannedChanges'
 import type { Job } from '../../lib/jobQueue'
 import { dismissNotifications } from '../notifications/notifyUsers'
 import { applyUnitStatus } from '../office/unitStatus'
-import { getCollapseKey, notifyDeskOfSkippedUnits, publishPlannedChange } from './alerts'
+import {
+  getPlannedChangeCollapseKey,
+  notifyDeskOfSkippedUnits,
+  publishPlannedChange
+} from './alerts'
 import { lockPlannedUnits } from './queries'
 
 /** Returns false if no change is due. */
@@ -31,7 +35,7 @@ async function startEarliestDueChange(context: Context): Promise<boolean> {
   const author = { userId: change.createdBy, staffDesk: change.desk }
   await applyUnitStatus(context, author, targetUnits, change)
   await publishPlannedChange(context, change, targetUnits)
-  await dismissNotifications(context, getCollapseKey(change))
+  await dismissNotifications(context, getPlannedChangeCollapseKey(change))
   await notifyDeskOfSkippedUnits(context, change, skippedUnits)
   return true
 }

@@ -25,7 +25,7 @@ export function assertCancellationsConfirmed(affected: Booking[], confirmedIds: 
   throw new ApiError(roomErrors.bookings_affected, { details: { bookings: affected } })
 }
 
-/** Cancels those of `targets` that are still confirmed. Owners are told unless they did it. */
+/** Cancels those of `targets` that are still confirmed. Notifies owners other than the actor. */
 export async function cancelBookings(
   context: Context,
   targets: Booking[],

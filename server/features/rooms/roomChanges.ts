@@ -62,7 +62,7 @@ function canHostBooking(room: Room, booking: Booking, timeZone: string): boolean
   return room.active && Object.keys(validateRoomFit(booking, room, timeZone)).length === 0
 }
 
-/** True if someone who booked `before` could go to the wrong door or miss equipment. */
+/** True if the room's name or level changed, or equipment was removed. */
 function isRelevantToOwners(before: Room, after: Room): boolean {
   const hasLostEquipment = before.equipment.some((item) => !after.equipment.includes(item))
   return hasLostEquipment || before.name !== after.name || before.level !== after.level

@@ -33,7 +33,7 @@ function assertCanCreate(viewer: Viewer, user: NewUser): void {
   assertNoFieldErrors(validateUserRole(user))
 }
 
-/** Tells a company's admins about a colleague whom staff added. */
+/** Notifies a company's admins about a colleague whom staff added. */
 async function notifyAdmins(context: Context, viewer: Viewer, user: User): Promise<void> {
   if (!viewer.staffDesk || !user.companyId) return
   const adminIds = await listCompanyAdminIds(context, user.companyId)

@@ -143,7 +143,7 @@ export function assertNotLastInRole(user: UserDetail): void {
   throw new ApiError(user.role === 'staff' ? teamErrors.last_manager : teamErrors.last_admin)
 }
 
-/** A null `companyId` stands for the staff. */
+/** A null `companyId` means the staff. */
 export async function publishTeamChange(
   { database }: Context,
   companyId: string | null

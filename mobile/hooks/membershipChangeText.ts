@@ -1,7 +1,7 @@
 import type { Membership } from '@oriel/contract/memberships/schemas'
 import { useTranslation } from 'react-i18next'
 
-import { useFormatter } from '@/hooks/tower'
+import { useFormatter } from './tower'
 
 /** Returns one sentence on the change that waits for the start of next month, if there is one. */
 export function useScheduledChangeText({ scheduledChange, endDate }: Membership): string | null {

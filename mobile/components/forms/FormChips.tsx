@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react'
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
+import { type FieldValues, useController } from 'react-hook-form'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { Field, type FieldProps } from '@/components/common/Field'
 import type { Option } from '@/components/common/OptionSheet'
 
-type Props<Values extends FieldValues, Output> = FieldProps & {
-  control: Control<Values, unknown, Output>
-  name: Path<Values>
-  options: Option<string>[]
-}
+import type { FormBinding } from './formBinding'
+
+type Props<Values extends FieldValues, Output> = FieldProps &
+  FormBinding<Values, Output> & { options: Option<string>[] }
 
 /** A form field that picks one of a few short options. */
 export function FormChips<Values extends FieldValues, Output>({

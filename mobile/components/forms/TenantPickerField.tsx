@@ -2,18 +2,20 @@ import type { Person } from '@oriel/contract/people/routes'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { FieldProps } from '@/components/common/Field'
 import { PersonPickerSheet } from '@/components/common/PersonPickerSheet'
 import { PickerField } from '@/components/common/PickerField'
 
-type Props = { hostName: string; hint?: string; error?: string; onChange: (host: Person) => void }
+type Props = FieldProps & { valueText: string; onChange: (tenant: Person) => void }
 
-export function HostField({ hostName, onChange, ...fieldProps }: Props): ReactNode {
+/** Picks a colleague or, for staff, any tenant. */
+export function TenantPickerField({ onChange, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
 
-  function selectHost(host: Person): void {
+  function selectTenant(tenant: Person): void {
     setIsOpen(false)
-    onChange(host)
+    onChange(tenant)
   }
 
   return (
@@ -21,16 +23,14 @@ export function HostField({ hostName, onChange, ...fieldProps }: Props): ReactNo
       <PickerField
         {...fieldProps}
         icon="person-outline"
-        label={t('visits.fields.host')}
-        valueText={hostName}
         placeholder={t('common.choose')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <PersonPickerSheet
-          title={t('visits.fields.host')}
+          title={fieldProps.label}
           filter={{ group: 'tenants' }}
-          onSelect={selectHost}
+          onSelect={selectTenant}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,32 +1,14 @@
 import { parseDecimal } from '@oriel/contract/decimals'
 import { type ReactNode, useState } from 'react'
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
+import { type FieldValues, useController } from 'react-hook-form'
 
 import type { FieldProps } from '@/components/common/Field'
-import { Stepper } from '@/components/common/Stepper'
 import { TextField } from '@/components/common/TextField'
 import { useLocale } from '@/hooks/session'
 
-type Props<Values extends FieldValues, Output> = FieldProps & {
-  control: Control<Values, unknown, Output>
-  name: Path<Values>
-}
+import type { FormBinding } from './formBinding'
 
-export function FormStepper<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...stepperProps
-}: Props<Values, Output> & { min: number; max: number }): ReactNode {
-  const { field, fieldState } = useController({ control, name })
-  return (
-    <Stepper
-      {...stepperProps}
-      value={field.value ?? null}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  )
-}
+type Props<Values extends FieldValues, Output> = FieldProps & FormBinding<Values, Output>
 
 /** The form's value is the typed number times `scale`, or null if the text is not a number. */
 export function FormDecimalField<Values extends FieldValues, Output>({

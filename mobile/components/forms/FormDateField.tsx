@@ -1,12 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react'
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
+import { type FieldValues, useController } from 'react-hook-form'
 
 import { DateField } from '@/components/common/DateField'
+
+import type { FormBinding } from './formBinding'
 
 type Props<Values extends FieldValues, Output> = Omit<
   ComponentProps<typeof DateField>,
   'value' | 'onChange'
-> & { control: Control<Values, unknown, Output>; name: Path<Values> }
+> &
+  FormBinding<Values, Output>
 
 export function FormDateField<Values extends FieldValues, Output>(
   props: Props<Values, Output>

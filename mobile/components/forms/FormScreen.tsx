@@ -1,6 +1,5 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { Screen } from '@/components/common/Screen'
@@ -30,15 +29,5 @@ export function FormHeading({ title }: { title: string }): ReactNode {
     <Text role="heading" aria-level={2} variant="section" className="-mb-1 pt-3">
       {title}
     </Text>
-  )
-}
-
-/** Two short fields side by side. */
-export function FieldPair({ children }: { children: [ReactElement, ReactElement] }): ReactNode {
-  return (
-    <View className="flex-row gap-2.5">
-      <View className="flex-1">{children[0]}</View>
-      <View className="flex-1">{children[1]}</View>
-    </View>
   )
 }

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react'
+import { type FieldValues, useController } from 'react-hook-form'
+
+import { SwitchRow } from '@/components/common/SwitchRow'
+
+import type { FormBinding } from './formBinding'
+
+type Props<Values extends FieldValues, Output> = FormBinding<Values, Output> & {
+  title: string
+  subtitle: string
+}
+
+export function FormSwitchRow<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: Props<Values, Output>): ReactNode {
+  const { field } = useController({ control, name })
+  return <SwitchRow {...rowProps} value={Boolean(field.value)} onChange={field.onChange} />
+}
