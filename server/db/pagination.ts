@@ -8,7 +8,7 @@ type CursorValue = string | number
 /** A non-null sort column and the schema of its values. Together the keys must be unique. */
 type SortKey = [column: SQLWrapper, schema: z.ZodType<CursorValue>]
 
-type Keyset = {
+export type Keyset = {
   /** Selects the rows after the cursor. */
   filter: SQL | undefined
   orderBy: SQL[]

@@ -41,9 +41,14 @@ export async function isCreateRetry(
   return existing !== undefined
 }
 
-/** Matches `search` as a literal substring, ignoring case and accents. */
+/**
+ * Matches `search` as a literal substring, ignoring case and accents. It can use a trigram index on
+ * `normalize_search_text(column)`.
+ */
 export function containsText(column: SQLWrapper, search: string): SQL {
-  return sql`strpos(lower(unaccent(${column})), lower(unaccent(${search}))) > 0`
+  // Escaped after normalization, which maps some characters to LIKE's wildcards.
+  const literal = sql`regexp_replace(normalize_search_text(${search}), '([%_!])', '!\\1', 'g')`
+  return sql`normalize_search_text(${column}) like '%' || ${literal} || '%' escape '!'`
 }
 
 /** Like `inArray`, with one bound parameter for any number of `ids`. */

@@ -797,6 +797,7 @@ CREATE INDEX "request_events_by_photo" ON "request_events" USING btree ("photo_i
 CREATE UNIQUE INDEX "service_requests_number" ON "service_requests" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "service_requests_by_creator" ON "service_requests" USING btree ("created_by","number");--> statement-breakpoint
 CREATE INDEX "service_requests_by_company" ON "service_requests" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "service_requests_by_status" ON "service_requests" USING btree ("status","number");--> statement-breakpoint
 CREATE INDEX "service_requests_open" ON "service_requests" USING btree ("due_at","number") WHERE "service_requests"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "service_requests_closed" ON "service_requests" USING btree ("closed_at","number") WHERE "service_requests"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "service_requests_search" ON "service_requests" USING gin ("title_terms");--> statement-breakpoint

@@ -65,6 +65,7 @@ export const serviceRequests = pgTable(
     uniqueIndex('service_requests_number').on(table.number),
     index('service_requests_by_creator').on(table.createdBy, table.number),
     index('service_requests_by_company').on(table.companyId, table.number),
+    index('service_requests_by_status').on(table.status, table.number),
     index('service_requests_open')
       .on(table.dueAt, table.number)
       .where(sql`${table.closedAt} is null`),

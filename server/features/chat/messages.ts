@@ -4,7 +4,7 @@ import { idSchema, instantSchema } from '@oriel/contract/fields'
 import type { Page, PageQuery } from '@oriel/contract/pagination'
 import { buildRoutePath } from '@oriel/contract/route'
 import { getSearchTerms } from '@oriel/contract/searchTerms'
-import { and, eq, gt, lt, sql } from 'drizzle-orm'
+import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 
@@ -13,11 +13,13 @@ import { createKeyset, toSinglePage } from '../../db/pagination'
 import { getRowOrNotFound } from '../../db/queries'
 import { conversations, type MessageKey, messages } from '../../db/schema/chat'
 import { users } from '../../db/schema/people'
+import { searchNewestFirst } from '../../db/searchNewestFirst'
 import type { Viewer } from '../../lib/viewer'
 import { getConversationAccessFilter } from './access'
 import { getConversationRow } from './conversationRows'
 
 export type MessageRow = Omit<Message, 'imageUrl'> & { photoId: string | null }
+type SearchRow = MessageRow & Pick<MessageSearchResult, 'desk' | 'tenantName'>
 
 const tenants = alias(users, 'tenants')
 
@@ -116,21 +118,26 @@ export async function searchMessages(
     [messages.at, instantSchema],
     [messages.id, idSchema]
   ])
-  const rows = await database
-    .select({ ...messageColumns, desk: conversations.desk, tenantName: tenants.name })
-    .from(messages)
-    .innerJoin(users, eq(users.id, messages.senderId))
-    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-    .innerJoin(tenants, eq(tenants.id, conversations.userId))
-    .where(
-      and(
-        sql`${messages.searchTerms} @@ ${prefixQuery}::tsquery`,
-        getConversationAccessFilter(viewer),
-        keyset.filter
-      )
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.limit)
+  const selectPage = (filter?: SQL): Promise<SearchRow[]> =>
+    database
+      .select({ ...messageColumns, desk: conversations.desk, tenantName: tenants.name })
+      .from(messages)
+      .innerJoin(users, eq(users.id, messages.senderId))
+      .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+      .innerJoin(tenants, eq(tenants.id, conversations.userId))
+      .where(and(filter, getConversationAccessFilter(viewer), keyset.filter))
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.limit)
+  const searchFilter = sql`${messages.searchTerms} @@ ${prefixQuery}::tsquery`
+  // A tenant's search is already bounded by their own conversations.
+  const rows =
+    viewer.role === 'staff'
+      ? await searchNewestFirst(
+          database,
+          { searchFilter, sortColumn: messages.at, keyset },
+          selectPage
+        )
+      : await selectPage(searchFilter)
   const results = rows.map((row) => ({
     ...toMessage(row),
     desk: row.desk,

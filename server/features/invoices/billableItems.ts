@@ -13,6 +13,7 @@ import { and, eq, gte, isNull, lte, ne, notExists, or, sql } from 'drizzle-orm'
 import type { Context } from '../../context'
 import { isAnyId } from '../../db/queries'
 import { billedItems, charges, invoices } from '../../db/schema/invoices'
+import { memberships } from '../../db/schema/memberships'
 import {
   type BillableMembership,
   listBillableMemberships
@@ -28,6 +29,9 @@ export type BillableItem = {
   isMonthlyCharge: boolean
   line: InvoiceLine
 }
+
+/** A month for some companies or, without `companyIds`, for all. */
+export type BillingScope = { month: string; companyIds?: string[] }
 
 type ChargeRow = typeof charges.$inferSelect
 
@@ -60,7 +64,10 @@ function toChargeItem(charge: ChargeRow, month: DateRange): BillableItem {
   }
 }
 
-async function listChargeItems({ database }: Context, month: string): Promise<BillableItem[]> {
+async function listChargeItems(
+  { database }: Context,
+  { month, companyIds }: BillingScope
+): Promise<BillableItem[]> {
   const range = getMonthRange(month)
   const isOneOff = eq(charges.kind, 'one_off')
   const billedItem = database
@@ -85,6 +92,7 @@ async function listChargeItems({ database }: Context, month: string): Promise<Bi
     .from(charges)
     .where(
       and(
+        companyIds && isAnyId(charges.companyId, companyIds),
         lte(charges.startDate, range.endDate),
         notExists(billedItem),
         or(isOneOff, and(hasNotEnded, notExists(coveringInvoice)))
@@ -94,32 +102,34 @@ async function listChargeItems({ database }: Context, month: string): Promise<Bi
   return rows.map((charge) => toChargeItem(charge, range))
 }
 
-async function listUnbilledMemberships(
+function listUnbilledMemberships(
   context: Context,
-  month: string
+  month: string,
+  companyIds?: string[]
 ): Promise<BillableMembership[]> {
-  const memberships = await listBillableMemberships(context, month)
-  if (memberships.length === 0) return []
-  const ids = memberships.map(({ membershipId }) => membershipId)
-  const rows = await context.database
+  const billedItem = context.database
     .select({ sourceId: billedItems.sourceId })
     .from(billedItems)
-    .where(and(isAnyId(billedItems.sourceId, ids), eq(billedItems.month, month)))
-  const billedIds = new Set(rows.map(({ sourceId }) => sourceId))
-  return memberships.filter(({ membershipId }) => !billedIds.has(membershipId))
+    .where(and(eq(billedItems.sourceId, memberships.id), eq(billedItems.month, month)))
+  const filter = and(
+    notExists(billedItem),
+    companyIds && isAnyId(memberships.companyId, companyIds)
+  )
+  return listBillableMemberships(context, month, filter)
 }
 
-async function listMembershipItems(context: Context, runMonth: string): Promise<BillableItem[]> {
+async function listMembershipItems(context: Context, scope: BillingScope): Promise<BillableItem[]> {
   const { defaultVatBasisPoints: vatBasisPoints } = await getTower(context)
-  const memberships: BillableMembership[] = []
+  const unbilled: BillableMembership[] = []
   for (let offset = -MEMBERSHIP_LOOKBACK_MONTHS; offset <= 0; offset++) {
-    memberships.push(...(await listUnbilledMemberships(context, addMonths(runMonth, offset))))
+    const month = addMonths(scope.month, offset)
+    unbilled.push(...(await listUnbilledMemberships(context, month, scope.companyIds)))
   }
-  const companyIds = [...new Set(memberships.map(({ companyId }) => companyId))]
+  const companyIds = [...new Set(unbilled.map(({ companyId }) => companyId))]
   const locales = await getCompanyLocales(context, companyIds)
   const grossSumsByCompany = new Map<string, number>()
 
-  return memberships.map((membership) => {
+  return unbilled.map((membership) => {
     const { membershipId: sourceId, companyId, startDate, endDate } = membership
     const month = getMonth(startDate)
     const description = getInvoiceLineDescription(membership, locales.get(companyId) ?? 'en')
@@ -134,9 +144,12 @@ async function listMembershipItems(context: Context, runMonth: string): Promise<
   })
 }
 
-/** Returns what a run of `month` bills and no invoice or draft holds yet, in line order. */
-export async function listBillableItems(context: Context, month: string): Promise<BillableItem[]> {
-  const chargeItems = await listChargeItems(context, month)
-  const membershipItems = await listMembershipItems(context, month)
+/** Returns what a run of `scope` bills and no invoice or draft holds yet, in line order. */
+export async function listBillableItems(
+  context: Context,
+  scope: BillingScope
+): Promise<BillableItem[]> {
+  const chargeItems = await listChargeItems(context, scope)
+  const membershipItems = await listMembershipItems(context, scope)
   return [...chargeItems, ...membershipItems].filter(({ line }) => line.netCents > 0)
 }

@@ -16,12 +16,9 @@ import { isAnyId } from '../../db/queries'
 import { billedItems, invoices } from '../../db/schema/invoices'
 import type { Viewer } from '../../lib/viewer'
 import { getTower, getTowerDate } from '../tower/tower'
-import { type BillableItem, listBillableItems } from './billableItems'
+import { type BillableItem, type BillingScope, listBillableItems } from './billableItems'
 import { runBillingTransaction } from './billingTransaction'
 import { isDraftInvoice, listDrafts } from './invoices'
-
-/** The drafts of `month` for some companies or, without `companyIds`, for all. */
-type DraftScope = { month: string; companyIds?: string[] }
 
 /** The dates of an invoice that is issued now. */
 export async function getIssueDates(
@@ -35,7 +32,7 @@ export async function getIssueDates(
 /** Also releases the drafts' billed items. Returns the deleted ids by company id. */
 async function deleteDrafts(
   { database }: Context,
-  { month, companyIds }: DraftScope
+  { month, companyIds }: BillingScope
 ): Promise<Map<string, string>> {
   const rows = await database
     .delete(invoices)
@@ -61,15 +58,19 @@ function groupByCompany(items: BillableItem[]): [companyId: string, items: Billa
 }
 
 /** Replaces the drafts of `scope`, keeping their ids. Returns the number of drafts. */
-async function rebuildDrafts(context: Context, viewer: Viewer, scope: DraftScope): Promise<number> {
+async function rebuildDrafts(
+  context: Context,
+  viewer: Viewer,
+  scope: BillingScope
+): Promise<number> {
   const previousIds = await deleteDrafts(context, scope)
-  const drafts = groupByCompany(await listBillableItems(context, scope.month))
-    .filter(([companyId]) => scope.companyIds?.includes(companyId) ?? true)
-    .map(([companyId, items]) => ({
+  const drafts = groupByCompany(await listBillableItems(context, scope)).map(
+    ([companyId, items]) => ({
       id: previousIds.get(companyId) ?? randomUUID(),
       companyId,
       items
-    }))
+    })
+  )
   if (drafts.length === 0) return 0
 
   const { startDate: periodStart, endDate: periodEnd } = getMonthRange(scope.month)

@@ -19,6 +19,7 @@ import { invoices } from '../../db/schema/invoices'
 import { companies } from '../../db/schema/people'
 import { getViewerCompanyId, type Viewer } from '../../lib/viewer'
 import { listPayments } from '../payments/payments'
+import { buildNameFilter } from '../people/nameSearch'
 import { getTower, getTowerDate } from '../tower/tower'
 
 export type InvoiceRow = typeof invoices.$inferSelect
@@ -76,7 +77,10 @@ export async function selectInvoices(
         view && viewFilters[view],
         companyId ? eq(invoices.companyId, companyId) : undefined,
         search
-          ? or(containsText(invoices.number, search), containsText(companies.name, search))
+          ? or(
+              containsText(invoices.number, search),
+              await buildNameFilter(context, invoices.companyId, companies, search)
+            )
           : undefined,
         filter
       )

@@ -1,5 +1,5 @@
 import { getLastDayOfMonth, getTerm } from '@oriel/contract/memberships/rules'
-import { and, asc, eq, gte, isNull, lte, or } from 'drizzle-orm'
+import { and, asc, eq, gte, isNull, lte, or, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { memberships } from '../../db/schema/memberships'
@@ -22,7 +22,8 @@ export type BillableMembership = {
 /** `month` is `YYYY-MM`. A membership has one term in a month, so it appears at most once. */
 export async function listBillableMemberships(
   context: Context,
-  month: string
+  month: string,
+  filter?: SQL
 ): Promise<BillableMembership[]> {
   const monthStart = `${month}-01`
   const monthEnd = getLastDayOfMonth(monthStart)
@@ -31,7 +32,8 @@ export async function listBillableMemberships(
     and(
       eq(memberships.billing, 'invoice'),
       lte(memberships.startDate, monthEnd),
-      or(isNull(memberships.endDate), gte(memberships.endDate, monthStart))
+      or(isNull(memberships.endDate), gte(memberships.endDate, monthStart)),
+      filter
     ),
     { orderBy: [asc(users.name), asc(memberships.id)] }
   )

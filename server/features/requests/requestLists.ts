@@ -18,6 +18,7 @@ import { createKeyset } from '../../db/pagination'
 import { containsText, getSingleRow, isAnyId } from '../../db/queries'
 import { companies } from '../../db/schema/people'
 import { serviceRequests } from '../../db/schema/requests'
+import { searchNewestFirst } from '../../db/searchNewestFirst'
 import type { Viewer } from '../../lib/viewer'
 import { getRequestAccessFilter } from './access'
 import { openRequestFilter, selectRequests } from './requestRows'
@@ -66,8 +67,17 @@ export async function listRequests(
 ): Promise<Page<ServiceRequest>> {
   const keyset = createKeyset(query, 'desc', [[serviceRequests.number, z.int32()]])
   const searchFilter = query.search ? await buildSearchFilter(context, query.search) : undefined
-  const filter = and(buildFieldFilter(query), searchFilter, keyset.filter)
-  const rows = await selectRequests(context, viewer, { ...keyset, filter })
+  const selectPage = (filter?: SQL): Promise<ServiceRequest[]> =>
+    selectRequests(context, viewer, {
+      ...keyset,
+      filter: and(buildFieldFilter(query), filter, keyset.filter)
+    })
+  const search = { searchFilter, sortColumn: serviceRequests.number, keyset }
+  // A tenant's search is already bounded by their access filter.
+  const rows =
+    searchFilter && viewer.role === 'staff'
+      ? await searchNewestFirst(context.database, search, selectPage)
+      : await selectPage(searchFilter)
   return keyset.toPage(rows, (row) => [row.number])
 }
 

@@ -13,7 +13,7 @@ import { and, eq, getTableColumns, isNotNull, isNull, type SQL, sql } from 'driz
 
 import type { Context } from '../../context'
 import { createKeyset } from '../../db/pagination'
-import { acquireTransactionLock, getRowOrNotFound } from '../../db/queries'
+import { acquireTransactionLock, containsText, getRowOrNotFound } from '../../db/queries'
 import { accessRules } from '../../db/schema/office'
 import { companies, users } from '../../db/schema/people'
 import { publishEvent } from '../../lib/realtime/publish'
@@ -47,15 +47,10 @@ function getUserAccessFilter(viewer: Viewer): SQL | undefined {
   return and(isActive, getOfficeAccessFilter(viewer, users.companyId))
 }
 
-/** Matches each word as a literal substring. The left operand is the `users_search` index's. */
+/** Matches each word as a literal substring. The text is that of the `users_search` index. */
 export function getUserSearchFilter(search: string): SQL | undefined {
-  const indexedText = sql`normalize_search_text(${users.name} || ' ' || ${knownEmail})`
-  const wordFilters = search.split(/\s+/).map((word) => {
-    // Escaped after normalization, which maps some characters to LIKE's wildcards.
-    const literal = sql`regexp_replace(normalize_search_text(${word}), '([%_!])', '!\\1', 'g')`
-    return sql`${indexedText} like '%' || ${literal} || '%' escape '!'`
-  })
-  return and(...wordFilters)
+  const indexedText = sql`${users.name} || ' ' || ${knownEmail}`
+  return and(...search.split(/\s+/).map((word) => containsText(indexedText, word)))
 }
 
 export async function listUsers(

@@ -11,6 +11,7 @@ import { containsText } from '../../db/queries'
 import { companies, users } from '../../db/schema/people'
 import { visits } from '../../db/schema/visits'
 import type { Viewer } from '../../lib/viewer'
+import { buildNameFilter } from '../people/nameSearch'
 import { getTower } from '../tower/tower'
 import { getOwnerFilter, getVisitAccessFilter } from './access'
 import { selectVisits } from './visitRows'
@@ -36,14 +37,16 @@ async function getViewFilters(
   }
 }
 
-function getSearchFilter(search: string): SQL | undefined {
-  const textColumns = [visits.visitorName, visits.visitorCompany, users.name, companies.name]
+async function buildSearchFilter(context: Context, search: string): Promise<SQL | undefined> {
   const compactSearch = search.replace(/[\s-]/g, '')
   return and(
     // Bounds a search over all dates by the retention period.
     isNull(visits.erasedAt),
     or(
-      ...textColumns.map((column) => containsText(column, search)),
+      containsText(visits.visitorName, search),
+      containsText(visits.visitorCompany, search),
+      await buildNameFilter(context, visits.hostId, users, search),
+      await buildNameFilter(context, visits.companyId, companies, search),
       compactSearch
         ? containsText(sql`translate(${visits.plate}, ' -', '')`, compactSearch)
         : undefined
@@ -68,7 +71,7 @@ export async function listVisits(
     viewFilters[view],
     query.userId ? getOwnerFilter(query.userId) : undefined,
     query.groupId ? eq(visits.groupId, query.groupId) : undefined,
-    query.search ? getSearchFilter(query.search) : undefined,
+    query.search ? await buildSearchFilter(context, query.search) : undefined,
     keyset.filter
   )
   const rows = await selectVisits(context, filter, keyset)

@@ -21,9 +21,11 @@ const SAVED_REPLY = { title: 'Parcel', body: 'It is at the desk.' }
 function createConversationInput(extraInput = {}) {
   return async (server) => {
     const id = await getConversationId(server)
-    const photoId = await uploadPhoto(await server.getClient('member'))
+    const member = await server.getClient('member')
+    const photoId = await uploadPhoto(member)
     await sendMessages(server, 'member', id, [{ body: 'Confidential', photoId }])
-    return { params: { id, seq: 1 }, ...extraInput }
+    const { lastSeq } = await member.call(chatRoutes.getConversation, { params: { id } })
+    return { params: { id, seq: lastSeq }, ...extraInput }
   }
 }
 

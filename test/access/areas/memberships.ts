@@ -5,7 +5,7 @@ import { officeRoutes } from '@oriel/contract/office/routes'
 import { callAsManagement } from '../../fixtures/management'
 import {
   buildStoreReceiptInput,
-  closeAllMemberships,
+  closeMemberships,
   createApprovedMembership,
   createCardMembership,
   getOwnMembership,
@@ -25,7 +25,7 @@ const createPlan = (server) => callAsManagement(server, routes.createPlan, { bod
 /** Returns a `createInput` that gives `member` a new membership for each persona. */
 function withMembership(createMembership, body?) {
   return async (server) => {
-    await closeAllMemberships(server)
+    await closeMemberships(server)
     return { params: await createMembership(server), body }
   }
 }
@@ -83,7 +83,7 @@ export const expectations: AccessExpectations = {
       route: routes.submitStoreReceipt,
       ...OWNER_ONLY,
       async createInput(server) {
-        await closeAllMemberships(server)
+        await closeMemberships(server)
         return buildStoreReceiptInput(server, await joinPlan(server, { billing: 'store' }))
       }
     },
