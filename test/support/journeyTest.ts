@@ -8,6 +8,7 @@ import {
   openBrowserApp,
   WEB_APP_DIRECTORY
 } from './browserApp'
+import { acquireDatabase, releaseDatabase } from './databasePool'
 import { startTestServer, type TestServer } from './testServer'
 
 type Fixtures = {
@@ -20,9 +21,15 @@ type Fixtures = {
 export const test = baseTest.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
   async server({ serverOptions }, provide) {
-    const server = await startTestServer({ webAppDirectory: WEB_APP_DIRECTORY, ...serverOptions })
+    const databaseUrl = await acquireDatabase()
+    const server = await startTestServer({
+      databaseUrl,
+      webAppDirectory: WEB_APP_DIRECTORY,
+      ...serverOptions
+    })
     await provide(server)
     await server.stop()
+    releaseDatabase(databaseUrl)
   },
   async openApp({ browser, server }, provide) {
     const problems = []

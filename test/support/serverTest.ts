@@ -1,5 +1,6 @@
 import { test as baseTest } from 'vitest'
 
+import { acquireDatabase, releaseDatabase } from './databasePool'
 import { startTestServer, type TestServer } from './testServer'
 
 type TestClient = Awaited<ReturnType<TestServer['signIn']>>
@@ -28,9 +29,11 @@ export const test = baseTest.extend<
 >({
   // Vitest reads a fixture's dependencies from its destructured first parameter.
   server: async ({ task: _task }, provide) => {
-    const server = await startTestServer()
+    const databaseUrl = await acquireDatabase()
+    const server = await startTestServer({ databaseUrl })
     await provide(server)
     await server.stop()
+    releaseDatabase(databaseUrl)
   },
   ...clientFixtures
 })
