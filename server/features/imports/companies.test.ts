@@ -1,3 +1,4 @@
+import { exportRoutes } from '@oriel/contract/exports/routes'
 import { importRoutes } from '@oriel/contract/imports/routes'
 import { managementRoutes } from '@oriel/contract/management/routes'
 import { officeRoutes } from '@oriel/contract/office/routes'
@@ -145,4 +146,24 @@ test('only the veranda type whose total changes is replaced', async ({ server, m
     'covered 20.5',
     'open 12'
   ])
+})
+
+test('a row that gives a stored unit to a new company previews as a change', async ({
+  management
+}) => {
+  expect(
+    await previewRows(management, 'companies', [UNITS_HEADER, 'Halden Partnrs;12A;;;;'])
+  ).toMatchObject([
+    {
+      outcome: 'changed',
+      changes: { companyName: { from: 'Halden Partners', to: 'Halden Partnrs' } }
+    }
+  ])
+})
+
+test('the units export previews as unchanged', async ({ server, management }) => {
+  await createUnit(server, { unitNumber: '+1' })
+  const content = await management.call(exportRoutes.exportRecords, { params: { kind: 'units' } })
+  const { preview, rowCount } = await uploadFile(management, 'companies', content)
+  expect(preview.counts.unchanged).toBe(rowCount)
 })

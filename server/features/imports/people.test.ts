@@ -1,4 +1,5 @@
 import { authRoutes } from '@oriel/contract/auth/routes'
+import { exportRoutes } from '@oriel/contract/exports/routes'
 import { importRoutes } from '@oriel/contract/imports/routes'
 import { WELCOME_MAILS_PER_MINUTE } from '@oriel/contract/imports/schemas'
 import { notificationRoutes } from '@oriel/contract/notifications/routes'
@@ -9,7 +10,8 @@ import {
   importFile,
   NEW_PERSON_LINES,
   PEOPLE_HEADER,
-  previewRows
+  previewRows,
+  uploadFile
 } from '@oriel/test/fixtures/imports'
 import { listAuditEntries } from '@oriel/test/fixtures/management'
 import { createUser, deactivateUser, waitForWelcomeMail } from '@oriel/test/fixtures/team'
@@ -207,4 +209,11 @@ test('no more welcome mails are queued while the mail server is down', async ({
   server.clock.advanceMinutes(1)
   await server.runJob(queueWelcomeMailsJob)
   expect((await getWelcomeMails(management, applied)).waitingCount).toBe(5)
+})
+
+test('the people export previews as unchanged', async ({ server, management }) => {
+  await createUser(server, { name: '=Robin' })
+  const content = await management.call(exportRoutes.exportRecords, { params: { kind: 'people' } })
+  const { preview, rowCount } = await uploadFile(management, 'people', content)
+  expect(preview.counts.unchanged).toBe(rowCount)
 })

@@ -14,8 +14,9 @@ export function refuseRow(row: ParsedRow, problems: RowProblem[]): ImportRow {
 
 /** `changes` are those to stored records. `isNew` is true if the row also creates one. */
 export function acceptRow(row: ParsedRow, isNew: boolean, changes: AuditChanges): ImportRow {
-  if (isNew) return { ...row, outcome: 'added', changes }
-  return { ...row, outcome: hasChanges(changes) ? 'changed' : 'unchanged', changes }
+  // A change outranks an addition, so that a misspelt company that takes over a unit stands out.
+  if (hasChanges(changes)) return { ...row, outcome: 'changed', changes }
+  return { ...row, outcome: isNew ? 'added' : 'unchanged', changes }
 }
 
 /** An active record hides an archived one with the same key. */

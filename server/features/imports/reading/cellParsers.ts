@@ -6,13 +6,15 @@ import { userIdentitySchema } from '@oriel/contract/team/schemas'
 import { getFieldErrorCode } from '@oriel/contract/validation'
 import { z } from 'zod'
 
-import { type Cell, getCellText, type ParseResult, REPLACEMENT_CHARACTER } from './cells'
+import { type Cell, getCellText, type ParseResult } from './cells'
 import { parseDate } from './dates'
 
 export type Formats = Omit<ReadOptions, 'mapping'>
 
 type CellParser<Value> = (cell: Cell, formats: Formats) => ParseResult<Value>
 
+// The replacement character, or a control character other than white space.
+const DAMAGED_TEXT = /\ufffd|(?!\s)\p{Control}/u
 const FORMULA_ERROR = /^#(N\/A|NV|NAME\?|(REF|BEZUG|VALUE|WERT|NUM|ZAHL|NULL|DIV\/0)!|#+)$/
 const AREA_UNIT = / ?(m²|m\^?2|qm|sq\.? ?m)\.?$/i
 const VACANT = /^\(?(vacant|leerstand|leer|unvermietet)\)?$/i
@@ -47,7 +49,7 @@ function parseText(schema: z.ZodType<string>, cell: Cell): ParseResult<string> {
   if (typeof cell !== 'string' && !Number.isSafeInteger(cell))
     return { error: 'not_stored_as_text' }
   const text = String(cell)
-  if (text.includes(REPLACEMENT_CHARACTER)) return { error: 'invalid_characters' }
+  if (DAMAGED_TEXT.test(text)) return { error: 'invalid_characters' }
   return FORMULA_ERROR.test(text) ? { error: 'formula_error' } : validateValue(schema, text)
 }
 

@@ -17,7 +17,7 @@ const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu
 const TEXT_FORMULA = /^="(.*)"$/
 const EMPTY_PLACEHOLDER = /^([-–—]+|[nN]\/[aA]|k\. ?A\.|NULL)$/
 
-export const REPLACEMENT_CHARACTER = '\ufffd'
+const REPLACEMENT_CHARACTER = '\ufffd'
 
 export function normalizeCell(cell: Cell): Cell {
   if (typeof cell !== 'string') return cell

@@ -39,6 +39,9 @@ const UNAMBIGUOUS_PATTERNS = [
 // With hyphens the year needs four digits, because 27-01-05 can also start with the year.
 const ORDER_DEPENDENT_PATTERN = /^(\d\d?)(?:\/|-(?=.*\d{4}$))(\d\d?)[/-](\d{4}|\d\d)$/
 
+// A spreadsheet counts days from 1900 or from 1904, and the number does not tell which.
+const SERIAL_NUMBER = /^\d{5}$/
+
 function getMonthNumber(month: string): number {
   if (/^\d+$/.test(month)) return Number(month)
   return MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(month))) + 1
@@ -77,7 +80,7 @@ export function detectDateOrder(text: string): DateOrder | undefined {
 export function parseDate(text: string, dateOrder: DateOrder | null): ParseResult<string> {
   const dates = getDatesByOrder(text)
   const [date, alternative] = new Set(Object.values(dates).filter(Boolean))
-  if (!date) return { error: 'unreadable_date' }
+  if (!date) return { error: SERIAL_NUMBER.test(text) ? 'date_as_number' : 'unreadable_date' }
   if (!alternative) return { value: date }
   const chosenDate = dateOrder && dates[dateOrder]
   return chosenDate ? { value: chosenDate } : { error: 'ambiguous_date' }

@@ -116,6 +116,7 @@ test.each([
   ['leaseStart', '30.02.2027', { error: 'unreadable_date' }],
   ['leaseStart', '27-03-01', { error: 'unreadable_date' }],
   ['leaseStart', '2027-02-28T23:00:00Z', { error: 'unreadable_date' }],
+  ['leaseStart', '46419', { error: 'date_as_number' }],
   ['leaseEnd', 'unbefristet', { value: null }],
   ['level', 'EG', { value: 0 }],
   ['level', 'Level 12', { value: 12 }],
@@ -126,6 +127,8 @@ test.each([
   ['email', 'Ada Reis <Ada @ Example.com>', { value: 'ada@example.com' }],
   ['email', 'ada@example.com; ben@example.com', { error: 'invalid_email' }],
   ['name', '#REF!', { error: 'formula_error' }],
+  ['name', 'M\ufffdller', { error: 'invalid_characters' }],
+  ['name', 'Ada\u0001', { error: 'invalid_characters' }],
   ['role', 'staff', { error: 'unknown_role' }],
   ['locale', 'de-AT', { value: 'de' }]
 ])('%s "%s" parses to %o', (field, cell, expected) => {
