@@ -13,5 +13,3 @@ export const TEST_LOGINS = {
   management: 'management@tower.example',
   secondManagement: 'management2@tower.example'
 } as const
-
-export type TestLogin = keyof typeof TEST_LOGINS

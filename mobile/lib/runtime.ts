@@ -13,7 +13,7 @@ import { loadState } from './store/persistence'
 import { type AppStore, createStore } from './store/store'
 
 /** A failure outside any user action: a query, an event handler or a storage write. */
-export type BackgroundError = { error: unknown; retry?: () => void }
+type BackgroundError = { error: unknown; retry?: () => void }
 
 /** The app's long-lived objects. It does not depend on React or on React Native. */
 export type Runtime = {

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test'
 
 import { getConversationId, sendMessages } from '../fixtures/chat'
+import { createRequest } from '../fixtures/requests'
+import { deactivateUser, getUserId } from '../fixtures/team'
 import { getButton, getTextbox, getVisibleText, WIDE_VIEWPORT } from '../support/browserApp'
 import { test } from '../support/journeyTest'
 
@@ -108,4 +110,22 @@ test('staff start a conversation', async ({ openApp }) => {
   await getTextbox(page, 'Reply to Jonas').fill('Your taxi is here')
   await getButton(page, 'Send').click()
   await expect(member.getByRole('tab', { name: 'Chat, 1 unread' })).toBeVisible()
+})
+
+test("staff send a request's card to its owner", async ({ openApp, server }) => {
+  const { id, title } = await createRequest(server)
+  const conversationId = await getConversationId(server, 'facilities')
+  const member = await openApp('member', { path: `/chat/${conversationId}` })
+  const page = await openApp('facilities', { path: `/requests/${id}` })
+  await getButton(page, 'Write to the tenant').click()
+  await getButton(page, 'Send').click()
+  await expect(member.getByTestId('message-bubble')).toContainText(title)
+})
+
+test('the reply field is replaced when the tenant leaves', async ({ openApp, server }) => {
+  const { page } = await openAtDesk({ openApp, server })
+  await expect(getTextbox(page, 'Reply to Jonas')).toBeVisible()
+  await deactivateUser(server, await getUserId(server))
+  await expect(getVisibleText(page, 'Jonas Weber no longer has access')).toBeVisible()
+  await expect(getTextbox(page, 'Reply to Jonas')).toHaveCount(0)
 })

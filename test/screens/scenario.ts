@@ -15,3 +15,7 @@ export type ScreenScenario = {
   /** Browser only: opens a sheet or reaches another state. `t` translates a locale key. */
   interact?: (page: Page, t: (key: string, values?: object) => string) => Promise<unknown>
 }
+
+export function createButtonPress(labelKey: string): ScreenScenario['interact'] {
+  return (page, t) => page.getByRole('button', { name: t(labelKey), exact: true }).click()
+}

@@ -6,7 +6,7 @@ import { TEST_LOGINS } from '../testLogins'
 import { MINUTES_PER_DAY as DAY } from './seed'
 
 /** `minutesAfter` counts from the request's creation. */
-export type DemoStep = [
+type DemoStep = [
   action: StaffTargetStatus | 'cancelled' | 'note' | 'staff_note',
   minutesAfter: number,
   note?: string

@@ -12,7 +12,7 @@ type Params = Record<string, string | undefined> | undefined
 /** `services` is on the Services tab. The other menus are sections of More. */
 export type MenuName = 'services' | 'company' | 'building' | 'records' | 'account'
 
-export type MenuEntry = { menu: MenuName; icon: IconName; title: ParseKeys; subtitle?: ParseKeys }
+type MenuEntry = { menu: MenuName; icon: IconName; title: ParseKeys; subtitle?: ParseKeys }
 
 export type ScreenDefinition<Props = object> = {
   /** The address below the app's root, such as `chat/:conversationId`. */

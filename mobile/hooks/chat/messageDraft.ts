@@ -7,7 +7,7 @@ import type { AppState, AppStore } from '@/lib/store/store'
 
 import { useAppSelector, useRuntime } from '../runtime'
 
-export type MessageDraft = {
+type MessageDraft = {
   body: string
   card?: Card
   photo?: LocalPhoto

@@ -8,7 +8,7 @@ import { expect } from 'vitest'
 import { notifications } from '../../db/schema/notifications'
 import { sendMessageAlerts } from '../chat/messageAlerts'
 
-async function askReception(server, login = 'member', bodies = ['Question']) {
+async function sendToReception(server, login = 'member', bodies = ['Question']) {
   const id = await getConversationId(server, 'reception', login)
   await sendMessages(server, login, id, bodies)
   return id
@@ -27,7 +27,7 @@ const resolveConversation = (staff, id, seenSeq?) =>
   })
 
 test("a row names the tenant's company and units", async ({ server, reception }) => {
-  await askReception(server, 'otherMember')
+  await sendToReception(server, 'otherMember')
   const [{ inbox }] = await reception.listItems(chatRoutes.listConversations)
   expect(inbox).toMatchObject({
     userName: 'Priya Nair',
@@ -40,9 +40,9 @@ test('the waiting view is ordered by the first unanswered message', async ({
   server,
   reception
 }) => {
-  const firstId = await askReception(server, 'member')
-  const secondId = await askReception(server, 'admin')
-  await askReception(server, 'member')
+  const firstId = await sendToReception(server, 'member')
+  const secondId = await sendToReception(server, 'admin')
+  await sendToReception(server, 'member')
   expect(await listViewIds(reception, 'waiting')).toEqual([firstId, secondId])
 })
 
@@ -50,23 +50,23 @@ test('a reply ends the wait and assigns the conversation to its author', async (
   server,
   reception
 }) => {
-  const id = await askReception(server)
+  const id = await sendToReception(server)
   await sendMessages(server, 'reception', id, ['Answer'])
   expect(await listViewIds(reception, 'waiting')).toEqual([])
   expect(await listViewIds(reception, 'mine')).toEqual([id])
 })
 
 test("a tenant's message reopens a resolved conversation", async ({ server, reception }) => {
-  const id = await askReception(server)
+  const id = await sendToReception(server)
   await resolveConversation(reception, id)
   expect(await listViewIds(reception, 'resolved')).toEqual([id])
-  await askReception(server)
+  await sendToReception(server)
   expect(await listViewIds(reception, 'resolved')).toEqual([])
   expect(await listViewIds(reception, 'waiting')).toEqual([id])
 })
 
 test('resolving is refused if the tenant wrote after seenSeq', async ({ server, reception }) => {
-  const id = await askReception(server, 'member', ['Seen', 'Unseen'])
+  const id = await sendToReception(server, 'member', ['Seen', 'Unseen'])
   expect((await resolveConversation(reception, id, 1)).body.code).toBe(
     'conversation_has_new_message'
   )
@@ -78,7 +78,7 @@ test('a conversation cannot be handed to staff who cannot read it', async ({
   facilities
 }) => {
   const input = {
-    params: { id: await askReception(server) },
+    params: { id: await sendToReception(server) },
     body: { assigneeId: facilities.user.id }
   }
   expect((await reception.request(inboxRoutes.assignConversation, input)).body.fields).toEqual({
@@ -91,7 +91,7 @@ test('forwarding twice copies only the chosen messages, once', async ({
   reception,
   facilities
 }) => {
-  const id = await askReception(server, 'member', ['Tap leaks', 'Private', 'In the kitchen'])
+  const id = await sendToReception(server, 'member', ['Tap leaks', 'Private', 'In the kitchen'])
   const input = { params: { id }, body: { desk: 'facilities', seqs: [3, 1] } }
   await reception.call(inboxRoutes.forwardMessages, input)
   await reception.call(inboxRoutes.forwardMessages, input)
@@ -107,7 +107,7 @@ test('a staff note changes nothing that the tenant can read or receive', async (
   member,
   reception
 }) => {
-  const params = { id: await askReception(server) }
+  const params = { id: await sendToReception(server) }
   const socket = await member.connect()
   const tenantRoutes = Object.values(chatRoutes).filter(
     ({ method, response }) => method === 'GET' && response !== 'file'
@@ -128,7 +128,7 @@ test('a staff note changes nothing that the tenant can read or receive', async (
 })
 
 test('a retried note is stored once', async ({ server, reception }) => {
-  const params = { id: await askReception(server) }
+  const params = { id: await sendToReception(server) }
   const body = { id: randomUUID(), body: 'Call back' }
   await Promise.all(
     [body, body].map(() => reception.call(inboxRoutes.createStaffNote, { params, body }))

@@ -6,12 +6,12 @@ import {
   createCharge,
   createDraft,
   creditInvoice,
-  getCompanyId,
   getInvoice,
   issueDrafts,
   issueInvoice,
   runBilling
 } from '@oriel/test/fixtures/invoices'
+import { getCompanyId } from '@oriel/test/fixtures/management'
 import { test } from '@oriel/test/support/serverTest'
 import { eq } from 'drizzle-orm'
 import { expect } from 'vitest'

@@ -4,13 +4,13 @@ import { invoiceRoutes } from '@oriel/contract/invoices/routes'
 import { paymentRoutes } from '@oriel/contract/payments/routes'
 import {
   creditInvoice,
-  getCompanyId,
   getInvoice,
   issueInvoice,
   listInvoiceNotificationTitles,
   recordTransfer,
   startPayment
 } from '@oriel/test/fixtures/invoices'
+import { getCompanyId } from '@oriel/test/fixtures/management'
 import { test } from '@oriel/test/support/serverTest'
 import { parse } from 'csv-parse/sync'
 import { expect } from 'vitest'

@@ -4,11 +4,11 @@ import {
   buildExternalInvoiceInput,
   createCharge,
   createDraft,
-  getCompanyId,
   issueInvoice,
   recordTransfer,
   TEST_MONTH
 } from '../../fixtures/invoices'
+import { getCompanyId } from '../../fixtures/management'
 import type { AccessExpectations } from '../expectations'
 
 const MANAGEMENT = ['management']

@@ -1,6 +1,6 @@
 import { invoiceRoutes } from '@oriel/contract/invoices/routes'
 
-import type { ScreenScenario } from '../scenario'
+import { createButtonPress, type ScreenScenario } from '../scenario'
 
 function createInvoicePath(query, { status = undefined, suffix = '' } = {}) {
   return async (client) => {
@@ -8,10 +8,6 @@ function createInvoicePath(query, { status = undefined, suffix = '' } = {}) {
     const { id } = invoices.find((invoice) => !status || invoice.status === status)
     return `/invoices/${id}${suffix}`
   }
-}
-
-function createButtonPress(key: string) {
-  return (page, t) => page.getByRole('button', { name: t(key), exact: true }).click()
 }
 
 const overdueInvoice = {

@@ -1,16 +1,12 @@
 import { requestRoutes } from '@oriel/contract/requests/routes'
 
-import type { ScreenScenario } from '../scenario'
+import { createButtonPress, type ScreenScenario } from '../scenario'
 
 function createPathLookup(search: string, prefix = '/requests/') {
   return async (client) => {
     const [request] = await client.listItems(requestRoutes.listRequests, { query: { search } })
     return prefix + request.id
   }
-}
-
-function createButtonPress(labelKey: string) {
-  return (page, t) => page.getByRole('button', { name: t(labelKey), exact: true }).click()
 }
 
 const STAFF_DETAIL = {
