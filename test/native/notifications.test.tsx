@@ -11,7 +11,8 @@ import { ApiClient } from '@/lib/api/ApiClient'
 
 import { renderApp } from './renderApp'
 
-const LOGIN = 'otherAdmin'
+// Test files share a server, and no screen scenario reads this user's conversations.
+const LOGIN = 'admin@corvid.example'
 const apiCall = jest.spyOn(ApiClient.prototype, 'call')
 
 function setPermission(granted: boolean, canAskAgain = true) {

@@ -11,8 +11,11 @@ export function SignInHero(): ReactNode {
   return (
     <View
       className={`justify-end overflow-hidden bg-hero ${useIsWideLayout() ? 'flex-1 p-14' : 'min-h-[260px] grow rounded-b-[32px] px-6 pb-10'}`}>
-      <View className="absolute bottom-0 right-4 top-[22%] w-[46%]">
-        <TowerDrawing floorCount={18} litLevel={12} litColor="brass" proportion="tall" />
+      {/* Without this frame, a phone takes the percentages of the size inside the padding. */}
+      <View className="absolute inset-0">
+        <View className="absolute bottom-0 right-4 top-[22%] w-[46%]">
+          <TowerDrawing floorCount={18} litLevel={12} litColor="brass" proportion="tall" />
+        </View>
       </View>
       <View className="w-[60%] gap-1.5">
         <Text role="heading" variant="display" color="on-hero">

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react'
-import { Modal } from 'react-native'
+import { Modal, Platform } from 'react-native'
 
 import { useIsScreenFocused } from '@/hooks/navigation'
 import { useReducedMotion } from '@/hooks/reducedMotion'
@@ -28,7 +28,8 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={isCovered}
+      // Only the browser renders a nested layer outside its parent.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}>
       <ThemeRoot>

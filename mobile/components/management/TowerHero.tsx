@@ -22,12 +22,15 @@ export function TowerHero({ title, detail, litLevel, floorCount, children }: Pro
   const tower = useTower()
   return (
     <Card variant="hero" className="min-h-[160px]">
-      <View className="absolute bottom-0 right-4 top-3.5 w-[34%]">
-        <TowerDrawing
-          floorCount={floorCount ?? tower.floorCount}
-          litLevel={litLevel ?? 0}
-          litColor={litLevel === undefined ? 'hero-raised' : 'brass'}
-        />
+      {/* Without this frame, a phone takes the percentages of the size inside the padding. */}
+      <View className="absolute inset-0">
+        <View className="absolute bottom-0 right-4 top-3.5 w-[34%]">
+          <TowerDrawing
+            floorCount={floorCount ?? tower.floorCount}
+            litLevel={litLevel ?? 0}
+            litColor={litLevel === undefined ? 'hero-raised' : 'brass'}
+          />
+        </View>
       </View>
       <View className="w-[64%] grow justify-end gap-1">
         <Text

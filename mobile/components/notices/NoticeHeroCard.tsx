@@ -31,12 +31,15 @@ export function NoticeHeroCard({ notice }: Props): ReactNode {
   return (
     <Card variant="hero" className="!p-0">
       <View className="min-h-[176px] justify-between gap-4 p-5">
-        <View className="absolute bottom-0 right-4 top-3.5 w-[34%]">
-          <TowerDrawing
-            floorCount={floorCount}
-            litLevel={levelsByScope[notice.scope]}
-            litColor={tone === 'neutral' ? 'brass' : TONE_STYLES[tone].color}
-          />
+        {/* Without this frame, a phone takes the percentages of the size inside the padding. */}
+        <View className="absolute inset-0">
+          <View className="absolute bottom-0 right-4 top-3.5 w-[34%]">
+            <TowerDrawing
+              floorCount={floorCount}
+              litLevel={levelsByScope[notice.scope]}
+              litColor={tone === 'neutral' ? 'brass' : TONE_STYLES[tone].color}
+            />
+          </View>
         </View>
         <View className="w-[64%] gap-1">
           <Text variant="small" color="on-hero-muted">

@@ -29,12 +29,15 @@ export function UnitCard({ unit, showsAlerts = true, onPress }: Props): ReactNod
   return (
     <Card variant="hero" onPress={onPress} className="!p-0">
       <View className="min-h-[176px] justify-between gap-4 p-5">
-        <View className="absolute bottom-0 right-4 top-3.5 w-[38%]">
-          <TowerDrawing
-            floorCount={useTower().floorCount}
-            litLevel={unit.level}
-            litColor={TONE_STYLES[tone].color}
-          />
+        {/* Without this frame, a phone takes the percentages of the size inside the padding. */}
+        <View className="absolute inset-0">
+          <View className="absolute bottom-0 right-4 top-3.5 w-[38%]">
+            <TowerDrawing
+              floorCount={useTower().floorCount}
+              litLevel={unit.level}
+              litColor={TONE_STYLES[tone].color}
+            />
+          </View>
         </View>
         <View className="w-[64%] gap-0.5">
           <Text variant="small" color="on-hero-muted" numberOfLines={3}>

@@ -23,5 +23,14 @@ function reduceAppState(state: Partial<AppState> | undefined, action: UnknownAct
 }
 
 export function createStore(preloadedState: Partial<AppState>): AppStore {
-  return configureStore({ reducer: reduceAppState, preloadedState })
+  return configureStore({
+    reducer: reduceAppState,
+    preloadedState,
+    // The development checks stay on. Their slowness warning would only report a busy machine.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity }
+      })
+  })
 }
