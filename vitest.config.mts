@@ -13,6 +13,8 @@ export default defineConfig({
     env: { TZ: 'UTC' },
     // Loading the server's modules takes longer than most test files, so a worker does it once.
     isolate: false,
+    // A worker runs up to two servers, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 25 } }

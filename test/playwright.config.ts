@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { defineConfig } from '@playwright/test'
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './support/chromium'
@@ -6,7 +8,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: './output/results',
   fullyParallel: true,
-  workers: Number(process.env.TEST_WORKERS ?? 2),
+  workers: Number(process.env.TEST_WORKERS ?? Math.min(4, availableParallelism() + 1)),
   forbidOnly: true,
   reporter: 'line',
   timeout: 120_000,

@@ -1,7 +1,14 @@
 import which from 'which'
 
 function findChromium() {
-  const candidates = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome']
+  // The headless shell draws no browser window, which halves the cost of opening a page.
+  const candidates = [
+    process.env.CHROMIUM_PATH,
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome'
+  ]
   for (const command of candidates) {
     const path = command && which.sync(command, { nothrow: true })
     if (path) return path

@@ -5,8 +5,8 @@ import type { TimelineListProps } from './TimelineList'
 const END_THRESHOLD = 80
 const PAGING_THRESHOLD = 600
 
-// FlashList loses its position in a browser when rows are prepended. A reversed column measures
-// its scroll offset from the end, so the browser keeps the position by itself.
+// Rows are not recycled here, so find-in-page and text selection cover every loaded message. A
+// reversed column measures its scroll offset from the end, so prepended rows do not move the view.
 const SCROLLER_STYLE: CSSProperties = {
   display: 'flex',
   flex: 1,

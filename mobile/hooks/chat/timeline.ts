@@ -29,11 +29,13 @@ export function useTimeline(
         message.seq <= unreadRange.lastSeq &&
         getRecipientSide(message) === side
     )
+    // Otherwise the line would move with every older page, and take the scroll position with it.
+    const includesFirstUnread = (messages?.[0]?.seq ?? 1) <= unreadRange.afterSeq + 1
     return buildTimeline({
       messages: messages ?? [],
       notes,
       pending,
-      firstUnreadSeq: firstUnread?.seq,
+      firstUnreadSeq: includesFirstUnread ? firstUnread?.seq : undefined,
       getDate: (instant) => formatter.getDate(instant)
     })
   }, [messages, notes, pending, unreadRange, side, formatter])
