@@ -5,6 +5,7 @@ import { users } from '../../db/schema/people'
 import { disconnectSockets, publishEvent } from '../../lib/realtime/publish'
 import type { Topic } from '../../lib/realtime/topics'
 import { type NewNotification, notifyUsers } from '../notifications/notifyUsers'
+import { applyRoleChange } from '../team/updateUser'
 import { splitIntoBatches } from './batches'
 import { type ImportRun, recordAuditEntries } from './importRun'
 import type { PeoplePlan, UserWrite } from './planPeople'
@@ -44,6 +45,9 @@ async function writeUsers(context: Context, run: ImportRun, batch: UserWrite[]):
     insert into imported_users (import_id, user_id)
     select ${run.importId}, unnest(${sql.param(newIds)}::uuid[])`)
   await recordAuditEntries(context, run, 'user', batch, ({ name }) => name)
+  for (const { id, isNew, changes } of batch) {
+    if (!isNew && changes.role) await applyRoleChange(context, id)
+  }
 
   const updatedTopics = batch.filter(({ isNew }) => !isNew).map(({ id }): Topic => `user:${id}`)
   await publishEvent(database, updatedTopics, { type: 'user.updated' })

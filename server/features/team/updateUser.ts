@@ -32,7 +32,7 @@ async function changeEmail(
   await enqueueWelcomeMail(context, user.id)
 }
 
-async function applyRoleChange(context: Context, userId: string): Promise<void> {
+export async function applyRoleChange(context: Context, userId: string): Promise<void> {
   const user = await loadViewer(context.database, userId)
   for (const hooks of listUserDataHooks(context)) await hooks.applyRoleChange?.(context, user)
 }

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto'
 import { IMPORT_MAX_ROWS, IMPORT_MAX_UNPACKED_BYTES } from '@oriel/contract/imports/schemas'
 import { buildWorkbook, describeProblems, UNITS_HEADER } from '@oriel/test/fixtures/imports'
 import fc from 'fast-check'
-import { zipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { expect, test } from 'vitest'
 
 import { createTemplate } from '../templates'
@@ -44,6 +44,27 @@ test.each([
   ['a repeated header', 'Firma;Unit;Level;Area\nMüller, Reis;7A;7;420,5\nFirma;Unit;Level;Area']
 ])('a CSV file with %s gives the same values', async (_name, content) => {
   expect(await parseFile(content)).toMatchObject([{ values: UNIT, problems: [] }])
+})
+
+async function buildEditedWorkbook(editSheetXml) {
+  const rows = [UNITS_HEADER.split(';'), [...Object.values(UNIT), 12345]]
+  const entries = unzipSync(await buildWorkbook({ Units: rows }))
+  const path = 'xl/worksheets/sheet1.xml'
+  return Buffer.from(
+    zipSync({ ...entries, [path]: strToU8(editSheetXml(strFromU8(entries[path]))) })
+  )
+}
+
+test("a formula error in a workbook's optional column is refused", async () => {
+  const workbook = await buildEditedWorkbook((xml) =>
+    xml.replace(/(<c r="\w+")[^>]*><v>12345/, '$1 t="e"><v>#REF!')
+  )
+  expect(JSON.stringify((await parseFile(workbook))[0].problems)).toContain('formula_error')
+})
+
+test('a workbook with too many rows is refused before its XML is parsed', async () => {
+  const workbook = await buildEditedWorkbook(() => '<v>1</row>'.repeat(60_000))
+  await expect(parseFile(workbook)).rejects.toMatchObject({ code: 'import_too_many_rows' })
 })
 
 test("a workbook's numbers and dates are read from the sheet with the matching columns", async () => {

@@ -1,11 +1,14 @@
 // The worker thread of readWorkbook.ts. It is JavaScript, so that Node loads it without a build.
 import { parentPort, workerData } from 'node:worker_threads'
 
-import { unzipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 // This entry point unpacks with fflate too, which allocates no more than the declared sizes.
 import readExcelFile from 'read-excel-file/universal'
 
 const { content, maxRowCount, maxColumnCount, maxUnpackedBytes } = workerData
+
+const SHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/
+const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt=)["']e["']/g
 
 /** Sums the sizes in the archive's directory, without unpacking an entry. */
 function getUnpackedBytes() {
@@ -17,6 +20,10 @@ function getUnpackedBytes() {
     }
   })
   return totalBytes
+}
+
+function countRowsWithValues(sheetXml) {
+  return sheetXml.split('</row>').filter((rowXml) => /<(v|is)>/.test(rowXml)).length
 }
 
 function convertCell(value) {
@@ -33,7 +40,15 @@ function convertSheet({ sheet, data }) {
 
 async function readSheets() {
   if (getUnpackedBytes() > maxUnpackedBytes) return { errorCode: 'import_workbook_too_large' }
-  const sheets = await readExcelFile(content)
+  const entries = unzipSync(content)
+  for (const path of Object.keys(entries).filter((name) => SHEET_PATH.test(name))) {
+    const sheetXml = strFromU8(entries[path])
+    // Counted before parsing, which takes far longer.
+    if (countRowsWithValues(sheetXml) > maxRowCount) return { errorCode: 'import_too_many_rows' }
+    // The parser reads a formula error such as #REF! as an empty cell. As text, it is refused.
+    entries[path] = strToU8(sheetXml.replace(ERROR_CELL_TYPE, '$1"str"'))
+  }
+  const sheets = await readExcelFile(zipSync(entries, { level: 0 }))
   if (sheets.some(({ data }) => data[0]?.length > maxColumnCount)) {
     return { errorCode: 'import_too_many_columns' }
   }
