@@ -123,7 +123,7 @@ export const expectations: AccessExpectations = {
       route: routes.scanGymPass,
       allowed: STAFF,
       async createInput(server) {
-        if (!(await getOwnMembership(server))) await createApprovedMembership(server)
+        if (!(await getOwnMembership(server))?.pass) await createApprovedMembership(server)
         return { body: { code: (await getOwnMembership(server)).pass.code } }
       }
     }
