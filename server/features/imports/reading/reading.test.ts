@@ -59,7 +59,9 @@ test("a formula error in a workbook's optional column is refused", async () => {
   const workbook = await buildEditedWorkbook((xml) =>
     xml.replace(/(<c r="\w+")[^>]*><v>12345/, '$1 t="e"><v>#REF!')
   )
-  expect(JSON.stringify((await parseFile(workbook))[0].problems)).toContain('formula_error')
+  expect((await parseFile(workbook))[0].problems).toMatchObject([
+    { field: 'leaseStart', cellText: '#REF!' }
+  ])
 })
 
 test('a workbook with too many rows is refused before its XML is parsed', async () => {
