@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native'
 import { getItemAsync } from 'expo-secure-store'
+import { Platform } from 'react-native'
 
 import { PALETTES } from '@/constants/theme'
 
@@ -20,14 +21,19 @@ test('signing in by code keeps the refresh token in the secure store', async () 
 })
 
 test('a message to management is sent from My Office', async () => {
+  // Both platforms can write to the same server.
+  const body = `Hello from ${Platform.OS}`
   await renderApp({ login: 'admin@mosaic.example', path: '/office' })
   await screen.findByText('Rooftop garden')
   await userEvent.press(screen.getByRole('button', { name: 'Contact management' }))
-  await userEvent.paste(await screen.findByLabelText('Message Management'), 'Hello from a phone')
+  await userEvent.paste(await screen.findByLabelText('Message Management'), body)
   await userEvent.press(screen.getByRole('button', { name: 'Send' }))
 
-  expect(await screen.findByLabelText('Sent')).toBeOnTheScreen()
-  expect(screen.getByText('Hello from a phone')).toBeOnTheScreen()
+  await waitFor(() => {
+    const bubbles = screen.getAllByTestId('message-bubble').map((bubble) => within(bubble))
+    const sentBubble = bubbles.find((bubble) => bubble.queryByText(body))
+    expect(sentBubble.getByLabelText('Sent')).toBeOnTheScreen()
+  })
 })
 
 test('token classes resolve to the dark palette after a change of appearance', async () => {
