@@ -1,32 +1,26 @@
 import { AUDIT_USER_FIELDS, type AuditEntry, type AuditFilter } from '@oriel/contract/audit/schemas'
 import { idSchema, instantSchema } from '@oriel/contract/fields'
 import type { Page, PageQuery } from '@oriel/contract/pagination'
-import { and, eq, getTableColumns, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { and, eq, getTableColumns, or, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 
 import type { Context } from '../../context'
 import { createKeyset } from '../../db/pagination'
-import { isAnyId } from '../../db/queries'
+import { containsText, isAnyId } from '../../db/queries'
 import { auditEntries } from '../../db/schema/audit'
 import { users } from '../../db/schema/people'
 import { getUserSearchFilter } from '../team/users'
 
 const MAX_SEARCH_WORDS = 8
 
-/** Like `containsText`, in the form that a trigram index on the normalized column supports. */
-function containsWord(column: SQLWrapper, word: string): SQL {
-  const literal = sql`regexp_replace(normalize_search_text(${word}), '([%_!])', '!\\1', 'g')`
-  return sql`normalize_search_text(${column}) like '%' || ${literal} || '%' escape '!'`
-}
-
 /** Actor ids are selected first, because a subquery inside OR would prevent the use of indexes. */
 async function getWordFilter({ database }: Context, word: string): Promise<SQL | undefined> {
   const actors = await database
     .select({ id: users.id })
     .from(users)
-    .where(and(getUserSearchFilter(word), containsWord(users.name, word)))
+    .where(and(getUserSearchFilter(word), containsText(users.name, word)))
   const actorIds = actors.map(({ id }) => id)
-  return or(containsWord(auditEntries.label, word), isAnyId(auditEntries.actorId, actorIds))
+  return or(containsText(auditEntries.label, word), isAnyId(auditEntries.actorId, actorIds))
 }
 
 /** Each word must occur in the entry's label or in its actor's name. */
