@@ -19,6 +19,7 @@ test.use({
     args: [
       ...CHROMIUM_LAUNCH_OPTIONS.args,
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
       `--use-file-for-fake-video-capture=${VIDEO_PATH}`
     ]
   }

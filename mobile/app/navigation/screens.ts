@@ -45,11 +45,13 @@ export type AppParamList = {
   ReportParamList &
   AuditParamList
 
-/** Every screen of the root stack, above the tabs. */
+/** Every screen of the root stack, above the tabs. Menus list them in this order. */
 export const SCREENS = {
   ...officeScreens,
   ...chatScreens,
   ...moreScreens,
+  ...managementScreens,
+  ...teamScreens,
   ...plannedChangeScreens,
   ...noticeScreens,
   ...notificationScreens,
@@ -61,8 +63,6 @@ export const SCREENS = {
   ...paymentScreens,
   ...amenityScreens,
   ...membershipScreens,
-  ...managementScreens,
-  ...teamScreens,
   ...importScreens,
   ...exportScreens,
   ...reportScreens,

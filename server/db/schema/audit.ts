@@ -4,7 +4,7 @@ import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../columns'
 import { users } from './people'
 
-/** 0012_record_indexes.sql adds the trigram index `audit_entries_search`. */
+/** 0007_record_indexes.sql adds the trigram index `audit_entries_search`. */
 export const auditEntries = pgTable(
   'audit_entries',
   {
