@@ -27,9 +27,8 @@ test('an outdated app asks for an update and keeps its outbox and drafts', async
   await expect(page.getByText('Update Oriel')).toBeVisible()
 
   await page.unroute('**')
-  await getButton(page, 'Update now').click()
-  await page.getByRole('tab', { name: 'Chat' }).click()
-  await getButton(page, /^Reception/).click()
+  await Promise.all([page.waitForEvent('load'), getButton(page, 'Update now').click()])
+  await page.goto(address)
   await expect(composer).toHaveValue('Draft')
   await expect(page.getByRole('img', { name: 'Sent' })).toBeVisible()
 })
