@@ -45,7 +45,7 @@ test("an invoice after a move-out keeps the company's language", async ({
 }) => {
   await admin.call(authRoutes.updateCurrentUser, { body: { locale: 'de' } })
   await management.call(routes.moveOutCompany, { params: { id: admin.user.companyId } })
-  const params = await issueInvoice(server)
+  const params = await issueInvoice(server, { companyId: admin.user.companyId })
   const [page] = await extractPdfPages(
     await management.call(invoiceRoutes.getInvoicePdf, { params })
   )
