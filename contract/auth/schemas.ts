@@ -62,7 +62,8 @@ export const sessionGrantSchema = z.object({
   /** Lifetime of `accessToken` in seconds. */
   expiresIn: z.int(),
   refreshToken: z.string().optional(),
-  user: currentUserSchema
+  user: currentUserSchema,
+  serverTime: z.string()
 })
 export type SessionGrant = z.infer<typeof sessionGrantSchema>
 

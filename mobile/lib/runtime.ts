@@ -35,7 +35,8 @@ export async function startRuntime(
   services: AppServices
 ): Promise<{ runtime: Runtime; subscription: Subscription }> {
   const store = createStore(await loadState(services.storage))
-  const session = new Session(services.authApi, store)
+  const clock = new ServerClock()
+  const session = new Session(services.authApi, store, clock)
   const api = new ApiClient(services.server, session)
   const realtime = new RealtimeClient(services.openSocket, session)
   const backgroundErrors$ = new Subject<BackgroundError>()
@@ -47,7 +48,7 @@ export async function startRuntime(
     cache: new RouteCache((error, retry) => backgroundErrors$.next({ error, retry })),
     realtime,
     outbox: new Outbox({ store, realtime, api, files: services.files }),
-    clock: new ServerClock(),
+    clock,
     backgroundErrors$,
     outdatedError$: new BehaviorSubject<ApiError | undefined>(undefined)
   }

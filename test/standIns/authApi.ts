@@ -9,7 +9,12 @@ export function createAuthApiStandIn(users) {
 
   function createGrant() {
     if (!sessionUser) throw new ApiError(authErrors.session_expired)
-    return { accessToken: randomUUID(), expiresIn: 900, user: sessionUser }
+    return {
+      accessToken: randomUUID(),
+      expiresIn: 900,
+      user: sessionUser,
+      serverTime: new Date().toISOString()
+    }
   }
 
   const standIn = {

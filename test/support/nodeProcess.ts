@@ -14,8 +14,9 @@ export async function startNodeServer(
     stdio: ['ignore', process.env.TEST_LOG ? 'inherit' : 'ignore', 'inherit']
   })
   // A run that fails must not leave the server behind.
-  process.once('exit', () => child.kill())
-  const exit = once(child, 'exit')
+  const killChild = () => child.kill()
+  process.once('exit', killChild)
+  const exit = once(child, 'exit').finally(() => process.off('exit', killChild))
   await waitUntil(async () => {
     if (child.exitCode !== null)
       throw new Error(`server process exited with code ${child.exitCode}`)

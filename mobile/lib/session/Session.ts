@@ -1,6 +1,7 @@
 import { authErrors, type SessionGrant } from '@oriel/contract/auth/schemas'
 import { ApiError } from '@oriel/contract/errors'
 
+import type { ServerClock } from '../realtime/ServerClock'
 import { sessionActions } from '../store/sessionSlice'
 import type { AppStore } from '../store/store'
 import type { AuthApi } from './authApi'
@@ -17,7 +18,8 @@ export class Session {
 
   constructor(
     private readonly authApi: AuthApi,
-    private readonly store: AppStore
+    private readonly store: AppStore,
+    private readonly clock: ServerClock
   ) {}
 
   /** Returns a valid token. Concurrent callers share one refresh. */
@@ -37,7 +39,7 @@ export class Session {
     await this.sendPendingRevocation()
     const grant = await requestGrant(this.authApi)
     this.startGeneration()
-    this.setAccessToken(grant)
+    this.applyGrant(grant)
     this.store.dispatch(sessionActions.signedIn(grant.user))
   }
 
@@ -64,7 +66,9 @@ export class Session {
     this.pendingRefresh = undefined
   }
 
-  private setAccessToken({ accessToken, expiresIn }: SessionGrant): void {
+  private applyGrant({ accessToken, expiresIn, serverTime }: SessionGrant): void {
+    // A grant precedes every other response, so a form's default dates do not wait for the socket.
+    this.clock.synchronize(serverTime)
     const expiresAtMs = Date.now() + expiresIn * 1000 - EXPIRY_MARGIN_MS
     this.accessToken = { value: accessToken, expiresAtMs }
   }
@@ -77,7 +81,7 @@ export class Session {
       const isSameUser = grant.user.id === this.store.getState().session.user?.id
       if (generation !== this.generation || !isSameUser)
         throw new ApiError(authErrors.session_expired)
-      this.setAccessToken(grant)
+      this.applyGrant(grant)
       this.store.dispatch(sessionActions.userUpdated(grant.user))
       return grant.accessToken
     } catch (error) {

@@ -41,15 +41,13 @@ test('a new tower offers no amenity, and lists all for management', async ({
 
 test("access to a lease amenity follows the user's access rules", async ({ server, member }) => {
   await offerAmenities(server)
-  await server.database
-    .insert(accessRules)
-    .values({
-      userId: member.user.id,
-      zone: 'rooftop',
-      isGranted: false,
-      opensAt: '00:00',
-      closesAt: '00:00'
-    })
+  await server.database.insert(accessRules).values({
+    userId: member.user.id,
+    zone: 'rooftop',
+    isGranted: false,
+    opensAt: '00:00',
+    closesAt: '00:00'
+  })
   expect(await listAccessibleKinds(member)).toEqual(['business_lounge', 'lower_level'])
 })
 

@@ -77,5 +77,5 @@ test('a browser gets its refresh token only as an HttpOnly cookie', async ({ ser
 test('a refresh by cookie does not reveal the refresh token', async ({ server }) => {
   const cookie = (await signInWithCookie(server)).headers.get('set-cookie').split(';')[0]
   const grant = await server.signedOut.call(authRoutes.refreshSession, { headers: { cookie } })
-  expect(Object.keys(grant)).toEqual(['accessToken', 'expiresIn', 'user'])
+  expect(Object.keys(grant)).toEqual(['accessToken', 'expiresIn', 'user', 'serverTime'])
 })

@@ -56,7 +56,8 @@ export async function createSessionGrant(
     accessToken: await signAccessToken(context, session),
     expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS,
     refreshToken,
-    user: await getCurrentUser(context, viewer)
+    user: await getCurrentUser(context, viewer),
+    serverTime: context.clock.now()
   }
 }
 

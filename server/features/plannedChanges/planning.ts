@@ -42,15 +42,13 @@ async function insertPlannedChange(
       createdAt: now
     })
     .returning()
-  await database
-    .insert(plannedChangeUnits)
-    .values(
-      targetUnits.map((unit) => ({
-        plannedChangeId: id,
-        unitId: unit.id,
-        companyId: unit.companyId
-      }))
-    )
+  await database.insert(plannedChangeUnits).values(
+    targetUnits.map((unit) => ({
+      plannedChangeId: id,
+      unitId: unit.id,
+      companyId: unit.companyId
+    }))
+  )
   return getSingleRow(rows)
 }
 
