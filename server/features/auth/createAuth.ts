@@ -1,4 +1,4 @@
-import { createHmac, randomUUID, webcrypto } from 'node:crypto'
+import { createHmac, randomUUID } from 'node:crypto'
 
 import { passkey } from '@better-auth/passkey'
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, CODE_MAX_ATTEMPTS } from '@oriel/contract/auth/schemas'
@@ -13,6 +13,7 @@ import { passkeys } from '../../db/schema/passkeys'
 import { users } from '../../db/schema/people'
 import type { Settings } from '../../lib/settings'
 import { getPasskeyOrigins } from '../passkeys/associations'
+import { type AccessTokens, createAccessTokens } from './accessTokens'
 import { createSessionViewerLoader, type SessionViewerLoader } from './viewers'
 
 const SECONDS_PER_DAY = 86_400
@@ -24,11 +25,11 @@ export const SESSION_FRESH_SECONDS = SECONDS_PER_DAY
 export type Auth = {
   /** Better Auth's server API. None of its HTTP routes is mounted. */
   api: ReturnType<typeof createBetterAuth>['api']
-  accessTokenKey: Promise<webcrypto.CryptoKey>
+  accessTokens: AccessTokens
   loadSessionViewer: SessionViewerLoader
 }
 
-function computeKeyedHash(settings: Settings, value: string): Buffer<ArrayBuffer> {
+function computeKeyedHash(settings: Settings, value: string): Buffer {
   return createHmac('sha256', settings.AUTH_SECRET).update(value).digest()
 }
 
@@ -84,13 +85,7 @@ function createBetterAuth(database: Database, settings: Settings) {
 export function createAuth(database: Database, settings: Settings): Auth {
   return {
     api: createBetterAuth(database, settings).api,
-    accessTokenKey: webcrypto.subtle.importKey(
-      'raw',
-      computeKeyedHash(settings, 'access-token-key'),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify']
-    ),
+    accessTokens: createAccessTokens(computeKeyedHash(settings, 'access-token-key')),
     loadSessionViewer: createSessionViewerLoader(database)
   }
 }

@@ -2,12 +2,12 @@ import { authRoutes } from '@oriel/contract/auth/routes'
 import { SOCKET_CLOSE_CODES } from '@oriel/contract/socket'
 import { test } from '@oriel/test/support/serverTest'
 import { connectSocket, createTestClient } from '@oriel/test/support/testClient'
-import { decodeJwt, SignJWT } from 'jose'
-import { expect } from 'vitest'
+import { expect, vi } from 'vitest'
 
 import { TEST_LOGINS } from '../../../dev/server/testLogins'
 import { sessions } from '../../db/schema/auth'
 import { users } from '../../db/schema/people'
+import { createAccessTokens } from './accessTokens'
 
 const refreshSession = (server, refreshToken) =>
   server.signedOut.request(authRoutes.refreshSession, { body: { refreshToken } })
@@ -32,13 +32,22 @@ test('the token in the sessions table is not a refresh token', async ({ server }
   expect((await refreshSession(server, token)).status).toBe(401)
 })
 
-test('an expired access token is refused', async ({ server, member }) => {
-  const accessToken = await new SignJWT({ ...decodeJwt(member.accessToken), exp: 1 })
-    .setProtectedHeader({ alg: 'HS256' })
-    .sign(await server.context.auth.accessTokenKey)
-  expect(
-    (await createTestClient(server.url, { accessToken }).request(authRoutes.getCurrentUser)).status
-  ).toBe(401)
+test('an access token is refused after 15 minutes', async ({ member }) => {
+  vi.setSystemTime(Date.now() + 16 * 60_000)
+  const response = await member.request(authRoutes.getCurrentUser).finally(vi.useRealTimers)
+  expect(response.status).toBe(401)
+})
+
+test('an access token that is signed with another key is refused', async ({ server, member }) => {
+  const id = server.context.auth.accessTokens.getSessionId(member.accessToken)
+  const accessToken = createAccessTokens(Buffer.from('another key')).sign({
+    id,
+    userId: member.user.id
+  })
+  const response = await createTestClient(server.url, { accessToken }).request(
+    authRoutes.getCurrentUser
+  )
+  expect(response.status).toBe(401)
 })
 
 test('a socket handshake with an invalid token gets 401', async ({ server }) => {

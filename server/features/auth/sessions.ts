@@ -8,7 +8,7 @@ import { rateLimitCounters, sessions, verifications } from '../../db/schema/auth
 import type { Job } from '../../lib/jobQueue'
 import { disconnectSockets } from '../../lib/realtime/publish'
 import type { Topic } from '../../lib/realtime/topics'
-import { ACCESS_TOKEN_LIFETIME_SECONDS, getTokenSessionId, signAccessToken } from './authenticate'
+import { ACCESS_TOKEN_LIFETIME_SECONDS } from './accessTokens'
 import { getCurrentUser } from './currentUser'
 
 async function findSession(
@@ -53,7 +53,7 @@ export async function createSessionGrant(
     .set({ ...device, lastActiveAt: context.clock.now() })
     .where(eq(sessions.id, session.id))
   return {
-    accessToken: await signAccessToken(context, session),
+    accessToken: context.auth.accessTokens.sign(session),
     expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS,
     refreshToken,
     user: await getCurrentUser(context, viewer),
@@ -78,7 +78,7 @@ export async function signOut(
   tokens: { accessToken?: string; refreshToken?: string }
 ): Promise<void> {
   const sessionId =
-    (await getTokenSessionId(context, tokens.accessToken)) ??
+    context.auth.accessTokens.getSessionId(tokens.accessToken) ??
     (await findSession(context, tokens.refreshToken))?.id
   if (sessionId) await revokeSessions(context, eq(sessions.id, sessionId))
 }

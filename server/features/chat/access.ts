@@ -25,7 +25,7 @@ export function getInboxTopics(desk: Desk): Topic[] {
 }
 
 export function getConversationTopics(conversation: { userId: string; desk: Desk }): Topic[] {
-  return [`user:${conversation.userId}`, ...getInboxTopics(conversation.desk)]
+  return [...getInboxTopics(conversation.desk), `user:${conversation.userId}`]
 }
 
 export function getViewerSide(viewer: Viewer): ChatSide {

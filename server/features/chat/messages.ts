@@ -4,9 +4,8 @@ import { idSchema, instantSchema } from '@oriel/contract/fields'
 import type { Page, PageQuery } from '@oriel/contract/pagination'
 import { buildRoutePath } from '@oriel/contract/route'
 import { getSearchTerms } from '@oriel/contract/searchTerms'
-import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm'
+import { and, eq, type SQL, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
-import { z } from 'zod'
 
 import type { Context } from '../../context'
 import { createKeyset, toSinglePage } from '../../db/pagination'
@@ -16,7 +15,6 @@ import { users } from '../../db/schema/people'
 import { searchNewestFirst } from '../../db/searchNewestFirst'
 import type { Viewer } from '../../lib/viewer'
 import { getConversationAccessFilter } from './access'
-import { getConversationRow } from './conversationRows'
 
 export type MessageRow = Omit<Message, 'imageUrl'> & { photoId: string | null }
 type SearchRow = MessageRow & Pick<MessageSearchResult, 'desk' | 'tenantName'>
@@ -57,31 +55,6 @@ export function toMessage(row: MessageRow): Message {
     forwardedFrom: row.forwardedFrom,
     at: row.at
   }
-}
-
-export async function listMessages(
-  context: Context,
-  viewer: Viewer,
-  conversationId: string,
-  query: PageQuery & { afterSeq?: number; beforeSeq?: number }
-): Promise<Page<Message>> {
-  const conversation = await getConversationRow(context, viewer, conversationId)
-  const keyset = createKeyset(query, 'desc', [[messages.seq, z.int32()]])
-  const rows = await context.database
-    .select(messageColumns)
-    .from(messages)
-    .innerJoin(users, eq(users.id, messages.senderId))
-    .where(
-      and(
-        eq(messages.conversationId, conversation.id),
-        query.afterSeq === undefined ? undefined : gt(messages.seq, query.afterSeq),
-        query.beforeSeq === undefined ? undefined : lt(messages.seq, query.beforeSeq),
-        keyset.filter
-      )
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.limit)
-  return keyset.toPage(rows.map(toMessage), (message) => [message.seq])
 }
 
 export async function getMessageRow(
