@@ -7,16 +7,17 @@ import { REQUEST_STATUSES } from '@oriel/contract/requests/schemas'
 import { DESKS, USER_ROLES } from '@oriel/contract/roles'
 import { ROOM_EQUIPMENT } from '@oriel/contract/rooms/schemas'
 import { VISIT_STATUSES } from '@oriel/contract/visits/schemas'
-import { beforeAll, expect, onTestFinished, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 
 import { startTestServer } from '../../../test/support/testServer'
+import { de } from '../../locales/de'
 import { Formatter } from '../Formatter'
-import { changeLanguage, i18n } from '../i18n'
+import { i18n } from '../i18n'
 import { AuditFormatter, ENUM_KEYS } from './AuditFormatter'
 
 const OFFICE_HOURS = { opensAt: '08:00', closesAt: '18:00', weekdays: [1, 2, 3, 4, 5] }
 
-beforeAll(() => changeLanguage('de'))
+i18n.addResourceBundle('de', 'translation', de)
 
 function createAuditFormatter(locale = 'en') {
   const t = i18n.getFixedT(locale)
