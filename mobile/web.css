@@ -28,3 +28,8 @@ textarea {
     animation: cross-fade 350ms;
   }
 }
+
+/* A toast that slides over a control between press and release must not swallow the click. */
+:root:active [data-testid='toast']:not(:active) {
+  pointer-events: none !important;
+}

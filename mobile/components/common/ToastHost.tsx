@@ -17,6 +17,7 @@ function ToastCard({ icon, title, body, action }: ToastContent): ReactNode {
   return (
     <View
       role="alert"
+      testID="toast"
       className="w-[92%] max-w-[440px] flex-row items-center gap-3 rounded-2xl border border-ink-raised bg-ink px-4 py-3.5">
       <Icon name={icon} color="on-ink" />
       <View className="flex-1">
