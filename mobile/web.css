@@ -33,3 +33,12 @@ textarea {
 :root:active [data-testid='toast']:not(:active) {
   pointer-events: none !important;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under the navigators' `display: none`, a list
+ * measures every row as 0 high, mounts all of them and loses its scroll offset.
+ */
+main [style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
+  display: flex !important;
+  visibility: hidden;
+}

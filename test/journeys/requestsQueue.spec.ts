@@ -97,5 +97,23 @@ test('the Queue mounts a bounded number of its 2,000 requests', async ({ openApp
     await page.mouse.wheel(0, 50_000)
     await expect(page.getByText('Task 2000')).toBeInViewport({ timeout: 100 })
   }).toPass({ intervals: [50] })
-  expect(await page.getByTestId('queue-card').count()).toBeLessThan(50)
+  await expect.poll(() => page.getByTestId('queue-card').count()).toBeLessThan(50)
+})
+
+test('the Queue keeps its scroll offset while a request is open', async ({ openApp, server }) => {
+  await insertOpenRequests(server, 50)
+  const page = await openApp('reception', { path: '/queue' })
+  const cards = page.getByTestId('queue-card')
+  const lastTitle = cards.getByText('Task 50')
+  await cards.first().hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000)
+    await expect(lastTitle).toBeInViewport({ timeout: 100 })
+  }).toPass({ intervals: [50] })
+
+  await lastTitle.click()
+  await getButton(page, 'Back').click()
+
+  await expect(lastTitle).toBeInViewport()
+  await expect.poll(() => cards.count()).toBeLessThan(50)
 })

@@ -11,6 +11,9 @@ import { type QueryState, QueryView } from './QueryView'
 import { Skeleton } from './Skeleton'
 import { VirtualListCell } from './VirtualListCell'
 
+// A fast scroll mounts many rows ahead, which FlashList keeps for reuse without a default limit.
+const MAX_RECYCLED_ROWS = 20
+
 type Paging = {
   hasNextPage?: boolean
   fetchNextPage?: () => Promise<unknown>
@@ -63,6 +66,7 @@ export function VirtualList<Item extends { id: string | number }>({
           ListHeaderComponent={header}
           ListEmptyComponent={empty}
           ListFooterComponent={query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
+          maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
           onEndReached={loadNextPage}
           maintainVisibleContentPosition={{ disabled: true }}
           // The keyboard covers the last rows. The browser's version would blur at any scroll.
