@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { calculateTotals, getMonthRange, getNetCents, prorateCents } from './rules'
+import { calculateTotals, formatIban, getMonthRange, getNetCents, prorateCents } from './rules'
 
 const createLine = (netCents, vatBasisPoints, grossCents = null) => ({
   netCents,
@@ -40,4 +40,8 @@ test('a price that includes VAT raises the total by exactly that price', () => {
       expect(calculateTotals([rent, membership]).amountCents).toBe(amountCents + grossCents)
     })
   )
+})
+
+test('an IBAN is shown in groups of four', () => {
+  expect(formatIban('DE89370400440532013000')).toBe('DE89 3704 0044 0532 0130 00')
 })

@@ -19,15 +19,9 @@ export const amenityScreens: ScreenDefinitions<AmenityParamList> = {
       icon: 'barbell-outline',
       title: 'amenities.title',
       subtitle: 'amenities.menuSubtitle'
-    },
-    load: () => import('./AmenitiesScreen')
+    }
   },
-  Amenity: {
-    path: 'amenities/:kind',
-    tab: 'Services',
-    roles: ALL_ROLES,
-    load: () => import('./AmenityScreen')
-  },
+  Amenity: { path: 'amenities/:kind', tab: 'Services', roles: ALL_ROLES },
   ManageAmenities: {
     path: 'manage/amenities',
     tab: 'More',
@@ -37,13 +31,7 @@ export const amenityScreens: ScreenDefinitions<AmenityParamList> = {
       icon: 'leaf-outline',
       title: 'amenities.manage.title',
       subtitle: 'amenities.manage.menuSubtitle'
-    },
-    load: () => import('./ManageAmenitiesScreen')
+    }
   },
-  EditAmenity: {
-    path: 'manage/amenities/:kind',
-    tab: 'More',
-    roles: ['management'],
-    load: () => import('./EditAmenityScreen')
-  }
+  EditAmenity: { path: 'manage/amenities/:kind', tab: 'More', roles: ['management'] }
 }

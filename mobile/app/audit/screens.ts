@@ -15,7 +15,6 @@ export const auditScreens: ScreenDefinitions<AuditParamList> = {
       icon: 'time-outline',
       title: 'audit.title',
       subtitle: 'audit.menu'
-    },
-    load: () => import('./AuditLogScreen')
+    }
   }
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ConversationListPane } from '@/components/chat/ConversationListPane'
 import { TenantConversation } from '@/components/chat/TenantConversation'
-import { QueryView } from '@/components/common/QueryView'
-import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { SplitView } from '@/components/common/SplitView'
 import { StaffConversation } from '@/components/inbox/StaffConversation'
 import { useConversation } from '@/hooks/chat/conversations'
@@ -15,9 +14,7 @@ function ConversationPane({ conversationId, seq }: Props): ReactNode {
   const { t } = useTranslation()
   const anchorSeq = Number(seq) || undefined
   return (
-    <QueryView
-      query={useConversation(conversationId)}
-      renderFallback={(state) => <Screen title={t('common.tabs.Chat')}>{state}</Screen>}>
+    <ScreenLoader query={useConversation(conversationId)} title={t('common.tabs.Chat')}>
       {(conversation) =>
         conversation.inbox ? (
           <StaffConversation
@@ -29,7 +26,7 @@ function ConversationPane({ conversationId, seq }: Props): ReactNode {
           <TenantConversation conversation={conversation} anchorSeq={anchorSeq} />
         )
       }
-    </QueryView>
+    </ScreenLoader>
   )
 }
 

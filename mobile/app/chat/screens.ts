@@ -9,16 +9,6 @@ export type ChatParamList = {
 }
 
 export const chatScreens: ScreenDefinitions<ChatParamList> = {
-  Conversation: {
-    path: 'chat/:conversationId',
-    tab: 'Chat',
-    roles: ALL_ROLES,
-    load: () => import('./ConversationScreen')
-  },
-  TenantDetails: {
-    path: 'chat/:conversationId/tenant',
-    tab: 'Chat',
-    roles: STAFF_ROLES,
-    load: () => import('./TenantDetailsScreen')
-  }
+  Conversation: { path: 'chat/:conversationId', tab: 'Chat', roles: ALL_ROLES },
+  TenantDetails: { path: 'chat/:conversationId/tenant', tab: 'Chat', roles: STAFF_ROLES }
 }

@@ -14,7 +14,6 @@ export const exportScreens: ScreenDefinitions<ExportParamList> = {
       icon: 'download-outline',
       title: 'dataExports.title',
       subtitle: 'dataExports.menu'
-    },
-    load: () => import('./ExportsScreen')
+    }
   }
 }

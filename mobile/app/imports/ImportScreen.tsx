@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { DraftView } from '@/components/imports/DraftView'
 import { ResultView } from '@/components/imports/ResultView'
-import { ScreenLoader } from '@/components/management/ScreenLoader'
 import { useImport } from '@/hooks/imports'
 
 type Props = { importId: string }

@@ -15,13 +15,7 @@ export const importScreens: ScreenDefinitions<ImportParamList> = {
       icon: 'cloud-upload-outline',
       title: 'imports.title',
       subtitle: 'imports.menu'
-    },
-    load: () => import('./ImportsScreen')
+    }
   },
-  Import: {
-    path: 'manage/imports/:importId',
-    tab: 'More',
-    roles: ['management'],
-    load: () => import('./ImportScreen')
-  }
+  Import: { path: 'manage/imports/:importId', tab: 'More', roles: ['management'] }
 }

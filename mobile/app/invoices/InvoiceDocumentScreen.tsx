@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { DocumentActions } from '@/components/invoices/DocumentActions'
 import { InvoicePdf } from '@/components/invoices/InvoicePdf'
 import { useInvoice } from '@/hooks/invoices'
@@ -18,9 +18,7 @@ export default function InvoiceDocumentScreen({ invoiceId, kind = 'invoice' }: P
   const query = useInvoice(invoiceId)
   const paddingBottom = useBottomInset()
   return (
-    <QueryView
-      query={query}
-      renderFallback={(state) => <Screen title={t('invoices.invoice')}>{state}</Screen>}>
+    <ScreenLoader query={query} title={t('invoices.invoice')}>
       {(invoice) => (
         <Screen
           title={
@@ -36,6 +34,6 @@ export default function InvoiceDocumentScreen({ invoiceId, kind = 'invoice' }: P
           </View>
         </Screen>
       )}
-    </QueryView>
+    </ScreenLoader>
   )
 }

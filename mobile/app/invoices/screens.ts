@@ -27,8 +27,7 @@ export const invoiceScreens: ScreenDefinitions<InvoiceParamList> = {
       icon: 'document-text-outline',
       title: 'invoices.title',
       subtitle: 'invoices.menuSubtitle'
-    },
-    load: () => import('./InvoicesScreen')
+    }
   },
   Billing: {
     ...MANAGEMENT_SCREEN,
@@ -38,37 +37,12 @@ export const invoiceScreens: ScreenDefinitions<InvoiceParamList> = {
       icon: 'wallet-outline',
       title: 'invoices.billing.title',
       subtitle: 'invoices.billing.menuSubtitle'
-    },
-    load: () => import('./InvoicesScreen')
+    }
   },
-  Invoice: {
-    ...READER_SCREEN,
-    path: 'invoices/:invoiceId',
-    load: () => import('./InvoicesScreen')
-  },
-  InvoiceDocument: {
-    ...READER_SCREEN,
-    path: 'invoices/:invoiceId/document',
-    load: () => import('./InvoiceDocumentScreen')
-  },
-  BillingRun: {
-    ...MANAGEMENT_SCREEN,
-    path: 'billing/run',
-    load: () => import('./BillingRunScreen')
-  },
-  BillingAccounts: {
-    ...MANAGEMENT_SCREEN,
-    path: 'billing/charges',
-    load: () => import('./BillingAccountsScreen')
-  },
-  CompanyCharges: {
-    ...MANAGEMENT_SCREEN,
-    path: 'billing/charges/:companyId',
-    load: () => import('./CompanyChargesScreen')
-  },
-  ExternalInvoice: {
-    ...MANAGEMENT_SCREEN,
-    path: 'billing/external',
-    load: () => import('./ExternalInvoiceScreen')
-  }
+  Invoice: { ...READER_SCREEN, path: 'invoices/:invoiceId' },
+  InvoiceDocument: { ...READER_SCREEN, path: 'invoices/:invoiceId/document' },
+  BillingRun: { ...MANAGEMENT_SCREEN, path: 'billing/run' },
+  BillingAccounts: { ...MANAGEMENT_SCREEN, path: 'billing/charges' },
+  CompanyCharges: { ...MANAGEMENT_SCREEN, path: 'billing/charges/:companyId' },
+  ExternalInvoice: { ...MANAGEMENT_SCREEN, path: 'billing/external' }
 }

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/common/EmptyState'
 import { SplitView } from '@/components/common/SplitView'
 import { CompanyListPane } from '@/components/management/CompanyListPane'
-import { createLazyComponent } from '@/components/shell/createLazyComponent'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useIsWideLayout } from '@/hooks/theme'
 
-type Props = { companyId?: string }
+import CompanyScreen from './CompanyScreen'
 
-// A static import would move the screen into the browser's first script.
-const CompanyScreen = createLazyComponent(() => import('./CompanyScreen'))
+type Props = { companyId?: string }
 
 export default function CompaniesScreen({ companyId }: Props): ReactNode {
   const { t } = useTranslation()

@@ -2,10 +2,10 @@ import { type Company, companyFieldsSchema } from '@oriel/contract/management/sc
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { FormHeading, FormScreen } from '@/components/common/FormScreen'
+import { FormSwitchRow } from '@/components/common/FormSwitchRow'
 import { FormTextField } from '@/components/common/FormTextField'
-import { FormHeading, FormScreen } from '@/components/forms/FormScreen'
-import { FormSwitchRow } from '@/components/forms/FormSwitchRow'
-import { ScreenLoader } from '@/components/management/ScreenLoader'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS } from '@/constants/management'
 import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useCompany, useManagementMutation } from '@/hooks/management'

@@ -1,3 +1,4 @@
+import { formatIban } from '@oriel/contract/invoices/rules'
 import {
   BASIS_POINTS_PER_PERCENT,
   PAYMENT_TERM_DAYS_RANGE,
@@ -7,16 +8,15 @@ import {
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { FormDecimalField } from '@/components/common/FormDecimalField'
+import { FormHeading, FormScreen } from '@/components/common/FormScreen'
+import { FormStepper } from '@/components/common/FormStepper'
 import { FormTextField } from '@/components/common/FormTextField'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { Text } from '@/components/common/Text'
-import { FormDecimalField } from '@/components/forms/FormDecimalField'
-import { FormHeading, FormScreen } from '@/components/forms/FormScreen'
-import { FormStepper } from '@/components/forms/FormStepper'
-import { ScreenLoader } from '@/components/management/ScreenLoader'
 import { CODE_INPUT_PROPS } from '@/constants/management'
 import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useManagementMutation, useTowerSettings } from '@/hooks/management'
-import { formatIban } from '@/lib/management/formats'
 
 function TowerBillingForm({ tower }: { tower: TowerSettings }): ReactNode {
   const { t } = useTranslation()

@@ -1,3 +1,4 @@
+import { formatIban } from '@oriel/contract/invoices/rules'
 import {
   BASIS_POINTS_PER_PERCENT,
   type TowerSettings
@@ -15,7 +16,7 @@ import { TowerHero } from '@/components/management/TowerHero'
 import { useTowerSettings } from '@/hooks/management'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
-import { formatIban, formatTimeZone } from '@/lib/management/formats'
+import { formatTimeZone } from '@/lib/management/formats'
 
 type SectionProps = { tower: TowerSettings }
 

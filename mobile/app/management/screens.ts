@@ -25,19 +25,10 @@ export const managementScreens: ScreenDefinitions<ManagementParamList> = {
       icon: 'business-outline',
       title: 'management.tower.title',
       subtitle: 'management.tower.menu'
-    },
-    load: () => import('./TowerSettingsScreen')
+    }
   },
-  TowerDetails: {
-    ...MANAGEMENT_ONLY,
-    path: 'manage/tower/details',
-    load: () => import('./TowerDetailsScreen')
-  },
-  TowerBilling: {
-    ...MANAGEMENT_ONLY,
-    path: 'manage/tower/billing',
-    load: () => import('./TowerBillingScreen')
-  },
+  TowerDetails: { ...MANAGEMENT_ONLY, path: 'manage/tower/details' },
+  TowerBilling: { ...MANAGEMENT_ONLY, path: 'manage/tower/billing' },
   Companies: {
     ...MANAGEMENT_ONLY,
     path: 'manage/companies',
@@ -46,24 +37,11 @@ export const managementScreens: ScreenDefinitions<ManagementParamList> = {
       icon: 'briefcase-outline',
       title: 'management.companies.title',
       subtitle: 'management.companies.menu'
-    },
-    load: () => import('./CompaniesScreen')
+    }
   },
-  Company: {
-    ...MANAGEMENT_ONLY,
-    path: 'manage/companies/:companyId',
-    load: () => import('./CompanyScreen')
-  },
-  CompanyForm: {
-    ...MANAGEMENT_ONLY,
-    path: 'manage/edit-company',
-    load: () => import('./CompanyFormScreen')
-  },
-  MoveOut: {
-    ...MANAGEMENT_ONLY,
-    path: 'manage/companies/:companyId/move-out',
-    load: () => import('./MoveOutScreen')
-  },
+  Company: { ...MANAGEMENT_ONLY, path: 'manage/companies/:companyId' },
+  CompanyForm: { ...MANAGEMENT_ONLY, path: 'manage/edit-company' },
+  MoveOut: { ...MANAGEMENT_ONLY, path: 'manage/companies/:companyId/move-out' },
   ManageUnits: {
     ...MANAGEMENT_ONLY,
     path: 'manage/units',
@@ -72,12 +50,7 @@ export const managementScreens: ScreenDefinitions<ManagementParamList> = {
       icon: 'key-outline',
       title: 'management.units.title',
       subtitle: 'management.units.menu'
-    },
-    load: () => import('./ManageUnitsScreen')
+    }
   },
-  UnitForm: {
-    ...MANAGEMENT_ONLY,
-    path: 'manage/edit-unit',
-    load: () => import('./UnitFormScreen')
-  }
+  UnitForm: { ...MANAGEMENT_ONLY, path: 'manage/edit-unit' }
 }

@@ -2,8 +2,7 @@ import type { Membership } from '@oriel/contract/memberships/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { QueryView } from '@/components/common/QueryView'
-import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { Skeleton } from '@/components/common/Skeleton'
 import { JoinView } from '@/components/memberships/JoinView'
 import { MembershipView } from '@/components/memberships/MembershipView'
@@ -25,14 +24,11 @@ export default function MembershipScreen(): ReactNode {
   }
 
   return (
-    <QueryView
+    <ScreenLoader
       query={query}
       skeleton={<Skeleton hasHero />}
-      renderFallback={(state) => (
-        <Screen title={t('memberships.title')} width="wide">
-          {state}
-        </Screen>
-      )}>
+      title={t('memberships.title')}
+      width="wide">
       {(overview) => {
         const { membership } = overview
         const isChoosingPlan =
@@ -55,6 +51,6 @@ export default function MembershipScreen(): ReactNode {
           />
         )
       }}
-    </QueryView>
+    </ScreenLoader>
   )
 }

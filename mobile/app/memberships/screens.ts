@@ -19,15 +19,9 @@ export const membershipScreens: ScreenDefinitions<MembershipParamList> = {
       icon: 'id-card-outline',
       title: 'memberships.title',
       subtitle: 'memberships.menuSubtitle'
-    },
-    load: () => import('./MembershipScreen')
+    }
   },
-  MembershipReceipts: {
-    path: 'membership/receipts',
-    tab: 'Services',
-    roles: TENANT_ROLES,
-    load: () => import('./MembershipReceiptsScreen')
-  },
+  MembershipReceipts: { path: 'membership/receipts', tab: 'Services', roles: TENANT_ROLES },
   CompanyMemberships: {
     path: 'company/memberships',
     tab: 'More',
@@ -37,8 +31,7 @@ export const membershipScreens: ScreenDefinitions<MembershipParamList> = {
       icon: 'barbell-outline',
       title: 'memberships.list.title',
       subtitle: 'memberships.list.adminSubtitle'
-    },
-    load: () => import('./MembershipListScreen')
+    }
   },
   TowerMemberships: {
     path: 'manage/memberships',
@@ -49,7 +42,6 @@ export const membershipScreens: ScreenDefinitions<MembershipParamList> = {
       icon: 'barbell-outline',
       title: 'memberships.list.title',
       subtitle: 'memberships.list.managerSubtitle'
-    },
-    load: () => import('./MembershipListScreen')
+    }
   }
 }

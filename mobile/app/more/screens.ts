@@ -5,5 +5,5 @@ import type { ScreenDefinitions } from '../navigation/defineScreens'
 export type MoreParamList = { Profile: undefined }
 
 export const moreScreens: ScreenDefinitions<MoreParamList> = {
-  Profile: { path: 'profile', tab: 'More', roles: ALL_ROLES, load: () => import('./ProfileScreen') }
+  Profile: { path: 'profile', tab: 'More', roles: ALL_ROLES }
 }

@@ -6,18 +6,18 @@ import { useTranslation } from 'react-i18next'
 
 import { ErrorState } from '@/components/common/ErrorState'
 import { Screen } from '@/components/common/Screen'
-import { createLazyComponent } from '@/components/shell/createLazyComponent'
 import { useAccessRole } from '@/hooks/session'
 import { useIsWideLayout } from '@/hooks/theme'
 
+import { createLazyScreen } from './createLazyScreen'
 import type { ScreenDefinition } from './defineScreens'
-import { SCREENS } from './screens'
+import { SCREENS, type StackScreenName } from './screens'
 import { TabNavigator } from './TabNavigator'
 
 const Stack = createNativeStackNavigator()
 
-function createGuardedScreen({ roles, load }: ScreenDefinition): ComponentType {
-  const LazyScreen = createLazyComponent(load)
+function createGuardedScreen(name: StackScreenName, { roles }: ScreenDefinition): ComponentType {
+  const LazyScreen = createLazyScreen(name)
   return function GuardedScreen(): ReactNode {
     const { t } = useTranslation()
     const { params } = useRoute()
@@ -31,7 +31,11 @@ function createGuardedScreen({ roles, load }: ScreenDefinition): ComponentType {
 }
 
 const STACK_SCREENS = Object.entries(SCREENS).map(([name, definition]) => (
-  <Stack.Screen key={name} name={name} component={createGuardedScreen(definition)} />
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={createGuardedScreen(name as StackScreenName, definition)}
+  />
 ))
 
 export function StackNavigator(): ReactNode {

@@ -1,7 +1,6 @@
 import type { AccessRole } from '@oriel/contract/roles'
 import type { ParseKeys } from 'i18next'
 
-import type { ComponentLoader } from '@/components/shell/createLazyComponent'
 import type { IconName } from '@/constants/icons'
 
 export type TabName = 'Home' | 'Services' | 'Bookings' | 'Queue' | 'Chat' | 'More'
@@ -14,7 +13,7 @@ export type MenuName = 'services' | 'company' | 'building' | 'records' | 'accoun
 
 type MenuEntry = { menu: MenuName; icon: IconName; title: ParseKeys; subtitle?: ParseKeys }
 
-export type ScreenDefinition<Props = object> = {
+export type ScreenDefinition = {
   /** The address below the app's root, such as `chat/:conversationId`. */
   path: string
   /** The tab that the side rail highlights, and that Back leads to after a reload. */
@@ -25,12 +24,9 @@ export type ScreenDefinition<Props = object> = {
   roles: readonly AccessRole[]
   /** Lists a screen without required parameters in a menu, for `roles`. */
   menuEntry?: MenuEntry
-  /** Imports the screen, which receives the route parameters as its props. */
-  load: ComponentLoader<Props>
 }
 
-export type ScreenDefinitions<ParamList extends Record<string, Params>> = {
-  [Name in keyof ParamList]: ScreenDefinition<
-    ParamList[Name] extends undefined ? object : NonNullable<ParamList[Name]>
-  >
-}
+export type ScreenDefinitions<ParamList extends Record<string, Params>> = Record<
+  keyof ParamList,
+  ScreenDefinition
+>

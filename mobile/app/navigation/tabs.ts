@@ -1,9 +1,10 @@
 import { type AccessRole, ALL_ROLES, STAFF_ROLES, TENANT_ROLES } from '@oriel/contract/roles'
 import type { ComponentType } from 'react'
 
-import { createLazyComponent } from '@/components/shell/createLazyComponent'
 import type { IconName } from '@/constants/icons'
 
+import HomeScreen from '../tabs/HomeScreen'
+import { createLazyScreen } from './createLazyScreen'
 import type { TabName } from './defineScreens'
 
 export type TabDefinition = {
@@ -22,7 +23,7 @@ export const TABS: TabDefinition[] = [
     icon: 'home-outline',
     selectedIcon: 'home',
     roles: ALL_ROLES,
-    component: createLazyComponent(() => import('../tabs/HomeScreen'))
+    component: HomeScreen
   },
   {
     name: 'Services',
@@ -30,7 +31,7 @@ export const TABS: TabDefinition[] = [
     icon: 'grid-outline',
     selectedIcon: 'grid',
     roles: ALL_ROLES,
-    component: createLazyComponent(() => import('../tabs/ServicesScreen'))
+    component: createLazyScreen('Services')
   },
   {
     name: 'Bookings',
@@ -38,7 +39,7 @@ export const TABS: TabDefinition[] = [
     icon: 'calendar-outline',
     selectedIcon: 'calendar',
     roles: TENANT_ROLES,
-    component: createLazyComponent(() => import('../tabs/BookingsScreen'))
+    component: createLazyScreen('Bookings')
   },
   {
     name: 'Queue',
@@ -46,7 +47,7 @@ export const TABS: TabDefinition[] = [
     icon: 'file-tray-full-outline',
     selectedIcon: 'file-tray-full',
     roles: STAFF_ROLES,
-    component: createLazyComponent(() => import('../tabs/QueueScreen'))
+    component: createLazyScreen('Queue')
   },
   {
     name: 'Chat',
@@ -54,7 +55,7 @@ export const TABS: TabDefinition[] = [
     icon: 'chatbubbles-outline',
     selectedIcon: 'chatbubbles',
     roles: ALL_ROLES,
-    component: createLazyComponent(() => import('../tabs/ChatScreen'))
+    component: createLazyScreen('Chat')
   },
   {
     name: 'More',
@@ -62,6 +63,6 @@ export const TABS: TabDefinition[] = [
     icon: 'ellipsis-horizontal-circle-outline',
     selectedIcon: 'ellipsis-horizontal-circle',
     roles: ALL_ROLES,
-    component: createLazyComponent(() => import('../tabs/MoreScreen'))
+    component: createLazyScreen('More')
   }
 ]

@@ -19,19 +19,8 @@ export const noticeScreens: ScreenDefinitions<NoticeParamList> = {
       icon: 'megaphone-outline',
       title: 'notices.title',
       subtitle: 'notices.menuSubtitle'
-    },
-    load: () => import('./NoticesScreen')
+    }
   },
-  NewNotice: {
-    path: 'notices/new',
-    tab: 'Home',
-    roles: STAFF_ROLES,
-    load: () => import('./NewNoticeScreen')
-  },
-  Notice: {
-    path: 'notices/:noticeId',
-    tab: 'Home',
-    roles: ALL_ROLES,
-    load: () => import('./NoticeScreen')
-  }
+  NewNotice: { path: 'notices/new', tab: 'Home', roles: STAFF_ROLES },
+  Notice: { path: 'notices/:noticeId', tab: 'Home', roles: ALL_ROLES }
 }

@@ -9,17 +9,7 @@ export type OfficeParamList = {
 }
 
 export const officeScreens: ScreenDefinitions<OfficeParamList> = {
-  MyOffice: {
-    path: 'office',
-    tab: 'Home',
-    roles: TENANT_ROLES,
-    load: () => import('./MyOfficeScreen')
-  },
-  StatusHistory: {
-    path: 'units/:unitId/history',
-    tab: 'Home',
-    roles: ALL_ROLES,
-    load: () => import('./StatusHistoryScreen')
-  },
-  Units: { path: 'units', tab: 'Home', roles: STAFF_ROLES, load: () => import('./UnitsScreen') }
+  MyOffice: { path: 'office', tab: 'Home', roles: TENANT_ROLES },
+  StatusHistory: { path: 'units/:unitId/history', tab: 'Home', roles: ALL_ROLES },
+  Units: { path: 'units', tab: 'Home', roles: STAFF_ROLES }
 }

@@ -9,14 +9,12 @@ export const passkeyScreens: ScreenDefinitions<PasskeyParamList> = {
     path: 'passkeys',
     tab: 'More',
     roles: ALL_ROLES,
-    menuEntry: { menu: 'account', icon: 'finger-print-outline', title: 'passkeys.title' },
-    load: () => import('./PasskeysScreen')
+    menuEntry: { menu: 'account', icon: 'finger-print-outline', title: 'passkeys.title' }
   },
   Devices: {
     path: 'devices',
     tab: 'More',
     roles: ALL_ROLES,
-    menuEntry: { menu: 'account', icon: 'phone-portrait-outline', title: 'auth.devices.title' },
-    load: () => import('../auth/DevicesScreen')
+    menuEntry: { menu: 'account', icon: 'phone-portrait-outline', title: 'auth.devices.title' }
   }
 }

@@ -5,16 +5,6 @@ import type { ScreenDefinitions } from '../navigation/defineScreens'
 export type PaymentParamList = { Receipt: { paymentId: string }; Refunds: undefined }
 
 export const paymentScreens: ScreenDefinitions<PaymentParamList> = {
-  Receipt: {
-    path: 'payments/:paymentId',
-    tab: 'More',
-    roles: paymentRoutes.getPayment.access,
-    load: () => import('./ReceiptScreen')
-  },
-  Refunds: {
-    path: 'billing/refunds',
-    tab: 'More',
-    roles: ['management'],
-    load: () => import('./RefundsScreen')
-  }
+  Receipt: { path: 'payments/:paymentId', tab: 'More', roles: paymentRoutes.getPayment.access },
+  Refunds: { path: 'billing/refunds', tab: 'More', roles: ['management'] }
 }

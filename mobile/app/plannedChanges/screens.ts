@@ -5,10 +5,5 @@ import type { ScreenDefinitions } from '../navigation/defineScreens'
 export type PlannedChangeParamList = { PlannedChanges: undefined }
 
 export const plannedChangeScreens: ScreenDefinitions<PlannedChangeParamList> = {
-  PlannedChanges: {
-    path: 'planned-changes',
-    tab: 'Home',
-    roles: STAFF_ROLES,
-    load: () => import('./PlannedChangesScreen')
-  }
+  PlannedChanges: { path: 'planned-changes', tab: 'Home', roles: STAFF_ROLES }
 }

@@ -15,7 +15,6 @@ export const reportScreens: ScreenDefinitions<ReportParamList> = {
       icon: 'bar-chart-outline',
       title: 'reports.title',
       subtitle: 'reports.menu'
-    },
-    load: () => import('./ReportsScreen')
+    }
   }
 }

@@ -11,23 +11,7 @@ export type RequestParamList = {
 }
 
 export const requestScreens: ScreenDefinitions<RequestParamList> = {
-  RequestHistory: {
-    path: 'requests',
-    tab: 'Services',
-    roles: TENANT_ROLES,
-    load: () => import('./RequestHistoryScreen')
-  },
-  NewRequest: {
-    path: 'requests/new',
-    tab: 'Services',
-    roles: ALL_ROLES,
-    load: () => import('./NewRequestScreen')
-  },
-  Request: {
-    path: 'requests/:requestId',
-    tab: 'Services',
-    staffTab: 'Queue',
-    roles: ALL_ROLES,
-    load: () => import('./RequestScreen')
-  }
+  RequestHistory: { path: 'requests', tab: 'Services', roles: TENANT_ROLES },
+  NewRequest: { path: 'requests/new', tab: 'Services', roles: ALL_ROLES },
+  Request: { path: 'requests/:requestId', tab: 'Services', staffTab: 'Queue', roles: ALL_ROLES }
 }

@@ -15,25 +15,9 @@ export type RoomParamList = {
 }
 
 export const roomScreens: ScreenDefinitions<RoomParamList> = {
-  Room: {
-    path: 'rooms/:roomId',
-    tab: 'Bookings',
-    roles: TENANT_ROLES,
-    load: () => import('./RoomScreen')
-  },
-  NewBooking: {
-    path: 'rooms/:roomId/book',
-    tab: 'Bookings',
-    roles: TENANT_ROLES,
-    load: () => import('./NewBookingScreen')
-  },
-  Booking: {
-    path: 'bookings/:bookingId',
-    tab: 'Bookings',
-    staffTab: 'Services',
-    roles: ALL_ROLES,
-    load: () => import('./BookingScreen')
-  },
+  Room: { path: 'rooms/:roomId', tab: 'Bookings', roles: TENANT_ROLES },
+  NewBooking: { path: 'rooms/:roomId/book', tab: 'Bookings', roles: TENANT_ROLES },
+  Booking: { path: 'bookings/:bookingId', tab: 'Bookings', staffTab: 'Services', roles: ALL_ROLES },
   RoomSchedule: {
     path: 'room-schedule',
     tab: 'Services',
@@ -43,15 +27,9 @@ export const roomScreens: ScreenDefinitions<RoomParamList> = {
       icon: ROOM_ICON,
       title: 'rooms.schedule.title',
       subtitle: 'rooms.schedule.subtitle'
-    },
-    load: () => import('./RoomScheduleScreen')
+    }
   },
-  CloseRoom: {
-    path: 'room-schedule/close',
-    tab: 'Services',
-    roles: STAFF_ROLES,
-    load: () => import('./CloseRoomScreen')
-  },
+  CloseRoom: { path: 'room-schedule/close', tab: 'Services', roles: STAFF_ROLES },
   RoomCatalog: {
     path: 'manage/rooms',
     tab: 'More',
@@ -61,13 +39,7 @@ export const roomScreens: ScreenDefinitions<RoomParamList> = {
       icon: ROOM_ICON,
       title: 'rooms.catalog.title',
       subtitle: 'rooms.catalog.subtitle'
-    },
-    load: () => import('./RoomCatalogScreen')
+    }
   },
-  RoomEditor: {
-    path: 'manage/rooms/edit',
-    tab: 'More',
-    roles: ['management'],
-    load: () => import('./RoomEditorScreen')
-  }
+  RoomEditor: { path: 'manage/rooms/edit', tab: 'More', roles: ['management'] }
 }

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/EmptyState'
 import { SplitView } from '@/components/common/SplitView'
-import { createLazyComponent } from '@/components/shell/createLazyComponent'
 import { PeopleListPane } from '@/components/team/PeopleListPane'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useIsWideLayout } from '@/hooks/theme'
 
-type Props = { userId?: string; companyId?: string; group?: UserGroup }
+import PersonScreen from './PersonScreen'
 
-// A static import would move the screen into the browser's first script.
-const PersonScreen = createLazyComponent(() => import('./PersonScreen'))
+type Props = { userId?: string; companyId?: string; group?: UserGroup }
 
 /** A tenant admin's team, or the staff's look-up of everyone. */
 export default function PeopleScreen({ userId, companyId, group }: Props): ReactNode {

@@ -23,8 +23,7 @@ export const teamScreens: ScreenDefinitions<TeamParamList> = {
       icon: 'people-outline',
       title: 'team.title',
       subtitle: 'team.menu'
-    },
-    load: () => import('./PeopleScreen')
+    }
   },
   People: {
     path: 'people',
@@ -35,21 +34,10 @@ export const teamScreens: ScreenDefinitions<TeamParamList> = {
       icon: 'people-outline',
       title: 'team.people.title',
       subtitle: 'team.people.menu'
-    },
-    load: () => import('./PeopleScreen')
+    }
   },
-  Person: {
-    path: 'people/:userId',
-    tab: 'More',
-    roles: ['admin', ...STAFF_ROLES],
-    load: () => import('./PersonScreen')
-  },
-  AddPerson: {
-    path: 'add-person',
-    tab: 'More',
-    roles: USER_CREATOR_ROLES,
-    load: () => import('./AddPersonScreen')
-  },
+  Person: { path: 'people/:userId', tab: 'More', roles: ['admin', ...STAFF_ROLES] },
+  AddPerson: { path: 'add-person', tab: 'More', roles: USER_CREATOR_ROLES },
   OwnCompany: {
     path: 'company',
     tab: 'More',
@@ -59,14 +47,12 @@ export const teamScreens: ScreenDefinitions<TeamParamList> = {
       icon: 'car-outline',
       title: 'team.company.title',
       subtitle: 'team.company.menu'
-    },
-    load: () => import('./OwnCompanyScreen')
+    }
   },
   OwnData: {
     path: 'my-data',
     tab: 'More',
     roles: ALL_ROLES,
-    menuEntry: { menu: 'account', icon: 'download-outline', title: 'team.ownData.title' },
-    load: () => import('./OwnDataScreen')
+    menuEntry: { menu: 'account', icon: 'download-outline', title: 'team.ownData.title' }
   }
 }

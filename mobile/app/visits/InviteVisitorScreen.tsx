@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { QueryView } from '@/components/common/QueryView'
-import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { InviteForm } from '@/components/visits/InviteForm'
 import { useVisit } from '@/hooks/visits/visits'
 
@@ -11,11 +10,9 @@ type Props = { visitId?: string }
 function RepeatInviteForm({ visitId }: Required<Props>): ReactNode {
   const { t } = useTranslation()
   return (
-    <QueryView
-      query={useVisit(visitId)}
-      renderFallback={(state) => <Screen title={t('visits.invite.title')}>{state}</Screen>}>
+    <ScreenLoader query={useVisit(visitId)} title={t('visits.invite.title')}>
       {(visit) => <InviteForm key={visit.id} previousVisit={visit} />}
-    </QueryView>
+    </ScreenLoader>
   )
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { QueryView } from '@/components/common/QueryView'
-import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { Skeleton } from '@/components/common/Skeleton'
 import { StaffVisitDetail } from '@/components/visits/StaffVisitDetail'
 import { TenantVisitDetail } from '@/components/visits/TenantVisitDetail'
@@ -16,17 +15,14 @@ export default function VisitScreen({ visitId, action }: Props): ReactNode {
   const query = useVisit(visitId)
   if (useCurrentUser().role === 'staff') return <StaffVisitDetail visitId={visitId} variant="bar" />
   return (
-    <QueryView
+    <ScreenLoader
       query={query}
       skeleton={<Skeleton hasHero rowCount={2} />}
-      renderFallback={(state) => (
-        <Screen title={t('visits.pass.title')} width="wide">
-          {state}
-        </Screen>
-      )}>
+      title={t('visits.pass.title')}
+      width="wide">
       {(visit) => (
         <TenantVisitDetail visit={visit} query={query} sharesOnOpen={action === 'share'} />
       )}
-    </QueryView>
+    </ScreenLoader>
   )
 }

@@ -6,7 +6,7 @@ import { z } from 'zod'
 
 import { Button } from '@/components/common/Button'
 import { Screen } from '@/components/common/Screen'
-import { TenantPickerField } from '@/components/forms/TenantPickerField'
+import { TenantPickerField } from '@/components/common/TenantPickerField'
 import { VisitorFields } from '@/components/visits/VisitorFields'
 import { useSchemaForm } from '@/hooks/forms'
 import { useAppNavigation } from '@/hooks/navigation'

@@ -18,16 +18,9 @@ export const visitScreens: ScreenDefinitions<VisitParamList> = {
     path: 'visitors/invite',
     tab: 'Bookings',
     staffTab: 'Services',
-    roles: TENANT_ROLES,
-    load: () => import('./InviteVisitorScreen')
+    roles: TENANT_ROLES
   },
-  Visit: {
-    path: 'visitors/:visitId',
-    tab: 'Bookings',
-    staffTab: 'Services',
-    roles: ALL_ROLES,
-    load: () => import('./VisitScreen')
-  },
+  Visit: { path: 'visitors/:visitId', tab: 'Bookings', staffTab: 'Services', roles: ALL_ROLES },
   TodaysVisitors: {
     path: 'visitors/today',
     tab: 'Services',
@@ -37,20 +30,8 @@ export const visitScreens: ScreenDefinitions<VisitParamList> = {
       icon: 'id-card-outline',
       title: 'visits.reception.title',
       subtitle: 'visits.reception.menuSubtitle'
-    },
-    load: () => import('./TodaysVisitorsScreen')
+    }
   },
-  WalkIn: {
-    path: 'visitors/walk-in',
-    tab: 'Services',
-    roles: STAFF_ROLES,
-    load: () => import('./WalkInScreen')
-  },
-  Scanner: {
-    path: 'scanner',
-    tab: 'Home',
-    staffTab: 'Queue',
-    roles: STAFF_ROLES,
-    load: () => import('./ScannerScreen')
-  }
+  WalkIn: { path: 'visitors/walk-in', tab: 'Services', roles: STAFF_ROLES },
+  Scanner: { path: 'scanner', tab: 'Home', staffTab: 'Queue', roles: STAFF_ROLES }
 }

@@ -2,8 +2,7 @@ import type { AmenityKind } from '@oriel/contract/amenities/schemas'
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { createLazyComponent } from '@/components/shell/createLazyComponent'
-
+import { AmenityScene } from './drawings/AmenityScene'
 import { COLORS } from './drawings/drawingColors'
 
 type Props = {
@@ -11,9 +10,6 @@ type Props = {
   /** Sets the size and the corners. A scene can be cropped to any ratio from 4:3 to 16:9. */
   className: string
 }
-
-// Several screens share the scenes, so a static import would put them in the first script.
-const AmenityScene = createLazyComponent(() => import('./drawings/AmenityScene'))
 
 export const AmenityDrawing = memo(function AmenityDrawing({ kind, className }: Props): ReactNode {
   return (

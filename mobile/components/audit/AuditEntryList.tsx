@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { EmptyState } from '@/components/common/EmptyState'
+import { SelectableRow } from '@/components/common/SelectableRow'
 import { Text } from '@/components/common/Text'
 import { VirtualList } from '@/components/common/VirtualList'
-import { SelectableRow } from '@/components/management/SelectableRow'
 import type { AuditQuery } from '@/hooks/audit'
 import { useFormatter } from '@/hooks/tower'
 

@@ -1,12 +1,14 @@
 import type { ComponentProps, ReactNode } from 'react'
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
+import { type FieldValues, useController } from 'react-hook-form'
 
 import { DateTimeField } from './DateTimeField'
+import type { FormBinding } from './formBinding'
 
 type Props<Values extends FieldValues, Output> = Omit<
   ComponentProps<typeof DateTimeField>,
   'value' | 'onChange' | 'error'
-> & { control: Control<Values, unknown, Output>; name: Path<Values> }
+> &
+  FormBinding<Values, Output>
 
 /** A `DateTimeField` bound to a form. */
 export function FormDateTimeField<Values extends FieldValues, Output>({

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react'
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
+import { type FieldValues, useController } from 'react-hook-form'
 
+import type { FormBinding } from './formBinding'
 import { TextField, type TextFieldProps } from './TextField'
 
-type Props<Values extends FieldValues, Output> = TextFieldProps & {
-  control: Control<Values, unknown, Output>
-  name: Path<Values>
-}
+type Props<Values extends FieldValues, Output> = TextFieldProps & FormBinding<Values, Output>
 
-/** A `TextField` bound to a form. Bind other fields with react-hook-form's `Controller`. */
+/** A `TextField` bound to a form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,

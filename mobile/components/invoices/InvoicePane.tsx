@@ -2,8 +2,8 @@ import type { InvoiceDetail } from '@oriel/contract/invoices/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { Skeleton } from '@/components/common/Skeleton'
 import { CardPaymentActions } from '@/components/payments/CardPaymentActions'
 import { useInvoice, usePayInvoice } from '@/hooks/invoices'
@@ -19,7 +19,7 @@ import { RecordTransferButton } from './ManagementActions'
 
 type Props = { invoiceId: string }
 
-export default function InvoicePane({ invoiceId }: Props): ReactNode {
+export function InvoicePane({ invoiceId }: Props): ReactNode {
   const { t } = useTranslation()
   const isManagement = useAccessRole() === 'management'
   const query = useInvoice(invoiceId)
@@ -39,14 +39,7 @@ export default function InvoicePane({ invoiceId }: Props): ReactNode {
   }
 
   return (
-    <QueryView
-      query={query}
-      skeleton={<Skeleton hasHero />}
-      renderFallback={(state) => (
-        <Screen {...screenProps} title={t('invoices.invoice')}>
-          {state}
-        </Screen>
-      )}>
+    <ScreenLoader skeleton={<Skeleton hasHero />} {...screenProps} title={t('invoices.invoice')}>
       {(invoice) => (
         <Screen
           {...screenProps}
@@ -57,6 +50,6 @@ export default function InvoicePane({ invoiceId }: Props): ReactNode {
           <InvoiceSections invoice={invoice} />
         </Screen>
       )}
-    </QueryView>
+    </ScreenLoader>
   )
 }

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/EmptyState'
 import { SplitView } from '@/components/common/SplitView'
-import { createLazyComponent } from '@/components/shell/createLazyComponent'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useIsWideLayout } from '@/hooks/theme'
+
+import { InvoicePane } from './InvoicePane'
 
 export type InvoiceSelection = { selectedId: string | undefined; onSelect: (id: string) => void }
 
@@ -16,8 +17,6 @@ type Props = {
   defaultId: string | undefined
   renderList: (selection: InvoiceSelection) => ReactNode
 }
-
-const InvoicePane = createLazyComponent(() => import('./InvoicePane'))
 
 export function InvoiceSplitView({ invoiceId, defaultId, renderList }: Props): ReactNode {
   const { t } = useTranslation()

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/EmptyState'
+import { SearchableField, type SearchableFieldProps } from '@/components/common/SearchableField'
 import { useCompanies } from '@/hooks/management'
-
-import { SearchableField, type SearchableFieldProps } from './SearchableField'
 
 /** Picks one of the tower's current companies. */
 export function CompanyField(fieldProps: SearchableFieldProps): ReactNode {

@@ -6,17 +6,16 @@ import { Avatar } from '@/components/common/Avatar'
 import { Button } from '@/components/common/Button'
 import { EmptyState } from '@/components/common/EmptyState'
 import { ListRow } from '@/components/common/ListRow'
+import { ListToolbar } from '@/components/common/ListToolbar'
+import { NoMatchState } from '@/components/common/NoMatchState'
 import { Screen } from '@/components/common/Screen'
+import { SelectableRow } from '@/components/common/SelectableRow'
 import { StatusBadge } from '@/components/common/StatusBadge'
 import { VirtualList } from '@/components/common/VirtualList'
-import { ListToolbar } from '@/components/lists/ListToolbar'
-import { NoMatchState } from '@/components/lists/NoMatchState'
 import { useCompanies } from '@/hooks/management'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
 import { filterQuery, matchesSearch } from '@/lib/search'
-
-import { SelectableRow } from './SelectableRow'
 
 type Props = { selectedId?: string; onSelect: (companyId: string) => void }
 

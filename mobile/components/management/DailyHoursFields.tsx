@@ -2,8 +2,8 @@ import { type DailyHours, isOpenAllDay } from '@oriel/contract/openingHours'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { FieldPair } from '@/components/common/FieldPair'
 import { TimeField } from '@/components/common/TimeField'
-import { FieldPair } from '@/components/forms/FieldPair'
 
 type Props = { hours: DailyHours; onChange: (hours: DailyHours) => void }
 

@@ -9,7 +9,7 @@ import { View } from 'react-native'
 import { Callout } from '@/components/common/Callout'
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
-import { FormHeading } from '@/components/forms/FormScreen'
+import { FormHeading } from '@/components/common/FormScreen'
 import type { SchemaForm } from '@/hooks/forms'
 
 import { CompanyField } from './CompanyField'

@@ -92,7 +92,7 @@ function StepRow({ step, isNext }: { step: SetupStep; isNext: boolean }): ReactN
   )
 }
 
-export default function SetupSteps({ progress }: Props): ReactNode {
+export function SetupSteps({ progress }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const remainingSteps = SETUP_STEPS.filter((step) => !progress[step])

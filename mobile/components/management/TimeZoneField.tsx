@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { SearchableField, type SearchableFieldProps } from '@/components/common/SearchableField'
 import { useTimeZones } from '@/hooks/management'
 import { formatTimeZone } from '@/lib/management/formats'
-
-import { SearchableField, type SearchableFieldProps } from './SearchableField'
 
 type Props = Pick<SearchableFieldProps, 'onChange' | 'error'> & { value: string }
 

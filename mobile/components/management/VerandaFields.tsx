@@ -7,9 +7,9 @@ import { View } from 'react-native'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
+import { FormDecimalField } from '@/components/common/FormDecimalField'
+import { FormHeading } from '@/components/common/FormScreen'
 import { IconButton } from '@/components/common/IconButton'
-import { FormDecimalField } from '@/components/forms/FormDecimalField'
-import { FormHeading } from '@/components/forms/FormScreen'
 import type { SchemaForm } from '@/hooks/forms'
 
 type Props = { form: SchemaForm<UnitFields, UnitFields> }

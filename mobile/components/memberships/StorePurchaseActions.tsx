@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { OfflineCallout } from '@/components/forms/OfflineCallout'
+import { OfflineCallout } from '@/components/common/OfflineCallout'
 import type { StorePurchase } from '@/hooks/membershipStore'
 import { useIsOffline } from '@/hooks/runtime'
 

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
+import { ButtonRow } from '@/components/common/ButtonRow'
 import { Text } from '@/components/common/Text'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useSendFeedback } from '@/hooks/notices'
 import { showSuccessToast } from '@/lib/toast'
-
-import { ButtonRow } from './ButtonRow'
 
 type Props = { noticeId: string; isCompact?: boolean }
 

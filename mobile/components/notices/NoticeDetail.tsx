@@ -3,8 +3,8 @@ import type { Notice } from '@oriel/contract/notices/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { Skeleton } from '@/components/common/Skeleton'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
 import { LiveBadge } from '@/components/office/LiveBadge'
@@ -37,14 +37,11 @@ export function NoticeDetail({ noticeId }: Props): ReactNode {
   const isStaff = useCurrentUser().role === 'staff'
   const variant = useIsWideLayout() ? 'pane' : 'bar'
   return (
-    <QueryView
+    <ScreenLoader
       query={query}
       skeleton={<Skeleton hasHero rowCount={2} />}
-      renderFallback={(state) => (
-        <Screen variant={variant} title={t('notices.notice')}>
-          {state}
-        </Screen>
-      )}>
+      variant={variant}
+      title={t('notices.notice')}>
       {(notice) => (
         <Screen
           variant={variant}
@@ -59,6 +56,6 @@ export function NoticeDetail({ noticeId }: Props): ReactNode {
           <TowerTimeNote />
         </Screen>
       )}
-    </QueryView>
+    </ScreenLoader>
   )
 }

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
+import { ButtonRow } from '@/components/common/ButtonRow'
 import { useRecipientsLabel, useSelectedUnits } from '@/hooks/office'
 
-import { ButtonRow } from './ButtonRow'
 import { NoticeUpdateSheet } from './NoticeUpdateSheet'
 import { ResolveNoticeSheet } from './ResolveNoticeSheet'
 

@@ -7,12 +7,11 @@ import { Callout } from '@/components/common/Callout'
 import { Card } from '@/components/common/Card'
 import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
+import { ValueRow } from '@/components/common/ValueRow'
 import { PAYMENT_STATUS_STYLES } from '@/constants/payments'
 import { TONE_STYLES } from '@/constants/theme'
 import { useFormatter, useTower } from '@/hooks/tower'
 import { getPaymentMethodLabel } from '@/lib/invoiceText'
-
-import { ValueRow } from './ValueRow'
 
 type Props = { payment: Payment }
 

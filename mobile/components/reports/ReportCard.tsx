@@ -10,7 +10,7 @@ import { IconButton } from '@/components/common/IconButton'
 import { RowGroup } from '@/components/common/RowGroup'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
-import { ValueRow } from '@/components/payments/ValueRow'
+import { ValueRow } from '@/components/common/ValueRow'
 import type { IconName } from '@/constants/icons'
 import { useIsWideLayout } from '@/hooks/theme'
 

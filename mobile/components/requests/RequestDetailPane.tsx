@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { MessageTenantButton } from '@/components/inbox/MessageTenantButton'
 import { useOpenDeskChat } from '@/hooks/chat/conversations'
 import { useRequest } from '@/hooks/requests'
@@ -21,13 +21,7 @@ export function RequestDetailPane({ requestId, variant }: Props): ReactNode {
   const isStaff = useCurrentUser().role === 'staff'
   const query = useRequest(requestId)
   return (
-    <QueryView
-      query={query}
-      renderFallback={(state) => (
-        <Screen variant={variant} title={t('requests.detail.fallbackTitle')}>
-          {state}
-        </Screen>
-      )}>
+    <ScreenLoader query={query} variant={variant} title={t('requests.detail.fallbackTitle')}>
       {(request) => (
         <Screen
           variant={variant}
@@ -59,6 +53,6 @@ export function RequestDetailPane({ requestId, variant }: Props): ReactNode {
           <RequestDetailContent request={request} />
         </Screen>
       )}
-    </QueryView>
+    </ScreenLoader>
   )
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { TenantPickerField } from '@/components/forms/TenantPickerField'
+import { TenantPickerField } from '@/components/common/TenantPickerField'
 import type { RequestFormControl } from '@/hooks/requestForm'
 import type { RequestFormValues } from '@/lib/requests/formSchema'
 import { joinDetails } from '@/lib/text'

@@ -6,8 +6,8 @@ import { View } from 'react-native'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
+import { FormStepper } from '@/components/common/FormStepper'
 import { FormTextField } from '@/components/common/FormTextField'
-import { FormStepper } from '@/components/forms/FormStepper'
 import { useParking } from '@/hooks/office'
 import type { RequestFormControl } from '@/hooks/requestForm'
 

@@ -3,8 +3,8 @@ import type { Room } from '@oriel/contract/rooms/schemas'
 import type { ReactNode } from 'react'
 
 import { ErrorState } from '@/components/common/ErrorState'
-import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { useRooms } from '@/hooks/rooms/rooms'
 
 type Props = { roomId: string; fallbackTitle: string; children: (room: Room) => ReactNode }
@@ -20,13 +20,11 @@ export function RoomNotFound({ title }: { title: string }): ReactNode {
 /** Shows the loading and error screens for `children`, which render their own `Screen`. */
 export function RoomLoader({ roomId, fallbackTitle, children }: Props): ReactNode {
   return (
-    <QueryView
-      query={useRooms()}
-      renderFallback={(state) => <Screen title={fallbackTitle}>{state}</Screen>}>
+    <ScreenLoader query={useRooms()} title={fallbackTitle}>
       {(rooms) => {
         const room = rooms.find(({ id }) => id === roomId)
         return room ? children(room) : <RoomNotFound title={fallbackTitle} />
       }}
-    </QueryView>
+    </ScreenLoader>
   )
 }

@@ -5,17 +5,14 @@ import { ErrorState } from '@/components/common/ErrorState'
 import { useSubjectValue } from '@/hooks/runtime'
 import { NetworkError } from '@/lib/api/request'
 
-export type ComponentLoader<Props> = () => Promise<{ default: ComponentType<Props> }>
+type ComponentLoader<Props> = () => Promise<{ default: ComponentType<Props> }>
 
 const loaders: (() => Promise<void>)[] = []
 
 /** Loads every lazy component in the background, so that it later renders at once, also offline. */
 export async function preloadLazyComponents(): Promise<void> {
   // A loaded module can append loaders, and the loop visits those too.
-  for (const load of loaders) {
-    await load()
-    await new Promise((resolve) => setTimeout(resolve))
-  }
+  for (const load of loaders) await load()
 }
 
 /** Unlike `React.lazy`, renders a preloaded module synchronously and can retry a failed download. */

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
 import { Columns } from '@/components/common/Columns'
+import { OfflineCallout } from '@/components/common/OfflineCallout'
 import { Screen } from '@/components/common/Screen'
-import { OfflineCallout } from '@/components/forms/OfflineCallout'
-import { TenantPickerField } from '@/components/forms/TenantPickerField'
+import { TenantPickerField } from '@/components/common/TenantPickerField'
 import { useIsOffline } from '@/hooks/runtime'
 import { useInviteForm } from '@/hooks/visits/inviteForm'
 

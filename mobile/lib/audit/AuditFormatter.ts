@@ -1,11 +1,12 @@
 import { AMENITY_KINDS } from '@oriel/contract/amenities/schemas'
 import type { AuditEntity, AuditEntry } from '@oriel/contract/audit/schemas'
 import { dateSchema, instantSchema } from '@oriel/contract/fields'
+import { formatIban } from '@oriel/contract/invoices/rules'
 import { dailyHoursSchema, weeklyHoursSchema } from '@oriel/contract/openingHours'
 import type { TFunction } from 'i18next'
 
 import type { Formatter } from '../Formatter'
-import { formatIban, formatTimeZone, formatWeekdays } from '../management/formats'
+import { formatTimeZone, formatWeekdays } from '../management/formats'
 
 /** A null value was empty. */
 export type FormattedChange = {

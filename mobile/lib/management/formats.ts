@@ -9,11 +9,6 @@ export function formatWeekdays(formatter: Formatter, weekdays: number[]): string
   return isRange ? `${names[0]}–${names.at(-1)}` : names.join(', ')
 }
 
-/** `DE89 3704 0044 …` */
-export function formatIban(iban: string): string {
-  return iban.replace(/(.{4})(?=.)/g, '$1 ')
-}
-
 /** `America/New_York` becomes `New York, America`. */
 export function formatTimeZone(timeZone: string): string {
   return timeZone.replace(/_/g, ' ').split('/').reverse().join(', ')

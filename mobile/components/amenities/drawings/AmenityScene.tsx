@@ -20,7 +20,7 @@ const SCENES: Record<AmenityKind, ComponentType> = {
   lower_level: LowerLevelScene
 }
 
-export default function AmenityScene({ kind }: Props): ReactNode {
+export function AmenityScene({ kind }: Props): ReactNode {
   const Scene = SCENES[kind]
   return (
     <Svg width="100%" height="100%" viewBox="0 0 320 200" preserveAspectRatio="xMidYMid slice">

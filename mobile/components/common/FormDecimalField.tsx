@@ -2,11 +2,11 @@ import { parseDecimal } from '@oriel/contract/decimals'
 import { type ReactNode, useState } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 
-import type { FieldProps } from '@/components/common/Field'
-import { TextField } from '@/components/common/TextField'
 import { useLocale } from '@/hooks/session'
 
+import type { FieldProps } from './Field'
 import type { FormBinding } from './formBinding'
+import { TextField } from './TextField'
 
 type Props<Values extends FieldValues, Output> = FieldProps & FormBinding<Values, Output>
 

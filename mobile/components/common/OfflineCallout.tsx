@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 
-import { Callout } from '@/components/common/Callout'
+import { Callout } from './Callout'
 
 type Props = { text: string }
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 
-import type { FieldProps } from '@/components/common/Field'
-import { Stepper } from '@/components/common/Stepper'
-
+import type { FieldProps } from './Field'
 import type { FormBinding } from './formBinding'
+import { Stepper } from './Stepper'
 
 type Props<Values extends FieldValues, Output> = FieldProps &
   FormBinding<Values, Output> & { min: number; max: number }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
-import { SearchField } from '@/components/common/SearchField'
+import { Chip } from './Chip'
+import { ChipRow } from './ChipRow'
+import { SearchField } from './SearchField'
 
 type Props<Filter> = {
   search: { label: string; value: string; onChange: (text: string) => void }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Text } from '@/components/common/Text'
+import { Text } from './Text'
 
 type Props = { label: string; value: string; isTotal?: boolean }
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { EmptyState } from '@/components/common/EmptyState'
+import { EmptyState } from './EmptyState'
 
 export function NoMatchState(): ReactNode {
   const { t } = useTranslation()
   return (
     <EmptyState
       icon="search-outline"
-      title={t('management.noMatchTitle')}
-      body={t('management.noMatchBody')}
+      title={t('common.noMatchTitle')}
+      body={t('common.noMatchBody')}
     />
   )
 }

@@ -1,15 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
-import type { FieldProps } from '@/components/common/Field'
-import { OptionRow } from '@/components/common/OptionRow'
-import { PickerField } from '@/components/common/PickerField'
-import type { QueryState } from '@/components/common/QueryView'
-import { VirtualList } from '@/components/common/VirtualList'
-import { NoMatchState } from '@/components/lists/NoMatchState'
-import { SearchSheet } from '@/components/lists/SearchSheet'
 import { filterQuery, matchesSearch } from '@/lib/search'
+
+import { Button } from './Button'
+import type { FieldProps } from './Field'
+import { NoMatchState } from './NoMatchState'
+import { OptionRow } from './OptionRow'
+import { PickerField } from './PickerField'
+import type { QueryState } from './QueryView'
+import { SearchSheet } from './SearchSheet'
+import { VirtualList } from './VirtualList'
 
 export type SearchableFieldProps = FieldProps & {
   /** The selected item's id. */

@@ -2,9 +2,9 @@ import type { Person } from '@oriel/contract/people/routes'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { FieldProps } from '@/components/common/Field'
-import { PersonPickerSheet } from '@/components/common/PersonPickerSheet'
-import { PickerField } from '@/components/common/PickerField'
+import type { FieldProps } from './Field'
+import { PersonPickerSheet } from './PersonPickerSheet'
+import { PickerField } from './PickerField'
 
 type Props = FieldProps & { valueText: string; onChange: (tenant: Person) => void }
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
-import { Field, type FieldProps } from '@/components/common/Field'
-import type { Option } from '@/components/common/OptionSheet'
-
+import { Chip } from './Chip'
+import { ChipRow } from './ChipRow'
+import { Field, type FieldProps } from './Field'
 import type { FormBinding } from './formBinding'
+import type { Option } from './OptionSheet'
 
 type Props<Values extends FieldValues, Output> = FieldProps &
   FormBinding<Values, Output> & { options: Option<string>[] }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
-import { Screen } from '@/components/common/Screen'
-import { Text } from '@/components/common/Text'
+import { Button } from './Button'
+import { Screen } from './Screen'
+import { Text } from './Text'
 
 type Props = {
   title: string

@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 
-import { DateField } from '@/components/common/DateField'
-
+import { DateField } from './DateField'
 import type { FormBinding } from './formBinding'
 
 type Props<Values extends FieldValues, Output> = Omit<

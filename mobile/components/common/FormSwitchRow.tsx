@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 
-import { SwitchRow } from '@/components/common/SwitchRow'
-
 import type { FormBinding } from './formBinding'
+import { SwitchRow } from './SwitchRow'
 
 type Props<Values extends FieldValues, Output> = FormBinding<Values, Output> & {
   title: string

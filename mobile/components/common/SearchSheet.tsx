@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { SearchField } from '@/components/common/SearchField'
-import { Sheet } from '@/components/common/Sheet'
+import { SearchField } from './SearchField'
+import { Sheet } from './Sheet'
 
 type Props = {
   title: string
@@ -19,7 +19,7 @@ export function SearchSheet({ children, ...sheetProps }: Props): ReactNode {
   return (
     <Sheet {...sheetProps} scrolls={false}>
       <View className="px-5 pb-2">
-        <SearchField label={t('management.search')} value={searchText} onChange={setSearchText} />
+        <SearchField label={t('common.search')} value={searchText} onChange={setSearchText} />
       </View>
       {children(searchText)}
     </Sheet>
