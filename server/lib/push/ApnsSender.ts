@@ -1,5 +1,4 @@
 import { createPrivateKey } from 'node:crypto'
-import { once } from 'node:events'
 import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from 'node:http2'
 import { text as readText } from 'node:stream/consumers'
 
@@ -91,12 +90,12 @@ export class ApnsSender implements PushSender {
     const session = this.getSession()
     const signal = AbortSignal.timeout(PUSH_REQUEST_TIMEOUT_MS)
     const stream = session.request(headers, { signal }).end(payload)
+    let status: number | undefined
+    stream.once('response', (responseHeaders) => (status = responseHeaders[':status']))
     try {
-      const [[responseHeaders], body] = await Promise.all([
-        once(stream, 'response', { signal }),
-        readText(stream)
-      ])
-      return { status: responseHeaders[':status'], body }
+      const body = await readText(stream)
+      if (status === undefined) throw new Error('APNs closed the stream without a response')
+      return { status, body }
     } catch (error) {
       // After a timeout the connection may be half-open, so the retry needs a new one.
       if (signal.aborted) session.destroy()
