@@ -1,7 +1,8 @@
-import { createRequire } from 'node:module'
 import { buffer } from 'node:stream/consumers'
 
 import type { Locale } from '@oriel/contract/fields'
+
+import type { FONTS } from './fonts'
 
 type LabelledValue = [label: string, value: string]
 type Row = { description: string; detail: string; rate: string; amount: string }
@@ -24,15 +25,9 @@ export type Statement = {
 }
 
 type Pdf = PDFKit.PDFDocument
-type TextStyle = { font: keyof typeof FONT_FILES; size: number; color: string }
+type TextStyle = { font: keyof typeof FONTS; size: number; color: string }
 type Column = { x: number; width: number; align?: 'right' }
 type Cell = [text: string, style: TextStyle, column: Column]
-
-// The standard PDF fonts lack Greek, Cyrillic and many accented letters.
-const FONT_FILES = {
-  regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  semibold: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'
-}
 
 const COLORS = {
   text: '#1c1f2a',
@@ -160,6 +155,7 @@ function drawTotals(pdf: Pdf, top: number, statement: Statement, contentBottom: 
 export async function renderStatement(statement: Statement): Promise<Buffer> {
   // Loaded on first use, to keep the idle server small.
   const { default: PdfDocument } = await import('pdfkit')
+  const { FONTS } = await import('./fonts')
   const pdf = new PdfDocument({
     size: 'A4',
     margin: 0,
@@ -167,9 +163,7 @@ export async function renderStatement(statement: Statement): Promise<Buffer> {
     lang: statement.locale,
     info: { Title: statement.title, Author: statement.brand }
   })
-  for (const [name, file] of Object.entries(FONT_FILES)) {
-    pdf.registerFont(name, createRequire(import.meta.url).resolve(file))
-  }
+  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font)
 
   const footerCells = statement.footerColumns.map((text, index): Cell => [
     text,
