@@ -29,10 +29,12 @@ module.exports = defineConfig([
         'default',
         'export',
         'no-named-as-default',
-        'no-named-as-default-member'
+        'no-named-as-default-member',
+        'no-duplicates'
       ].map((name) => [`import/${name}`, 'off'])
     )
   },
+  { rules: { 'no-duplicate-imports': 'error' } },
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
   {
     // These rules are about Metro's inlining of process.env, and Node runs this code.

@@ -4,6 +4,13 @@ import { defineConfig } from '@playwright/test'
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './support/chromium'
 
+// A test's page lives for seconds. Spare processes and optimizing compilers cost more than they save.
+const SHORT_LIVED_PAGE_ARGS = [
+  '--disable-site-isolation-trials',
+  '--renderer-process-limit=1',
+  '--js-flags=--no-maglev --no-turbofan --no-enable-lazy-source-positions'
+]
+
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: './output/results',
@@ -14,7 +21,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    launchOptions: {
+      ...CHROMIUM_LAUNCH_OPTIONS,
+      args: [...CHROMIUM_LAUNCH_OPTIONS.args, ...SHORT_LIVED_PAGE_ARGS]
+    },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure'
   },

@@ -51,7 +51,7 @@ export async function startCluster() {
   })
 
   return {
-    ...createSignInHelpers(balancer.url, standIns.mail),
+    ...createSignInHelpers(balancer.url, { standIns }),
     url: balancer.url,
     standIns,
     databaseClient,

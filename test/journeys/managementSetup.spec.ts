@@ -1,9 +1,10 @@
 import { createFirstManager } from '@oriel/server/features/management/createFirstManager'
+import { WEB_APP_DIRECTORY } from '@oriel/server/lib/paths'
 import { expect } from '@playwright/test'
 
 import { FIRST_MANAGER, startEmptyTower } from '../fixtures/management'
 import { createRoom } from '../fixtures/rooms'
-import { getButton, getTextbox, getVisibleText, WEB_APP_DIRECTORY } from '../support/browserApp'
+import { getButton, getTextbox, getVisibleText } from '../support/browserApp'
 import { test as journeyTest } from '../support/journeyTest'
 
 const test = journeyTest.extend({

@@ -1,9 +1,11 @@
+import { WEB_APP_DIRECTORY } from '@oriel/server/lib/paths'
 import { expect } from '@playwright/test'
 
 import { issueInvoice } from '../fixtures/invoices'
 import { submitTestCardInBrowser } from '../fixtures/payments'
 import { getButton, getVisibleText } from '../support/browserApp'
 import { test } from '../support/journeyTest'
+import { startTestServer } from '../support/testServer'
 
 const PAY_LABEL = 'Pay €1,190.00'
 
@@ -82,8 +84,17 @@ test('offline, Pay is replaced by a message', async ({ server, openApp }) => {
 
 test.describe('without a payment provider', () => {
   test.use({
-    serverOptions: {
-      environment: { HYPERSWITCH_URL: '', HYPERSWITCH_API_KEY: '', HYPERSWITCH_WEBHOOK_SECRET: '' }
+    async server({ browserName: _browserName }, provide) {
+      const server = await startTestServer({
+        webAppDirectory: WEB_APP_DIRECTORY,
+        environment: {
+          HYPERSWITCH_URL: '',
+          HYPERSWITCH_API_KEY: '',
+          HYPERSWITCH_WEBHOOK_SECRET: ''
+        }
+      })
+      await provide(server)
+      await server.stop()
     }
   })
 

@@ -31,7 +31,7 @@ const test = journeyTest.extend({
     const DATABASE_URL = await createTestDatabase({ isEmpty: true })
     const { environment, kill } = await startProductionServer({ DATABASE_URL, ...mail.environment })
     const url = environment.PUBLIC_URL
-    await provide({ url, environment, ...createSignInHelpers(url, mail) })
+    await provide({ url, environment, ...createSignInHelpers(url, { standIns: { mail } }) })
     await kill('SIGTERM')
     await mail.stop()
   }

@@ -1,15 +1,19 @@
+import { authRoutes } from '@oriel/contract/auth/routes'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, cleanup, configure, render } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { App } from '@/app/App'
 import { preloadLazyComponents } from '@/components/shell/createLazyComponent'
+import { requestJson } from '@/lib/api/request'
 import { createDeviceServices } from '@/lib/device/createDeviceServices'
 import { startRuntime } from '@/lib/runtime'
 
+import { createStoreBillingStandIn } from '../../dev/app/storeBilling'
 import { TEST_LOGINS } from '../../dev/server/testLogins'
 
-const serverUrl = process.env.ORIEL_TEST_SERVER_URLS.split(',')[process.env.JEST_WORKER_ID - 1]
+export const serverUrl =
+  process.env.ORIEL_TEST_SERVER_URLS.split(',')[process.env.JEST_WORKER_ID - 1]
 const { fetch, AbortController, WebSocket } = globalThis.nodeNetwork
 const subscriptions = []
 
@@ -45,9 +49,21 @@ export async function getSignInCode(email: string) {
     .subject.slice(0, 6)
 }
 
+/** Signs in outside the app, and returns a function that calls a route as `login`. */
+export async function createApiCaller(login: string) {
+  const { server } = createDeviceServices(serverUrl)
+  const email = TEST_LOGINS[login] ?? login
+  await requestJson(server, authRoutes.requestCode, { body: { email } })
+  const body = { email, code: await getSignInCode(email) }
+  const { accessToken } = await requestJson(server, authRoutes.verifyCode, { body })
+  return (route, input = {}) => requestJson(server, route, input, accessToken)
+}
+
 /** Renders the whole app with the phone's services against the demo server, opened at `path`. */
-export async function renderApp({ login = undefined, path = '/' } = {}) {
-  const { runtime, subscription } = await startRuntime(createDeviceServices(serverUrl))
+export async function renderApp({ login = undefined, path = '/', hasStoreBilling = false } = {}) {
+  const services = createDeviceServices(serverUrl)
+  const storeBilling = hasStoreBilling ? createStoreBillingStandIn(services) : undefined
+  const { runtime, subscription } = await startRuntime({ ...services, storeBilling })
   subscriptions.push(subscription)
   if (login) {
     const email = TEST_LOGINS[login] ?? login

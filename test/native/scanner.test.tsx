@@ -1,27 +1,23 @@
-import { authRoutes } from '@oriel/contract/auth/routes'
 import { getPassPayload } from '@oriel/contract/visits/passCodes'
 import { visitRoutes } from '@oriel/contract/visits/routes'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { notificationAsync } from 'expo-haptics'
 
 import { navigationRef } from '@/app/navigation/linking'
-import { requestJson } from '@/lib/api/request'
 
 import { CURRENT_WINDOW, VISIT_BODY } from '../fixtures/visits'
-import { getSignInCode, renderApp } from './renderApp'
+import { createApiCaller, renderApp } from './renderApp'
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn()
 }))
 
-/** Signs in as `email` outside the app, and returns the payload of a pass that is valid now. */
-async function createPass({ services: { server } }, email: string, visitorName: string) {
-  await requestJson(server, authRoutes.requestCode, { body: { email } })
-  const body = { email, code: await getSignInCode(email) }
-  const { accessToken } = await requestJson(server, authRoutes.verifyCode, { body })
-  const input = { body: { ...VISIT_BODY, ...CURRENT_WINDOW, visitorName } }
-  return getPassPayload(await requestJson(server, visitRoutes.createVisit, input, accessToken))
+/** Returns the payload of a pass that is valid now. */
+async function createPass(hostLogin: string, visitorName: string) {
+  const callAsHost = await createApiCaller(hostLogin)
+  const body = { ...VISIT_BODY, ...CURRENT_WINDOW, visitorName }
+  return getPassPayload(await callAsHost(visitRoutes.createVisit, { body }))
 }
 
 const queryCameras = () => screen.container.queryAll(({ type }) => type === 'CameraView')
@@ -36,7 +32,7 @@ async function emitScans(data: string, frameCount = 1) {
 
 test('30 identical camera frames cause one request, one haptic and a lasting result', async () => {
   const runtime = await renderApp({ login: 'reception', path: '/scanner' })
-  const payload = await createPass(runtime, 'member@ember.example', 'Ada Byron')
+  const payload = await createPass('member@ember.example', 'Ada Byron')
   const apiCall = jest.spyOn(runtime.api, 'call')
 
   await emitScans(payload, 30)
@@ -49,13 +45,13 @@ test('30 identical camera frames cause one request, one haptic and a lasting res
 })
 
 test('the scanner reads a second pass after a switch of tab', async () => {
-  const runtime = await renderApp({ login: 'secondReception', path: '/scanner' })
-  await emitScans(await createPass(runtime, 'member@nord.example', 'Ben Okri'))
+  await renderApp({ login: 'secondReception', path: '/scanner' })
+  await emitScans(await createPass('member@nord.example', 'Ben Okri'))
   await screen.findByText('Hana Novak has been told.')
 
   await act(() => navigationRef.navigate('Tabs', { screen: 'More' }))
   await act(() => navigationRef.goBack())
-  await emitScans(await createPass(runtime, 'member@arc.example', 'Cy Twombly'))
+  await emitScans(await createPass('member@arc.example', 'Cy Twombly'))
 
   expect(await screen.findByText('Paul Richter has been told.')).toBeOnTheScreen()
 })

@@ -1,27 +1,23 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { basename } from 'node:path'
 
+import { WEB_APP_DIRECTORY } from '@oriel/server/lib/paths'
 import { test as baseTest, expect, type Page } from '@playwright/test'
 import { createInstance } from 'i18next'
 
-import { getVisibleText, openBrowserApp, WEB_APP_DIRECTORY } from '../support/browserApp'
+import { getVisibleText } from '../support/browserApp'
 import { startTestServer, type TestServer } from '../support/testServer'
+import { createReusablePage } from './reusablePage'
 import type { ScreenScenario } from './scenario'
 
-/** A browser test on the demo tower, with one server per worker. */
-export const test = baseTest.extend<object, { demoServer: TestServer }>({
-  demoServer: [
-    async ({ browserName: _browserName }, provide) => {
-      const server = await startTestServer({
-        hasDemoActivity: true,
-        webAppDirectory: WEB_APP_DIRECTORY
-      })
-      await provide(server)
-      await server.stop()
-    },
-    { scope: 'worker', timeout: 180_000 }
-  ]
-})
+type Variant = {
+  viewport: { width: number; height: number }
+  locale?: string
+  colorScheme?: 'light' | 'dark'
+}
+type Fixtures = { openScenario: (scenario: ScreenScenario, variant: Variant) => Promise<Page> }
+
+const QUIET_PERIOD_MS = 300
 
 function createTranslator(locale: string) {
   const directory = new URL(`../../mobile/locales/${locale}/`, import.meta.url)
@@ -38,7 +34,7 @@ function createTranslator(locale: string) {
   })
 }
 
-/** Resolves once no skeleton is shown and the DOM has not changed for a moment. */
+/** Resolves once no skeleton is shown and the DOM has not changed for `QUIET_PERIOD_MS`. */
 export async function waitForStableScreen(page: Page) {
   await page.getByRole('heading').first().waitFor()
   await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0)
@@ -51,29 +47,55 @@ export async function waitForStableScreen(page: Page) {
           timer = setTimeout(resolve, quietPeriodMs)
         }).observe(document.body, { subtree: true, childList: true, characterData: true })
       }),
-    400
+    QUIET_PERIOD_MS
   )
 }
 
-export async function openScenario(
-  environment,
-  scenario: ScreenScenario,
-  { locale = 'en', ...contextOptions } = {}
-) {
-  const { login, path, text, interact } = scenario
-  const client = login && (await environment.server.getClient(login))
-  await client?.call({ method: 'PATCH', path: '/me' }, { body: { locale } })
-  const page = await openBrowserApp(environment, login, {
-    path: typeof path === 'string' ? path : await path(client),
-    locale,
-    reducedMotion: 'reduce',
-    ...contextOptions
-  })
-  if (locale === 'en') await expect(getVisibleText(page, text).first()).toBeVisible()
-  await waitForStableScreen(page)
-  if (interact) {
-    await interact(page, await createTranslator(locale))
-    await waitForStableScreen(page)
+/** A browser test on the demo tower. A worker reuses its server and its pages. */
+export const test = baseTest.extend<Fixtures>({
+  demoServer: [
+    async ({ browserName: _browserName }, provide) => {
+      const server = await startTestServer({
+        hasDemoActivity: true,
+        webAppDirectory: WEB_APP_DIRECTORY
+      })
+      await provide(server)
+      await server.stop()
+    },
+    { scope: 'worker', timeout: 180_000 }
+  ],
+  sharedPages: [
+    async ({ browser, demoServer }, provide) => {
+      const environment = { browser, server: demoServer, problems: [] }
+      const pagesByLocale = {}
+      await provide({
+        problems: environment.problems,
+        getPage: async (locale: string) =>
+          (pagesByLocale[locale] ??= await createReusablePage(environment, locale))
+      })
+      for (const { page } of Object.values(pagesByLocale)) await page.context().close()
+    },
+    { scope: 'worker' }
+  ],
+  async openScenario({ demoServer, sharedPages }, provide) {
+    await provide(async ({ login, path, text, interact }, variant) => {
+      const { viewport, locale = 'en', colorScheme = 'light' } = variant
+      const { page, openPath, discardAppState } = await sharedPages.getPage(locale)
+      const client = login && (await demoServer.getClient(login))
+      await client?.call({ method: 'PATCH', path: '/me' }, { body: { locale } })
+      await page.setViewportSize(viewport)
+      await page.emulateMedia({ colorScheme })
+      await openPath(login, typeof path === 'string' ? path : await path(client))
+      await expect(page.locator('html')).toHaveAttribute('lang', locale)
+      if (locale === 'en') await expect(getVisibleText(page, text).first()).toBeVisible()
+      await waitForStableScreen(page)
+      if (interact) {
+        discardAppState()
+        await interact(page, await createTranslator(locale))
+        await waitForStableScreen(page)
+      }
+      return page
+    })
+    expect(sharedPages.problems.splice(0)).toEqual([])
   }
-  return page
-}
+})

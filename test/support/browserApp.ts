@@ -1,9 +1,4 @@
-import { fileURLToPath } from 'node:url'
-
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test'
-
-/** The dev entry's browser export, which `npm run export:web -w dev` writes. */
-export const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../dev/dist/web', import.meta.url))
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test'
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 }
 export const WIDE_VIEWPORT = { width: 1440, height: 900 }
@@ -14,14 +9,11 @@ const NETWORK_LOG_LINE = /^(Failed to load resource|WebSocket connection to)/
 
 export type OpenAppOptions = BrowserContextOptions & { path?: string }
 
-/**
- * Opens the app in a new browser context, signed in as `login` unless that is undefined. Console
- * errors and requests to another host are appended to `problems`.
- */
-export async function openBrowserApp(
-  { browser, server, problems }: { browser: Browser; server; problems: string[] },
-  login?: string,
-  { path = '/', ...contextOptions }: OpenAppOptions = {}
+/** Console errors and requests to another host are appended to `problems`. */
+export async function createAppContext(
+  browser: Browser,
+  problems: string[],
+  contextOptions: BrowserContextOptions
 ) {
   const context = await browser.newContext({
     viewport: PHONE_VIEWPORT,
@@ -38,22 +30,34 @@ export async function openBrowserApp(
     if (!LOOPBACK_HOSTNAMES.includes(new URL(request.url()).hostname))
       problems.push(`request to ${request.url()}`)
   })
+  return context
+}
+
+/** Signs `context` in as `login`. Returns the localStorage items that complete the session. */
+export async function addSessionCookie(context: BrowserContext, server, login: string) {
+  const { refreshToken, user } = await server.createSession(login)
+  const value = encodeURIComponent(refreshToken)
+  await context.addCookies([
+    { name: 'oriel_refresh', value, domain: 'localhost', path: '/auth', httpOnly: true }
+  ])
+  const session = { user, ownerId: user.id, isRevocationPending: false }
+  return { 'oriel.v1.session': JSON.stringify(session) }
+}
+
+/** Opens the app in a new browser context, signed in as `login` unless that is undefined. */
+export async function openBrowserApp(
+  { browser, server, problems }: { browser: Browser; server; problems: string[] },
+  login?: string,
+  { path = '/', ...contextOptions }: OpenAppOptions = {}
+) {
+  const context = await createAppContext(browser, problems, contextOptions)
   if (login) {
-    const { refreshToken, user } = await server.signIn(login)
-    await context.addCookies([
-      {
-        name: 'oriel_refresh',
-        value: encodeURIComponent(refreshToken),
-        domain: 'localhost',
-        path: '/auth',
-        httpOnly: true
-      }
-    ])
     await context.addInitScript(
-      ({ origin, session }) => {
-        if (location.origin === origin) localStorage['oriel.v1.session'] ??= JSON.stringify(session)
+      ({ origin, items }) => {
+        if (location.origin !== origin) return
+        for (const [key, value] of Object.entries(items)) localStorage[key] ??= value
       },
-      { origin: server.url, session: { user, ownerId: user.id, isRevocationPending: false } }
+      { origin: server.url, items: await addSessionCookie(context, server, login) }
     )
   }
   const page = await context.newPage()

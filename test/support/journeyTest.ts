@@ -1,36 +1,27 @@
+import { WEB_APP_DIRECTORY } from '@oriel/server/lib/paths'
 import { test as baseTest, expect, type Page } from '@playwright/test'
 
 import { TEST_LOGINS } from '../../dev/server/testLogins'
-import {
-  getButton,
-  getTextbox,
-  type OpenAppOptions,
-  openBrowserApp,
-  WEB_APP_DIRECTORY
-} from './browserApp'
-import { acquireDatabase, releaseDatabase } from './databasePool'
-import { startTestServer, type TestServer } from './testServer'
+import { getButton, getTextbox, type OpenAppOptions, openBrowserApp } from './browserApp'
+import { createSharedServer } from './sharedServer'
+import type { TestServer } from './testServer'
 
 type Fixtures = {
-  serverOptions: Parameters<typeof startTestServer>[0]
   server: TestServer
   openApp: (login?: string, options?: OpenAppOptions) => Promise<Page>
 }
 
-/** A browser test with its own server. It fails on a console error or a request to another host. */
+/** A browser test on a reset database. It fails on a console error or a request to another host. */
 export const test = baseTest.extend<Fixtures>({
-  serverOptions: [{}, { option: true }],
-  async server({ serverOptions }, provide) {
-    const databaseUrl = await acquireDatabase()
-    const server = await startTestServer({
-      databaseUrl,
-      webAppDirectory: WEB_APP_DIRECTORY,
-      ...serverOptions
-    })
-    await provide(server)
-    await server.stop()
-    releaseDatabase(databaseUrl)
-  },
+  sharedServer: [
+    async ({ browserName: _browserName }, provide) => {
+      const sharedServer = createSharedServer({ webAppDirectory: WEB_APP_DIRECTORY })
+      await provide(sharedServer)
+      await sharedServer.stop()
+    },
+    { scope: 'worker' }
+  ],
+  server: async ({ sharedServer }, provide) => provide(await sharedServer.acquire()),
   async openApp({ browser, server }, provide) {
     const problems = []
     await provide((login, options) => openBrowserApp({ browser, server, problems }, login, options))

@@ -1,7 +1,7 @@
 import { test as baseTest } from 'vitest'
 
-import { acquireDatabase, releaseDatabase } from './databasePool'
-import { startTestServer, type TestServer } from './testServer'
+import { createSharedServer } from './sharedServer'
+import type { TestServer } from './testServer'
 
 type TestClient = Awaited<ReturnType<TestServer['signIn']>>
 
@@ -23,17 +23,20 @@ const clientFixtures = Object.fromEntries(
   ])
 )
 
-/** A test with its own server and database, and a signed-in client for each login that it names. */
+/** A test with a server on a reset database, and a signed-in client for each login that it names. */
 export const test = baseTest.extend<
   { server: TestServer } & Record<(typeof CLIENT_LOGINS)[number], TestClient>
 >({
   // Vitest reads a fixture's dependencies from its destructured first parameter.
-  server: async ({ task: _task }, provide) => {
-    const databaseUrl = await acquireDatabase()
-    const server = await startTestServer({ databaseUrl })
-    await provide(server)
-    await server.stop()
-    releaseDatabase(databaseUrl)
-  },
+  sharedServer: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const sharedServer = createSharedServer()
+      await provide(sharedServer)
+      await sharedServer.stop()
+    },
+    { scope: 'worker' }
+  ],
+  server: async ({ sharedServer }, provide) => provide(await sharedServer.acquire()),
   ...clientFixtures
 })

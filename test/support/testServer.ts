@@ -62,7 +62,7 @@ export async function startTestServer({
 
   return {
     ...server,
-    ...createSignInHelpers(url, server.standIns.mail),
+    ...createSignInHelpers(url, server),
     url,
     clock,
     logLines,

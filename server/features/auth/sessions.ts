@@ -8,6 +8,7 @@ import { rateLimitCounters, sessions, verifications } from '../../db/schema/auth
 import type { Job } from '../../lib/jobQueue'
 import { disconnectSockets } from '../../lib/realtime/publish'
 import type { Topic } from '../../lib/realtime/topics'
+import type { Settings } from '../../lib/settings'
 import { ACCESS_TOKEN_LIFETIME_SECONDS } from './accessTokens'
 import { getCurrentUser } from './currentUser'
 
@@ -28,6 +29,11 @@ export function getIssuedRefreshToken(headers: Headers): string {
   return refreshToken
 }
 
+/** Returns the refresh token for the `token` column of a session. */
+export async function signSessionToken(settings: Settings, token: string): Promise<string> {
+  return `${token}.${await makeSignature(token, settings.AUTH_SECRET)}`
+}
+
 /** Returns headers with which Better Auth's API acts for the session `sessionId`. */
 export async function createSessionHeaders(
   { database, settings }: Context,
@@ -35,8 +41,7 @@ export async function createSessionHeaders(
 ): Promise<Headers> {
   const [session] = await database.select().from(sessions).where(eq(sessions.id, sessionId))
   if (!session) throw new ApiError(commonErrors.unauthenticated)
-  const signature = await makeSignature(session.token, settings.AUTH_SECRET)
-  return new Headers({ authorization: `Bearer ${session.token}.${signature}` })
+  return new Headers({ authorization: `Bearer ${await signSessionToken(settings, session.token)}` })
 }
 
 /** Extends the session of `refreshToken` and issues an access token for it. */

@@ -126,7 +126,8 @@ test('an IP address that keeps guessing addresses is refused', async ({ server }
   expect((await requestCode(server, 'next-guess@example.com')).status).toBe(429)
 })
 
-test('the log contains no address or token', async ({ server, member }) => {
+test('the log contains no address or token', async ({ server }) => {
+  const member = await server.signIn('member')
   await member.call(authRoutes.refreshSession, { body: { refreshToken: member.refreshToken } })
   const log = server.logLines.join('')
   expect(log).toContain('/auth/code/verify')

@@ -1,14 +1,17 @@
-// Creating and dropping a database per test costs more than most tests, so a worker reuses its
-// databases and restores their rows from a snapshot schema.
-import { connectClient } from '@oriel/server/db/migrate'
-
-import { createTestDatabase } from './databases'
+import type { Database } from '@oriel/server/db/connection'
+import { sql } from 'drizzle-orm'
 
 const SCHEMA_OBJECT_COUNT = `(select count(*) from pg_constraint) + (select count(*) from pg_trigger)`
 
+const IS_BUSY = `
+  exists (select from pgboss.job where state = 'active') or exists (select from desk_presence) or exists (
+    select from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend'
+      and pid <> pg_backend_pid() and state <> 'idle'
+  )`
+
 // One statement deletes from every table, and one refills them, because foreign keys are checked
-// at the end of a statement. The function returns false if the test changed the schema, or if
-// something is still connected.
+// at the end of a statement.
 const CREATE_SNAPSHOT = `
   create schema snapshot;
   do $do$
@@ -28,17 +31,17 @@ const CREATE_SNAPSHOT = `
     select string_agg(distinct format('alter table %s SWITCH trigger user;', tgrelid::regclass), '')
       into trigger_switches from pg_trigger where not tgisinternal;
     execute format($create$
-      create function snapshot.restore() returns boolean language plpgsql as $body$ begin
-        if ${SCHEMA_OBJECT_COUNT} <> %s or exists (
-          select from pg_stat_activity
-          where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()
-        ) then return false; end if;
+      create function snapshot.restore() returns text language plpgsql as $body$ begin
+        if ${SCHEMA_OBJECT_COUNT} <> %s then return 'schema_changed'; end if;
+        delete from pending_message_alerts;
+        delete from pgboss.job where state <> 'active';
+        if ${IS_BUSY} then return 'busy'; end if;
         %s
         with %s delete from pgboss.job;
         %s
         with %s delete from pgboss.job;
         perform setval(format('%%I', sequencename), start_value, false) from pg_sequences where schemaname = 'public';
-        return true;
+        return 'restored';
       end $body$
     $create$,
       ${SCHEMA_OBJECT_COUNT},
@@ -49,23 +52,12 @@ const CREATE_SNAPSHOT = `
     );
   end $do$`
 
-const releasedUrls: string[] = []
-
-async function runQuery(databaseUrl: string, query: string) {
-  const client = await connectClient(databaseUrl)
-  return client.query(query).finally(() => client.end())
+export async function createSnapshot(database: Database) {
+  await database.execute(sql.raw(CREATE_SNAPSHOT))
 }
 
-/** Returns the URL of a database with the template's rows. */
-export async function acquireDatabase() {
-  const releasedUrl = releasedUrls.shift()
-  if (releasedUrl && (await runQuery(releasedUrl, 'select snapshot.restore()')).rows[0].restore)
-    return releasedUrl
-  const databaseUrl = await createTestDatabase()
-  await runQuery(databaseUrl, CREATE_SNAPSHOT)
-  return databaseUrl
-}
-
-export function releaseDatabase(databaseUrl: string) {
-  releasedUrls.push(databaseUrl)
+/** Drops queued background work. Restores the snapshot's rows unless some work is still running. */
+export async function restoreSnapshot(database: Database) {
+  const { rows } = await database.execute(sql`select snapshot.restore() as outcome`)
+  return rows[0].outcome as 'restored' | 'busy' | 'schema_changed'
 }
