@@ -19,4 +19,6 @@ export const TONE_STYLES: Record<Tone, { color: ColorToken; background: string; 
 
 /** From this window width, tabs become a side rail and lists stand beside their detail. */
 export const WIDE_LAYOUT_MIN_WIDTH = 900
+/** Under this window width, divided by the font scale, titles shrink and rows drop decoration. */
+export const REGULAR_LAYOUT_MIN_WIDTH = 360
 export const PAGE_PADDING = 20

@@ -1,7 +1,13 @@
 import { createContext, use } from 'react'
 import { useWindowDimensions } from 'react-native'
 
-import { type ColorScheme, type Palette, PALETTES, WIDE_LAYOUT_MIN_WIDTH } from '@/constants/theme'
+import {
+  type ColorScheme,
+  type Palette,
+  PALETTES,
+  REGULAR_LAYOUT_MIN_WIDTH,
+  WIDE_LAYOUT_MIN_WIDTH
+} from '@/constants/theme'
 
 export const ColorSchemeContext = createContext<ColorScheme>('light')
 
@@ -16,4 +22,10 @@ export function usePalette(): Palette {
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH
+}
+
+/** True on a small phone, and on any phone with large text. */
+export function useIsCompactLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions()
+  return width / fontScale < REGULAR_LAYOUT_MIN_WIDTH
 }

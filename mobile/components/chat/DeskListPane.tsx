@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Avatar } from '@/components/common/Avatar'
-import { InsetDivider } from '@/components/common/InsetDivider'
 import { Screen } from '@/components/common/Screen'
 import { SearchField } from '@/components/common/SearchField'
 import { VirtualList } from '@/components/common/VirtualList'
@@ -60,7 +59,6 @@ export function DeskListPane({ selectedId }: Props): ReactNode {
         <VirtualList
           query={conversations}
           isPadded={false}
-          separator={InsetDivider}
           renderItem={(conversation) => (
             <DeskRow conversation={conversation} isSelected={conversation.id === selectedId} />
           )}

@@ -11,6 +11,7 @@ import { Text } from './Text'
 type Props = {
   title: string
   subtitle?: string
+  subtitleLines?: number
   icon?: IconName
   tone?: Tone
   /** Replaces the icon tile. */
@@ -25,6 +26,7 @@ const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-2.5'
 export function ListRow({
   title,
   subtitle,
+  subtitleLines = 3,
   icon,
   tone,
   leading,
@@ -39,7 +41,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={3}>
+          <Text variant="small" color="muted" numberOfLines={subtitleLines}>
             {subtitle}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useAppNavigation } from '@/hooks/navigation'
+import { useIsCompactLayout, useIsWideLayout } from '@/hooks/theme'
 
 import { IconButton } from './IconButton'
 import { Text } from './Text'
@@ -22,8 +23,8 @@ export type ScreenHeaderProps = {
 
 const VARIANT_CLASSES = {
   tab: 'pb-3 pl-5 pt-5',
-  bar: 'min-h-[60px] py-2 pl-2',
-  pane: 'min-h-[76px] py-2 pl-5'
+  bar: 'py-2 pl-2',
+  pane: 'py-2 pl-5'
 }
 
 export function ScreenHeader({
@@ -38,8 +39,10 @@ export function ScreenHeader({
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const isTab = variant === 'tab'
+  const minHeight = useIsWideLayout() ? 'min-h-[76px]' : 'min-h-[60px]'
+  const tabTitleVariant = useIsCompactLayout() ? 'heading' : 'title'
   return (
-    <View className={`flex-row items-center pr-4 ${VARIANT_CLASSES[variant]}`}>
+    <View className={`flex-row items-center pr-4 ${minHeight} ${VARIANT_CLASSES[variant]}`}>
       {variant === 'bar' && (
         <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       )}
@@ -53,7 +56,7 @@ export function ScreenHeader({
         <View className="flex-row items-center">
           <Text
             role="heading"
-            variant={isTab ? 'title' : 'bar'}
+            variant={isTab ? tabTitleVariant : 'bar'}
             numberOfLines={titleAction ? 1 : 2}
             maxFontSizeMultiplier={1.4}
             className="shrink">

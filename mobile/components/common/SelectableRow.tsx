@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react'
+import { createContext, type ReactNode } from 'react'
 import { View } from 'react-native'
 
 type Props = { isSelected: boolean; children: ReactNode }
 
-/** Highlights the row whose detail is shown. Use in a `VirtualList` without padding or separator. */
+export const IsRowSelectedContext = createContext(false)
+
+/** Highlights the row whose detail is shown. Use in a `VirtualList` with `isPadded={false}`. */
 export function SelectableRow({ isSelected, children }: Props): ReactNode {
   return (
-    <View className={`mx-2 rounded-2xl px-3 ${isSelected ? 'bg-soft' : 'bg-page'}`}>
-      {children}
+    <View className={`px-5 ${isSelected ? 'bg-soft' : 'bg-page'}`}>
+      <IsRowSelectedContext value={isSelected}>{children}</IsRowSelectedContext>
     </View>
   )
 }

@@ -7,6 +7,7 @@ import { useBottomInset } from '@/hooks/navigation'
 import { usePullToRefresh } from '@/hooks/pullToRefresh'
 
 import { Divider } from './Divider'
+import { InsetDivider } from './InsetDivider'
 import { type QueryState, QueryView } from './QueryView'
 import { Skeleton } from './Skeleton'
 import { VirtualListCell } from './VirtualListCell'
@@ -37,8 +38,8 @@ export function VirtualList<Item extends { id: string | number }>({
   renderItem,
   empty,
   header,
-  separator = Divider,
-  isPadded = true
+  isPadded = true,
+  separator = isPadded ? Divider : InsetDivider
 }: Props<Item>): ReactNode {
   const paddingBottom = useBottomInset() + PAGE_PADDING
   const refreshProps = usePullToRefresh(query.refetch)

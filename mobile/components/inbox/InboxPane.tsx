@@ -8,7 +8,6 @@ import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { EmptyState } from '@/components/common/EmptyState'
 import { IconButton } from '@/components/common/IconButton'
-import { InsetDivider } from '@/components/common/InsetDivider'
 import { OptionSheet } from '@/components/common/OptionSheet'
 import { Screen } from '@/components/common/Screen'
 import { SearchField } from '@/components/common/SearchField'
@@ -93,7 +92,6 @@ export function InboxPane({ ownDesk, selectedId }: Props): ReactNode {
         <VirtualList
           query={inbox}
           isPadded={false}
-          separator={InsetDivider}
           empty={
             <EmptyState
               icon="file-tray-outline"

@@ -1,13 +1,12 @@
 import { NOTICE_VIEWS, type NoticeView } from '@oriel/contract/notices/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { EmptyState } from '@/components/common/EmptyState'
-import { InsetDivider } from '@/components/common/InsetDivider'
 import { Screen } from '@/components/common/Screen'
+import { SelectableRow } from '@/components/common/SelectableRow'
 import { VirtualList } from '@/components/common/VirtualList'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useNotices } from '@/hooks/notices'
@@ -53,7 +52,6 @@ export function NoticeListPane({ view: viewParam, selectedId }: Props): ReactNod
       <VirtualList
         query={query}
         isPadded={false}
-        separator={InsetDivider}
         empty={
           <EmptyState
             icon={view === 'resolved' ? 'time-outline' : 'checkmark-circle-outline'}
@@ -62,9 +60,9 @@ export function NoticeListPane({ view: viewParam, selectedId }: Props): ReactNod
           />
         }
         renderItem={(notice) => (
-          <View className={`px-5 ${notice.id === selectedId ? 'bg-soft' : 'bg-page'}`}>
+          <SelectableRow isSelected={notice.id === selectedId}>
             <NoticeRow notice={notice} view={viewParam} />
-          </View>
+          </SelectableRow>
         )}
       />
     </Screen>

@@ -2,6 +2,7 @@ import type { PlannedChange } from '@oriel/contract/plannedChanges/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { DateTile } from '@/components/common/DateTile'
 import { ListRow } from '@/components/common/ListRow'
 import { UNIT_STATUS_STYLES } from '@/constants/office'
 import { useUnits } from '@/hooks/office'
@@ -9,8 +10,6 @@ import { useFormatter } from '@/hooks/tower'
 import { formatPeriod } from '@/lib/office/formatPeriod'
 import { getUnitsLabel } from '@/lib/office/units'
 import { joinDetails } from '@/lib/text'
-
-import { DateTile } from './DateTile'
 
 type Props = { change: PlannedChange; onPress: () => void }
 
