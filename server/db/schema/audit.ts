@@ -1,8 +1,14 @@
 import { AUDIT_ACTIONS, AUDIT_ENTITIES, type AuditChanges } from '@oriel/contract/audit/schemas'
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
 import { instant } from '../columns'
 import { users } from './people'
+
+/** An entry's label, followed by the strings in its changes as a JSON array. */
+export function getAuditText({ label, changes }: Record<'label' | 'changes', SQLWrapper>): SQL {
+  return sql`(${label} || jsonb_path_query_array(${changes}, 'strict $.** ? (@.type() == "string")')::text)`
+}
 
 /** 0007_record_indexes.sql adds the trigram index `audit_entries_search`. */
 export const auditEntries = pgTable(
@@ -23,6 +29,7 @@ export const auditEntries = pgTable(
     index('audit_entries_by_time').on(table.at, table.id),
     index('audit_entries_by_entity').on(table.entity, table.at, table.id),
     index('audit_entries_by_entity_id').on(table.entityId, table.at, table.id),
-    index('audit_entries_by_actor').on(table.actorId, table.at, table.id)
+    index('audit_entries_by_actor').on(table.actorId, table.at, table.id),
+    index('audit_entries_text').using('gin', sql`${getAuditText(table)} gin_trgm_ops`)
   ]
 )

@@ -47,8 +47,8 @@ export const conversations = pgTable(
       .on(table.desk)
       .where(sql`${table.waitingSince} is not null or ${table.deskUnreadCount} > 0`),
     index('conversations_by_assignee')
-      .on(table.assigneeId, table.lastMessageAt, table.id)
-      .where(sql`${table.assigneeId} is not null and not ${table.isResolved}`)
+      .on(table.assigneeId, table.isResolved, table.lastMessageAt, table.id)
+      .where(sql`${table.assigneeId} is not null`)
   ]
 )
 

@@ -116,6 +116,7 @@ export const billedItems = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.sourceId, table.month] }),
+    index('billed_items_by_month').on(table.month, table.sourceId),
     index('billed_items_by_invoice').on(table.invoiceId)
   ]
 )

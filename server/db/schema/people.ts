@@ -62,6 +62,10 @@ export const users = pgTable(
   (table) => [
     index('users_by_company').on(table.companyId, table.name, table.id),
     index('users_by_name').on(table.name, table.id),
+    index('users_by_address').on(sql`coalesce(${table.formerEmail}, ${table.email})`),
+    index('users_active')
+      .on(table.companyId)
+      .where(sql`${table.deactivatedAt} is null`),
     index('users_by_desk')
       .on(table.staffDesk)
       .where(sql`${table.staffDesk} is not null`),

@@ -49,8 +49,11 @@ export const visits = pgTable(
       .on(table.groupId)
       .where(sql`${table.groupId} is not null`),
     index('visits_not_erased')
-      .on(table.date)
+      .on(table.date, table.windowStart, table.id)
       .where(sql`${table.erasedAt} is null`),
+    index('visits_on_site')
+      .on(table.date, table.windowStart, table.id)
+      .where(sql`${table.status} = 'arrived' and ${table.checkedOutAt} is null`),
     check(
       'visits_window_order',
       sql`${table.isWalkIn} or ${table.windowEnd} > ${table.windowStart}`

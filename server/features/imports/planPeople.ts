@@ -5,10 +5,11 @@ import type { Locale } from '@oriel/contract/fields'
 import type { ImportEffects, ImportRow, RowValues } from '@oriel/contract/imports/schemas'
 import type { UserRole } from '@oriel/contract/roles'
 import { userIdentitySchema } from '@oriel/contract/team/schemas'
-import { sql } from 'drizzle-orm'
+import { and, eq, isNull, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { companies } from '../../db/schema/people'
+import { isAnyId } from '../../db/queries'
+import { companies, users } from '../../db/schema/people'
 import { getAuditChanges } from '../audit/recordAuditEntry'
 import { mapInBatches } from './batches'
 import { acceptRow, hasChanges, indexByMatchKey, refuseRow } from './plannedRows'
@@ -30,7 +31,8 @@ export type PeoplePlan = {
 }
 
 type Directory = {
-  companiesByKey: Map<string, typeof companies.$inferSelect>
+  companiesByKey: Map<string, { id: string; name: string; archivedAt: string | null }>
+  /** Only the users whose address is in the file. */
   usersByEmail: Map<string, StoredUser>
 }
 
@@ -38,13 +40,17 @@ type PlannedRow = { row: ImportRow; write?: UserWrite }
 
 const REQUIRED_FIELDS = ['name', 'email', 'companyName'] as const
 
-async function loadDirectory({ database }: Context): Promise<Directory> {
-  const companyRows = await database.select().from(companies)
+async function loadDirectory({ database }: Context, parsedRows: ParsedRow[]): Promise<Directory> {
+  const companyRows = await database
+    .select({ id: companies.id, name: companies.name, archivedAt: companies.archivedAt })
+    .from(companies)
+  const emails = parsedRows.flatMap(({ values }) => values.email ?? [])
   // Leavers come first, so that an active user who has taken over an address replaces them.
   const { rows } = await database.execute<StoredUser>(sql`
     select id, name, coalesce(former_email, email) as email, role, locale, company_id as "companyId",
       email_verified as "hasSignedIn", deactivated_at is not null as "hasLeft"
-    from users order by "hasLeft" desc`)
+    from users where coalesce(former_email, email) = any(${sql.param(emails)}::text[])
+    order by "hasLeft" desc`)
   return {
     companiesByKey: indexByMatchKey(companyRows, ({ name }) => name),
     usersByEmail: new Map(rows.map((user) => [user.email, user]))
@@ -104,13 +110,27 @@ function planRow(directory: Directory, defaultLocale: Locale, row: ParsedRow): P
   return { row: acceptRow(row, true, {}), write: { ...fields, isNew: true, changes } }
 }
 
-/** Returns the ids of the companies that have an admin once `writes` are applied. */
-function getCompanyIdsWithAdmin(directory: Directory, writes: UserWrite[]): Set<string | null> {
+/** Returns the ids of the companies in `writes` that have an admin once `writes` are applied. */
+async function getCompanyIdsWithAdmin(
+  { database }: Context,
+  writes: UserWrite[]
+): Promise<Set<string | null>> {
+  const companyIds = [...new Set(writes.map(({ companyId }) => companyId))]
+  const storedAdmins = await database
+    .select({ id: users.id, companyId: users.companyId })
+    .from(users)
+    .where(
+      and(
+        isAnyId(users.companyId, companyIds),
+        eq(users.role, 'admin'),
+        isNull(users.deactivatedAt)
+      )
+    )
   const updatedIds = new Set(writes.filter(({ isNew }) => !isNew).map(({ id }) => id))
-  const otherUsers = [...directory.usersByEmail.values()].filter(
-    ({ id, hasLeft }) => !hasLeft && !updatedIds.has(id)
-  )
-  const admins = [...otherUsers, ...writes].filter(({ role }) => role === 'admin')
+  const admins = [
+    ...storedAdmins.filter(({ id }) => !updatedIds.has(id)),
+    ...writes.filter(({ role }) => role === 'admin')
+  ]
   return new Set(admins.map(({ companyId }) => companyId))
 }
 
@@ -119,21 +139,23 @@ export async function planPeople(
   parsedRows: ParsedRow[],
   defaultLocale: Locale
 ): Promise<PeoplePlan> {
-  const directory = await loadDirectory(context)
+  const directory = await loadDirectory(context, parsedRows)
   const plannedRows = await mapInBatches(parsedRows, (row) =>
     planRow(directory, defaultLocale, { ...row, values: mergeNameParts(row.values) })
   )
-  const users = plannedRows.map(({ write }) => write).filter((write) => write !== undefined)
+  const writes = plannedRows.map(({ write }) => write).filter((write) => write !== undefined)
 
   // Judged on the whole file, so that one row can demote an admin whom a later row replaces.
-  const companyIdsWithAdmin = getCompanyIdsWithAdmin(directory, users)
+  const companyIdsWithAdmin = await getCompanyIdsWithAdmin(context, writes)
   const lacksAdmin = ({ companyId }: UserWrite): boolean => !companyIdsWithAdmin.has(companyId)
   const rows = plannedRows.map(({ row, write }) =>
     write?.changes.role?.from === 'admin' && lacksAdmin(write)
       ? refuseRow(row, [{ field: 'role', code: 'removes_last_admin' }])
       : row
   )
-  const companyIdsWithoutAdmin = new Set(users.filter(lacksAdmin).map(({ companyId }) => companyId))
+  const companyIdsWithoutAdmin = new Set(
+    writes.filter(lacksAdmin).map(({ companyId }) => companyId)
+  )
   const effects = { companiesWithoutAdminCount: companyIdsWithoutAdmin.size }
-  return { kind: 'people', rows, effects, users }
+  return { kind: 'people', rows, effects, users: writes }
 }

@@ -8,7 +8,19 @@ import {
   prorateCents
 } from '@oriel/contract/invoices/rules'
 import type { InvoiceLine } from '@oriel/contract/invoices/schemas'
-import { and, eq, gte, isNull, lte, ne, notExists, or, sql } from 'drizzle-orm'
+import {
+  and,
+  eq,
+  gte,
+  isNull,
+  lte,
+  ne,
+  notExists,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper
+} from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { isAnyId } from '../../db/queries'
@@ -40,6 +52,13 @@ const MEMBERSHIP_LOOKBACK_MONTHS = 6
 
 export const chargeKindOrder = sql`array_position(${sql.param(CHARGE_KINDS)}::text[], ${charges.kind})`
 
+/** Matches the charges or memberships that have no billed item for which `condition` holds. */
+function getUnbilledFilter(sourceId: SQLWrapper, condition: SQL): SQL {
+  return sql`not exists (
+    select from ${billedItems} where ${and(eq(billedItems.sourceId, sourceId), condition)}
+  )`
+}
+
 function toChargeItem(charge: ChargeRow, month: DateRange): BillableItem {
   const { companyId, description, netCents, vatBasisPoints, startDate, endDate } = charge
   const isMonthlyCharge = charge.kind !== 'one_off'
@@ -70,10 +89,6 @@ async function listChargeItems(
 ): Promise<BillableItem[]> {
   const range = getMonthRange(month)
   const isOneOff = eq(charges.kind, 'one_off')
-  const billedItem = database
-    .select({ sourceId: billedItems.sourceId })
-    .from(billedItems)
-    .where(and(eq(billedItems.sourceId, charges.id), or(isOneOff, eq(billedItems.month, month))))
   const coveringInvoice = database
     .select({ id: invoices.id })
     .from(invoices)
@@ -94,7 +109,8 @@ async function listChargeItems(
       and(
         companyIds && isAnyId(charges.companyId, companyIds),
         lte(charges.startDate, range.endDate),
-        notExists(billedItem),
+        getUnbilledFilter(charges.id, eq(billedItems.month, month)),
+        getUnbilledFilter(charges.id, isOneOff),
         or(isOneOff, and(hasNotEnded, notExists(coveringInvoice)))
       )
     )
@@ -107,12 +123,8 @@ function listUnbilledMemberships(
   month: string,
   companyIds?: string[]
 ): Promise<BillableMembership[]> {
-  const billedItem = context.database
-    .select({ sourceId: billedItems.sourceId })
-    .from(billedItems)
-    .where(and(eq(billedItems.sourceId, memberships.id), eq(billedItems.month, month)))
   const filter = and(
-    notExists(billedItem),
+    getUnbilledFilter(memberships.id, eq(billedItems.month, month)),
     companyIds && isAnyId(memberships.companyId, companyIds)
   )
   return listBillableMemberships(context, month, filter)

@@ -2,9 +2,18 @@ import type { SQL, SQLWrapper } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { containsText, isAnyId } from '../../db/queries'
-import type { companies, users } from '../../db/schema/people'
+import { companies, type users } from '../../db/schema/people'
 
 const MAX_RESOLVED_ID_COUNT = 50
+
+/** Returns the ids of the companies with `search` in their name. */
+export async function searchCompanyIds({ database }: Context, search: string): Promise<string[]> {
+  const rows = await database
+    .select({ id: companies.id })
+    .from(companies)
+    .where(containsText(companies.name, search))
+  return rows.map(({ id }) => id)
+}
 
 /**
  * Matches the rows whose `foreignKey` refers to a row of `table` with `search` in its name. The

@@ -15,11 +15,11 @@ import { z } from 'zod'
 
 import type { Context } from '../../context'
 import { createKeyset } from '../../db/pagination'
-import { containsText, getSingleRow, isAnyId } from '../../db/queries'
-import { companies } from '../../db/schema/people'
+import { getSingleRow, isAnyId } from '../../db/queries'
 import { serviceRequests } from '../../db/schema/requests'
 import { searchNewestFirst } from '../../db/searchNewestFirst'
 import type { Viewer } from '../../lib/viewer'
+import { searchCompanyIds } from '../people/nameSearch'
 import { getRequestAccessFilter } from './access'
 import { openRequestFilter, selectRequests } from './requestRows'
 
@@ -36,12 +36,8 @@ function buildFieldFilter({ createdBy, status, desk, type }: RequestFilter): SQL
 }
 
 // Companies are resolved first, so that each alternative of the condition can use an index.
-async function buildSearchFilter({ database }: Context, search: string): Promise<SQL | undefined> {
-  const matchingCompanies = await database
-    .select({ id: companies.id })
-    .from(companies)
-    .where(containsText(companies.name, search))
-  const companyIds = matchingCompanies.map(({ id }) => id)
+async function buildSearchFilter(context: Context, search: string): Promise<SQL | undefined> {
+  const companyIds = await searchCompanyIds(context, search)
   const digits = REQUEST_NUMBER.exec(search)?.[1]
   const prefixTerms = getSearchTerms(search).map((term) => `${term}:*`)
   return or(

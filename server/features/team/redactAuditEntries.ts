@@ -1,9 +1,9 @@
 import type { AuditChanges } from '@oriel/contract/audit/schemas'
 import type { User } from '@oriel/contract/team/schemas'
-import { eq, or, type SQL, sql } from 'drizzle-orm'
+import { eq, type SQL, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { auditEntries } from '../../db/schema/audit'
+import { auditEntries, getAuditText } from '../../db/schema/audit'
 import { users } from '../../db/schema/people'
 
 type Entry = { id: number; label: string; changes: AuditChanges }
@@ -51,10 +51,12 @@ function redactEntry({ id, label, changes }: Entry, redact: Redact): Entry {
   return { id, label: redact(label), changes: redactChanges(changes, redact) }
 }
 
-function getMentionFilter(identifier: string): SQL {
-  const jsonEscaped = JSON.stringify(identifier).slice(1, -1)
-  return sql`strpos(${auditEntries.label}, ${identifier}) > 0
-    or strpos(${auditEntries.changes}::text, ${jsonEscaped}) > 0`
+function getMentionFilter(identifiers: string[]): SQL {
+  const jsonEscaped = identifiers.map((text) => JSON.stringify(text).slice(1, -1))
+  const patterns = [...new Set([...identifiers, ...jsonEscaped])].map(
+    (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`
+  )
+  return sql`${getAuditText(auditEntries)} like any(${sql.param(patterns)}::text[])`
 }
 
 /** Replaces the user's names and addresses in every audit entry with `replacement`. */
@@ -71,7 +73,7 @@ export async function redactAuditEntries(
     .select({ id, label, changes, subjectId: users.id })
     .from(auditEntries)
     .leftJoin(users, eq(users.id, auditEntries.entityId))
-    .where(or(...identifiers.map(getMentionFilter)))
+    .where(getMentionFilter(identifiers))
   const redactedEntries = entries.map((entry) => {
     const isAboutOtherUser = entry.subjectId !== null && entry.subjectId !== user.id
     return isAboutOtherUser ? redactOtherUserEntry(entry, redact) : redactEntry(entry, redact)

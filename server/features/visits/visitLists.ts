@@ -7,14 +7,14 @@ import { and, asc, eq, gte, isNull, lt, or, type SQL, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { createKeyset } from '../../db/pagination'
-import { containsText } from '../../db/queries'
-import { companies, users } from '../../db/schema/people'
+import { containsText, isAnyId } from '../../db/queries'
+import { users } from '../../db/schema/people'
 import { visits } from '../../db/schema/visits'
 import type { Viewer } from '../../lib/viewer'
-import { buildNameFilter } from '../people/nameSearch'
+import { buildNameFilter, searchCompanyIds } from '../people/nameSearch'
 import { getTower } from '../tower/tower'
 import { getOwnerFilter, getVisitAccessFilter } from './access'
-import { selectVisits } from './visitRows'
+import { hostCompanyName, selectVisits } from './visitRows'
 
 async function getViewFilters(
   context: Context,
@@ -46,7 +46,7 @@ async function buildSearchFilter(context: Context, search: string): Promise<SQL 
       containsText(visits.visitorName, search),
       containsText(visits.visitorCompany, search),
       await buildNameFilter(context, visits.hostId, users, search),
-      await buildNameFilter(context, visits.companyId, companies, search),
+      isAnyId(visits.companyId, await searchCompanyIds(context, search)),
       compactSearch
         ? containsText(sql`translate(${visits.plate}, ' -', '')`, compactSearch)
         : undefined
@@ -92,6 +92,6 @@ export async function countVisits(context: Context, date?: string): Promise<Visi
 export async function listOnSiteVisits(context: Context): Promise<Visit[]> {
   const viewFilters = await getViewFilters(context)
   return selectVisits(context, viewFilters.on_site, {
-    orderBy: [asc(companies.name), asc(visits.visitorName)]
+    orderBy: [asc(hostCompanyName), asc(visits.visitorName)]
   })
 }

@@ -22,7 +22,12 @@ const hostLevels = sql<number[]>`array(
   order by 1
 )`
 
-/** Applies no access rule. `filter` may refer to `visits`, the host in `users`, and `companies`. */
+// With a join, PostgreSQL hashes the companies and sorts every match instead of stopping at a page.
+export const hostCompanyName = sql<string>`(
+  select ${companies.name} from ${companies} where ${companies.id} = ${visits.companyId}
+)`
+
+/** Applies no access rule. `filter` may refer to `visits` and to the host in `users`. */
 export async function selectVisits(
   context: Context,
   filter: SQL | undefined,
@@ -34,13 +39,12 @@ export async function selectVisits(
       ...getTableColumns(visits),
       hostName: users.name,
       hostLevels,
-      companyName: companies.name,
+      companyName: hostCompanyName,
       createdByName: creators.name
     })
     .from(visits)
     .innerJoin(users, eq(users.id, visits.hostId))
     .innerJoin(creators, eq(creators.id, visits.createdBy))
-    .innerJoin(companies, eq(companies.id, visits.companyId))
     .where(filter)
     .orderBy(...orderBy)
   const rows = await (limit ? query.limit(limit) : query)
