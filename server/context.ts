@@ -1,4 +1,5 @@
 import type { CardType } from '@oriel/contract/chat/schemas'
+import type { Page, PageQuery } from '@oriel/contract/pagination'
 
 import type { Database } from './db/connection'
 import type { Auth } from './features/auth/createAuth'
@@ -41,6 +42,8 @@ export type UserDataHooks = {
   ) => Promise<void>
   /** Returns JSON with the user's own rows, without staff-only data. */
   exportData?: (context: Context, viewer: Viewer) => Promise<unknown>
+  /** Replaces `exportData` for a list that can be too long to hold in memory. */
+  exportPage?: (context: Context, viewer: Viewer, query: PageQuery) => Promise<Page<unknown>>
   eraseData?: (context: Context, userId: string) => Promise<void>
 }
 

@@ -3,6 +3,9 @@ import type { Page, PageQuery } from '@oriel/contract/pagination'
 import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import { z } from 'zod'
 
+/** The page size with which a download reads its rows. */
+export const EXPORT_BATCH_SIZE = 500
+
 type CursorValue = string | number
 
 /** A non-null sort column and the schema of its values. Together the keys must be unique. */
@@ -45,6 +48,18 @@ export function createKeyset(query: PageQuery, direction: 'asc' | 'desc', keys: 
       return { items, nextCursor }
     }
   }
+}
+
+/** Yields each page's items. Each is a separate query, so a slow reader holds no connection. */
+export async function* generateBatches<Item>(
+  loadPage: (query: PageQuery) => Promise<Page<Item>>
+): AsyncGenerator<Item[]> {
+  let cursor: string | undefined
+  do {
+    const { items, nextCursor } = await loadPage({ cursor, limit: EXPORT_BATCH_SIZE })
+    yield items
+    cursor = nextCursor ?? undefined
+  } while (cursor)
 }
 
 /** For a list that is bounded by the size of the building. */

@@ -4,12 +4,11 @@ import type { Context, UserDataHooks } from '../../context'
 import { isAnyId } from '../../db/queries'
 import { conversations, messages, staffNotes } from '../../db/schema/chat'
 import { notifications } from '../../db/schema/notifications'
-import { users } from '../../db/schema/people'
 import { deleteNotifications } from '../notifications/notifications'
 import { deleteUnreferencedPhotos } from '../photos/photos'
 import { publishInboxUpdate } from './conversationRows'
+import { exportMessages } from './exportMessages'
 import { getConversationAppPath } from './messageAlerts'
-import { messageColumns, toMessage } from './messages'
 
 async function unassignConversations(context: Context, filter: SQL | undefined): Promise<void> {
   const unassigned = await context.database
@@ -54,17 +53,7 @@ export const chatUserData: UserDataHooks = {
     for (const conversation of resolved) await publishInboxUpdate(context, conversation)
   },
 
-  async exportData({ database }, viewer) {
-    const ownerColumn = viewer.role === 'staff' ? messages.senderId : conversations.userId
-    const rows = await database
-      .select({ ...messageColumns, desk: conversations.desk })
-      .from(messages)
-      .innerJoin(users, eq(users.id, messages.senderId))
-      .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-      .where(eq(ownerColumn, viewer.userId))
-      .orderBy(messages.conversationId, messages.seq)
-    return rows.map((row) => ({ ...toMessage(row), desk: row.desk }))
-  },
+  exportPage: exportMessages,
 
   /** Deletes a tenant's conversations. A staff member's replies stay in the tenants' history. */
   async eraseData(context, userId) {

@@ -10,8 +10,8 @@ import { createRoom } from '../../../test/fixtures/rooms'
 import { deactivateUser, updateUser } from '../../../test/fixtures/team'
 import { createVisit, VISIT_BODY } from '../../../test/fixtures/visits'
 import { test } from '../../../test/support/serverTest'
+import { EXPORT_BATCH_SIZE } from '../../db/pagination'
 import { visits } from '../../db/schema/visits'
-import { EXPORT_BATCH_SIZE } from './exportTable'
 
 async function exportRows(client, kind: string, query = {}) {
   const content = await client.call(exportRoutes.exportRecords, { params: { kind }, query })

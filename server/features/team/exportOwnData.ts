@@ -1,5 +1,7 @@
 import type { Context } from '../../context'
+import { generateBatches } from '../../db/pagination'
 import type { FileResponse } from '../../lib/http/handlers'
+import { streamJsonFile } from '../../lib/jsonFile'
 import { consumeRateLimit } from '../../lib/rateLimit'
 import type { Viewer } from '../../lib/viewer'
 import { getCurrentUser } from '../auth/currentUser'
@@ -14,12 +16,9 @@ export async function exportOwnData(context: Context, viewer: Viewer): Promise<F
     profile: await getCurrentUser(context, viewer),
     access: viewer.role === 'staff' ? [] : await listAccessEntitlements(context, viewer)
   }
-  for (const { name, exportData } of listUserDataHooks(context)) {
+  for (const { name, exportData, exportPage } of listUserDataHooks(context)) {
     if (exportData) data[name] = await exportData(context, viewer)
+    if (exportPage) data[name] = generateBatches((query) => exportPage(context, viewer, query))
   }
-  return {
-    contentType: 'application/json',
-    content: Buffer.from(JSON.stringify(data, null, 2)),
-    fileName: 'oriel-my-data.json'
-  }
+  return streamJsonFile('oriel-my-data.json', data)
 }

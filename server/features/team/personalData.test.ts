@@ -1,11 +1,13 @@
 import { managementRoutes } from '@oriel/contract/management/routes'
 import { teamRoutes } from '@oriel/contract/team/routes'
-import { getConversationId, sendMessages } from '@oriel/test/fixtures/chat'
+import { createBodies, getBodies, getConversationId, sendMessages } from '@oriel/test/fixtures/chat'
 import { callAsManagement, createCompany, listAuditEntries } from '@oriel/test/fixtures/management'
 import { createHoldings, createUser, deactivateUser, updateUser } from '@oriel/test/fixtures/team'
 import { test } from '@oriel/test/support/serverTest'
 import { sql } from 'drizzle-orm'
 import { expect } from 'vitest'
+
+import { EXPORT_BATCH_SIZE } from '../../db/pagination'
 
 async function deactivateAndErase(server, id) {
   await deactivateUser(server, id)
@@ -31,13 +33,33 @@ test("the download holds the user's profile, access and messages", async ({ serv
   })
 })
 
+test("a staff member's download holds each of their replies, across batches", async ({
+  server,
+  reception
+}) => {
+  const conversationId = await getConversationId(server)
+  const bodies = createBodies(2 * EXPORT_BATCH_SIZE + 1)
+  await sendMessages(server, 'member', conversationId, ['My parcel'])
+  await server.database.execute(sql`
+    insert into messages (conversation_id, seq, id, client_id, sender_id, sender_side,
+      recipient_side, body, search_terms, at)
+    select ${conversationId}, 1 + number, gen_random_uuid(), number, ${reception.user.id}, 'desk',
+      'tenant', body, '', now()
+    from unnest(${sql.param(bodies)}::text[]) with ordinality as replies(body, number)`)
+  const { body } = await reception.request(teamRoutes.downloadOwnData)
+  expect(getBodies(body.messages)).toEqual(bodies)
+})
+
 test('an active user cannot be erased', async ({ management, member }) => {
   const { body } = await management.request(teamRoutes.eraseUser, { params: member.user })
   expect(body.code).toBe('user_active')
 })
 
 test("no table holds any of an erased user's names or addresses", async ({ server, colleague }) => {
-  const { id } = await createUser(server, { name: 'Robin "R" Quast', email: 'quast@one.example' })
+  const { id } = await createUser(server, {
+    name: 'Robin "R" \\ Quast',
+    email: 'quast@one.example'
+  })
   await updateUser(server, id, { name: 'Robin Quast-Ebert', email: 'quast@two.example' })
   await callAsManagement(server, managementRoutes.setAccessException, {
     params: { id, zone: 'lounge' }
