@@ -6,6 +6,7 @@ import { fromDrizzle, type JobResult, PgBoss } from 'pg-boss'
 import type { Context } from '../context'
 import type { Database } from '../db/connection'
 import type { Logger } from './logger'
+import type { Mailer } from './mailer'
 
 /** A job runs at least once, so `run` must be idempotent. A rejected run is retried with backoff. */
 export type Job<Data extends object = object> = {
@@ -77,8 +78,12 @@ export function createJobQueue({ databaseUrl, logger, runsSchedules }: JobQueueO
   boss.on('error', (error) => logger.error({ err: error }, 'job queue error'))
 
   async function runJob(context: Context, job: Job, id: string, data: object): Promise<JobResult> {
+    const mailer: Mailer = {
+      ...context.mailer,
+      send: (mail) => context.mailer.send({ ...mail, idempotencyKey: id })
+    }
     try {
-      await job.run(context, data)
+      await job.run({ ...context, mailer }, data)
       return { id, status: 'completed' }
     } catch (error) {
       logger.error({ err: error, job: job.name }, 'job failed')

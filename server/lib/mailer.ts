@@ -1,3 +1,5 @@
+import { createHash, randomUUID } from 'node:crypto'
+
 import { createTransport } from 'nodemailer'
 
 import type { Settings } from './settings'
@@ -8,6 +10,8 @@ export type Mail = {
   subject: string
   text: string
   attachments?: { filename: string; contentType: string; content: Buffer | string }[]
+  /** Mails with the same key and recipient get one Message-ID, so a mailbox can drop a repeat. */
+  idempotencyKey?: string
 }
 
 export type Mailer = {
@@ -27,8 +31,10 @@ export function createSmtpMailer(settings: Settings): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS
   })
   return {
-    async send(mail) {
-      await transport.sendMail({ ...mail, from: settings.MAIL_FROM })
+    async send({ idempotencyKey = randomUUID(), ...mail }) {
+      const digest = createHash('sha256').update(`${idempotencyKey} ${mail.to}`).digest('base64url')
+      const messageId = `<${digest}@${new URL(settings.PUBLIC_URL).hostname}>`
+      await transport.sendMail({ ...mail, messageId, from: settings.MAIL_FROM })
     },
     close: () => transport.close()
   }

@@ -6,6 +6,7 @@ import { registerLogPage } from './logPage'
 import type { StandIn } from './standIn'
 
 export type ReceivedMail = {
+  messageId?: string
   to: string
   subject: string
   text: string
@@ -21,8 +22,9 @@ async function parseMail(
   stream: SMTPServerDataStream,
   recipients: string[]
 ): Promise<ReceivedMail> {
-  const { subject = '', text = '', attachments } = await simpleParser(stream)
+  const { messageId, subject = '', text = '', attachments } = await simpleParser(stream)
   return {
+    messageId,
     to: recipients.join(', '),
     subject,
     text,
