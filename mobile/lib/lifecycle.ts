@@ -4,6 +4,7 @@ import { getAccessRole } from '@oriel/contract/roles'
 import { towerRoutes } from '@oriel/contract/tower/routes'
 import { focusManager } from '@tanstack/react-query'
 import {
+  combineLatest,
   distinctUntilChanged,
   filter,
   interval,
@@ -78,6 +79,14 @@ function resetCacheOnRoleChange({ store, cache }: Runtime): Subscription {
     })
 }
 
+/** Android keeps a suspended app's socket open, and its desk would stay "Online" unattended. */
+function pauseSocketWhileSuspended({ services, store, realtime }: Runtime): Subscription {
+  const isSending$ = observeState(store, ({ outbox }) => outbox.some((entry) => !entry.errorCode))
+  return combineLatest([services.isSuspended$, isSending$]).subscribe(([isSuspended, isSending]) =>
+    realtime.setPaused(isSuspended && !isSending)
+  )
+}
+
 /** Connects the runtime's parts to each other and to the device. */
 export async function startLifecycle(runtime: Runtime): Promise<Subscription> {
   const { services, store, session, realtime, outbox, clock, backgroundErrors$ } = runtime
@@ -108,6 +117,7 @@ export async function startLifecycle(runtime: Runtime): Promise<Subscription> {
     await followSignedInUser(runtime),
     resetCacheOnRoleChange(runtime),
     resumed$.subscribe(() => realtime.checkConnection()),
+    pauseSocketWhileSuspended(runtime),
     hasNetwork$
       .pipe(filter((hasNetwork) => !hasNetwork))
       .subscribe(() => realtime.handleNetworkLoss()),

@@ -31,6 +31,8 @@ export type AppServices = {
   deviceLocale: Locale
   hasNetwork$: Observable<boolean>
   isForeground$: Observable<boolean>
+  /** True while the system may pause the app's timers, and pushes replace the socket. */
+  isSuspended$: Observable<boolean>
   /** The production entry hands in none. */
   storeBilling?: StoreBilling
 }

@@ -34,6 +34,7 @@ export function createNodeServices(serverUrl: string, overrides = {}) {
     deviceLocale: 'en',
     hasNetwork$: new BehaviorSubject(true),
     isForeground$: new Subject(),
+    isSuspended$: new Subject(),
     ...overrides
   }
 }

@@ -1,13 +1,12 @@
 import { localeSchema } from '@oriel/contract/fields'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { getLocales } from 'expo-localization'
-import { AppState } from 'react-native'
-import { Observable } from 'rxjs'
 
 import packageJson from '../../package.json'
 import { createWebSocketOpener } from '../realtime/socket'
 import type { AppServices } from '../services'
 import { createHttpAuthApi } from '../session/authApi'
+import { isForeground$, isSuspended$ } from './appState'
 import { deleteAllFiles, deleteLocalPhoto, readLocalPhoto } from './files'
 import { observeNetwork } from './network'
 import { refreshTokenStore } from './refreshTokenStore'
@@ -23,11 +22,7 @@ export function createDeviceServices(serverUrl: string = getServerUrl()): AppSer
     files: { readLocalPhoto, deleteLocalPhoto, deleteAllFiles },
     deviceLocale: localeSchema.catch('en').parse(getLocales()[0].languageCode),
     hasNetwork$: observeNetwork(serverUrl),
-    isForeground$: new Observable((subscriber) => {
-      const listener = AppState.addEventListener('change', (state) =>
-        subscriber.next(state === 'active')
-      )
-      return () => listener.remove()
-    })
+    isForeground$,
+    isSuspended$
   }
 }

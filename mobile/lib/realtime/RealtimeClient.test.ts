@@ -54,3 +54,31 @@ test('a revoked session closes the socket and leads to sign-in', async () => {
   expect(app.store.getState().session.user).toBeNull()
   expect(socket.getOpenCount()).toBe(0)
 })
+
+test('a suspended app has no socket until it resumes', async () => {
+  const { app, services, socket } = await startStandInApp()
+  services.isSuspended$.next(true)
+  services.hasNetwork$.next(false)
+  services.hasNetwork$.next(true)
+  await vi.advanceTimersByTimeAsync(MAX_BACKOFF_MS)
+  expect(socket.getOpenCount()).toBe(0)
+
+  services.isSuspended$.next(false)
+  await vi.advanceTimersByTimeAsync(0)
+
+  expect(app.realtime.status$.value).toBe('open')
+})
+
+test('a suspended app keeps its socket until its last message is acknowledged', async () => {
+  const { app, services, socket } = await startStandInApp()
+  app.sendText('conversation-1', 'On my way')
+  services.isSuspended$.next(true)
+  await vi.advanceTimersByTimeAsync(0)
+  expect(socket.getOpenCount()).toBe(1)
+
+  const { clientId } = socket.sentFrames.find(({ type }) => type === 'chat.send')
+  socket.emit({ type: 'chat.ack', clientId, id: 'message-1' })
+  await vi.advanceTimersByTimeAsync(0)
+
+  expect(socket.getOpenCount()).toBe(0)
+})

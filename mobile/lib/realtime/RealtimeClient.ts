@@ -27,6 +27,7 @@ export class RealtimeClient {
   readonly status$ = new BehaviorSubject<ConnectionStatus>('connecting')
   private readonly outgoing$ = new Subject<ClientFrame>()
   private isStarted = false
+  private isPaused = false
   private connection?: Subscription
   private failureCount = 0
   /** The next reconnect, ping or response timeout. At most one of them is pending. */
@@ -50,6 +51,14 @@ export class RealtimeClient {
     this.status$.next('connecting')
   }
 
+  /** While `isPaused`, no socket is open and none is attempted. */
+  setPaused(isPaused: boolean): void {
+    if (isPaused === this.isPaused) return
+    this.isPaused = isPaused
+    this.status$.next('connecting')
+    if (this.isStarted) this.start()
+  }
+
   /** Drops the frame unless the status is `open`. */
   send(frame: ClientFrame): void {
     if (this.status$.value === 'open') this.outgoing$.next(frame)
@@ -68,6 +77,7 @@ export class RealtimeClient {
 
   private connect(): void {
     this.closeConnection()
+    if (this.isPaused) return
     this.setTimer(RESPONSE_TIMEOUT_MS, () => this.handleFailure())
     this.connection = defer(() => this.session.getAccessToken())
       .pipe(switchMap((accessToken) => this.openAuthenticatedSocket(accessToken)))
