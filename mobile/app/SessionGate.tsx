@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 
 import { TowerProvider } from '@/components/shell/TowerProvider'
 import { useBackgroundErrorToasts } from '@/hooks/backgroundErrors'
+import { usePendingLink } from '@/hooks/pendingLink'
 import { useAppSelector, useRuntime, useSubjectValue } from '@/hooks/runtime'
 import { CurrentUserContext } from '@/hooks/session'
 
@@ -11,6 +12,7 @@ import { UpdateRequiredScreen } from './UpdateRequiredScreen'
 
 export function SessionGate(): ReactNode {
   const user = useAppSelector(({ session }) => session.user)
+  const takePendingLink = usePendingLink(user !== null)
   useBackgroundErrorToasts()
   const outdatedError = useSubjectValue(useRuntime().outdatedError$, (error) => error)
   if (outdatedError) {
@@ -22,7 +24,7 @@ export function SessionGate(): ReactNode {
   return (
     <CurrentUserContext value={user}>
       <TowerProvider>
-        <AppNavigator />
+        <AppNavigator takePendingLink={takePendingLink} />
       </TowerProvider>
     </CurrentUserContext>
   )

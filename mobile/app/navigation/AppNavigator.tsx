@@ -32,7 +32,9 @@ function Rail({ selectedTab }: { selectedTab: string }): ReactNode {
 // A constant element, so that a new unread count does not re-render the navigator.
 const STACK = <StackNavigator />
 
-export function AppNavigator(): ReactNode {
+type Props = { takePendingLink: () => Promise<string | null> }
+
+export function AppNavigator({ takePendingLink }: Props): ReactNode {
   const { t } = useTranslation()
   const { page } = usePalette()
   const isWide = useIsWideLayout()
@@ -40,7 +42,10 @@ export function AppNavigator(): ReactNode {
   const unreadCount = useConversationCounts().data?.unreadCount ?? 0
   const [route, setRoute] = useState<ScreenRoute>()
   const routeName = route?.name ?? ''
-  const linking = useMemo(() => createLinkingOptions(isStaff), [isStaff])
+  const linking = useMemo(
+    () => createLinkingOptions(isStaff, takePendingLink),
+    [isStaff, takePendingLink]
+  )
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page]

@@ -7,7 +7,7 @@ import {
   StackActions
 } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
-import { Linking, Platform } from 'react-native'
+import { Platform } from 'react-native'
 
 import type { TabName } from './defineScreens'
 import { type AppParamList, SCREENS } from './screens'
@@ -32,11 +32,13 @@ export function getScreenTab(screenName: string, isStaff: boolean): TabName | un
   return (isStaff && screen?.staffTab) || screen?.tab
 }
 
-export function createLinkingOptions(isStaff: boolean): LinkingOptions<AppParamList> {
+export function createLinkingOptions(
+  isStaff: boolean,
+  getInitialURL: () => Promise<string | null>
+): LinkingOptions<AppParamList> {
   return {
     prefixes: [createURL('/')],
-    // The default drops the link after 150 ms, which a cold start can exceed.
-    getInitialURL: () => Linking.getInitialURL(),
+    getInitialURL,
     config: { ...PATH_CONFIG, path: BASE_PATH || undefined },
     // Puts the screen's tab below it, so that Back works after a reload or a link.
     getStateFromPath(path, config) {
