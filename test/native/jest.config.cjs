@@ -14,6 +14,8 @@ function createProject(platform) {
   return {
     ...preset,
     displayName: platform,
+    // Projects with one id share a transform cache.
+    id: 'oriel',
     rootDir,
     roots: ['<rootDir>/test/native'],
     testMatch: ['**/*.test.tsx'],
@@ -30,14 +32,7 @@ function createProject(platform) {
     ],
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          configFile: path.join(rootDir, 'mobile/babel.config.js'),
-          caller: { name: 'metro', bundler: 'metro', platform },
-          plugins: ['@babel/plugin-transform-dynamic-import']
-        }
-      ],
+      '\\.[jt]sx?$': [require.resolve('./babelTransform.cjs'), { platform }],
       '\\.css$': [require.resolve('./tailwindTransform.cjs'), { platform }]
     }
   }
@@ -48,6 +43,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: require.resolve('./startDemoServer.cjs'),
   globalTeardown: require.resolve('./stopDemoServer.cjs'),
-  maxWorkers: 2,
+  // The tests share one server, where parallel sign-ins of an address replace each other's code.
+  maxWorkers: 1,
   testTimeout: 120_000
 }

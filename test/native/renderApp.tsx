@@ -12,8 +12,7 @@ import { startRuntime } from '@/lib/runtime'
 import { createStoreBillingStandIn } from '../../dev/app/storeBilling'
 import { TEST_LOGINS } from '../../dev/server/testLogins'
 
-export const serverUrl =
-  process.env.ORIEL_TEST_SERVER_URLS.split(',')[process.env.JEST_WORKER_ID - 1]
+export const serverUrl = process.env.ORIEL_TEST_SERVER_URL
 const { fetch, AbortController, WebSocket } = globalThis.nodeNetwork
 const subscriptions = []
 

@@ -5,12 +5,9 @@ import setUpTemplateDatabase from './globalSetup'
 import { startTestServer } from './testServer'
 
 const dropDatabases = await setUpTemplateDatabase()
-const serverCount = Number(process.argv[2])
-const servers = await Promise.all(
-  Array.from({ length: serverCount }, () => startTestServer({ hasDemoActivity: true }))
-)
-process.send(servers.map(({ url }) => url).join())
+const server = await startTestServer({ hasDemoActivity: true })
+process.send(server.url)
 await once(process, 'disconnect')
-await Promise.all(servers.map((server) => server.stop()))
+await server.stop()
 await dropDatabases()
 process.exit(0)
