@@ -1,5 +1,6 @@
 body {
   -webkit-font-smoothing: antialiased;
+  text-wrap-style: pretty;
 }
 
 :focus-visible {
@@ -15,6 +16,7 @@ textarea:focus-visible {
 
 textarea {
   field-sizing: content;
+  text-wrap-style: stable;
 }
 
 @keyframes cross-fade {

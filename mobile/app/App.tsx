@@ -1,4 +1,5 @@
 import '../global.css'
+import '@/lib/device/spaceKey'
 
 import { QueryClientProvider } from '@tanstack/react-query'
 import type { ReactNode } from 'react'

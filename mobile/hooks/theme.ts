@@ -1,5 +1,5 @@
-import { createContext, use } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { createContext, use, useSyncExternalStore } from 'react'
+import { Appearance, useWindowDimensions } from 'react-native'
 
 import {
   type ColorScheme,
@@ -10,6 +10,18 @@ import {
 } from '@/constants/theme'
 
 export const ColorSchemeContext = createContext<ColorScheme>('light')
+
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange)
+  return () => subscription.remove()
+}
+
+/** The browser's `useColorScheme` stores the last event, so it stays stale after a missed one. */
+export function useSystemColorScheme(): ColorScheme {
+  return useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'
+  )
+}
 
 export function useAppColorScheme(): ColorScheme {
   return use(ColorSchemeContext)

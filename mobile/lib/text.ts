@@ -1,6 +1,11 @@
-/** Joins the non-empty parts with a middle dot. */
+/** Joins the non-empty parts with a middle dot, which never starts a line. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ')
+  return parts.filter(Boolean).join('\u00a0· ')
+}
+
+/** Keeps a short phrase, such as a date, on one line. */
+export function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00a0')
 }
 
 export function getFirstName(name: string): string {

@@ -26,6 +26,10 @@ export function showToast(content: ToastContent): void {
   }, SHEET_UNMOUNT_DELAY_MS)
 }
 
+export function hideToast(): void {
+  Toast.hide()
+}
+
 export function showSuccessToast(title: string): void {
   playHaptic('success')
   showToast({ icon: 'checkmark-circle-outline', title })

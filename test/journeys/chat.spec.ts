@@ -182,6 +182,18 @@ test('search jumps to an old message, and a button leads back to the newest', as
   await expect(getMessage(page, 'Message 150')).toBeInViewport()
 })
 
+test('an unread search result is marked as read in a conversation that does not scroll', async ({
+  openApp,
+  server
+}) => {
+  await sendMessages(server, 'reception', await getConversationId(server), ['Your parcel is here'])
+  const member = await server.getClient('member')
+  const page = await openApp('member', { path: '/chat' })
+  await getTextbox(page, 'Search messages').fill('parcel')
+  await getButton(page, /Your parcel is here \d\d:\d\d$/).click()
+  await expect.poll(() => member.call(chatRoutes.getConversationCounts)).toEqual({ unreadCount: 0 })
+})
+
 test('a line marks the messages that were unread on opening', async ({ openApp, server }) => {
   const id = await getConversationId(server)
   await sendMessages(server, 'reception', id, ['Your parcel is here'])

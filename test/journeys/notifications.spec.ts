@@ -89,8 +89,8 @@ test('a kind that is switched off reaches the bell without a toast', async ({
 }) => {
   const member = await server.getClient('member')
   const page = await openApp('member', { path: '/more' })
-  await getButton(page, 'Notifications').click()
-  await page.getByRole('switch', { name: 'Building notices' }).click()
+  await getButton(page, /^Notifications/).click()
+  await page.getByRole('switch', { name: 'Building notices' }).press('Space')
   await expect
     .poll(() => member.call(notificationRoutes.getNotificationSettings))
     .toMatchObject({ mutedKinds: ['notices'] })

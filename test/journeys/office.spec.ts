@@ -42,7 +42,7 @@ test("Home flags trouble in a company's other unit", async ({ openApp, server })
   await setUnitStatus(server, { status: 'maintenance' }, { unitNumber: '15A' })
   const page = await openApp('otherMember')
   await getButton(page, 'Unit 15A · Maintenance').click()
-  await expect(getVisibleText(page, /Level 15 · 340/)).toBeVisible()
+  await expect(getVisibleText(page, 'Level 15 · 340')).toBeVisible()
 })
 
 test('a cold start without the server draws Home and My Office from the cache', async ({

@@ -83,7 +83,7 @@ test('a device that is signed out from another one returns to Sign-in', async ({
   await expect(getVisibleText(lostDevice, 'Unit 12A')).toBeVisible()
   const page = await openApp('member', { path: '/more' })
 
-  await getButton(page, 'Signed-in devices').click()
+  await getButton(page, /^Signed-in devices/).click()
   await getButton(page, 'Sign out Safari · macOS').click()
   await getButton(page.getByRole('dialog'), 'Sign out').click()
 

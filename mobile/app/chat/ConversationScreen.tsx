@@ -8,7 +8,7 @@ import { SplitView } from '@/components/common/SplitView'
 import { StaffConversation } from '@/components/inbox/StaffConversation'
 import { useConversation } from '@/hooks/chat/conversations'
 
-type Props = { conversationId: string; seq?: string }
+type Props = { conversationId: string; seq?: string; search?: string }
 
 function ConversationPane({ conversationId, seq }: Props): ReactNode {
   const { t } = useTranslation()
@@ -30,11 +30,12 @@ function ConversationPane({ conversationId, seq }: Props): ReactNode {
   )
 }
 
-export default function ConversationScreen({ conversationId, seq }: Props): ReactNode {
+export default function ConversationScreen({ conversationId, seq, search }: Props): ReactNode {
   return (
     <SplitView
       primary="detail"
-      list={<ConversationListPane selectedId={conversationId} />}
+      hasNarrowList
+      list={<ConversationListPane selectedId={conversationId} initialSearch={search} />}
       detail={<ConversationPane key={conversationId} conversationId={conversationId} seq={seq} />}
     />
   )

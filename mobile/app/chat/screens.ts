@@ -3,8 +3,8 @@ import { ALL_ROLES, STAFF_ROLES } from '@oriel/contract/roles'
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
 export type ChatParamList = {
-  /** With `seq`, the conversation opens at that message. */
-  Conversation: { conversationId: string; seq?: string }
+  /** With `seq`, the conversation opens at that message. With `search`, its results stay listed. */
+  Conversation: { conversationId: string; seq?: string; search?: string }
   TenantDetails: { conversationId: string }
 }
 

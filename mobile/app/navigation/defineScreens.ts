@@ -11,7 +11,7 @@ type Params = Record<string, string | undefined> | undefined
 /** `services` is on the Services tab. The other menus are sections of More. */
 export type MenuName = 'services' | 'company' | 'building' | 'records' | 'account'
 
-type MenuEntry = { menu: MenuName; icon: IconName; title: ParseKeys; subtitle?: ParseKeys }
+export type MenuEntry = { menu: MenuName; icon: IconName; title: ParseKeys; subtitle?: ParseKeys }
 
 export type ScreenDefinition = {
   /** The address below the app's root, such as `chat/:conversationId`. */

@@ -1,3 +1,4 @@
+import type { AccessRole } from '@oriel/contract/roles'
 import type { NavigatorScreenParams } from '@react-navigation/native'
 
 import { type AmenityParamList, amenityScreens } from '../amenities/screens'
@@ -20,7 +21,7 @@ import { type RequestParamList, requestScreens } from '../requests/screens'
 import { type RoomParamList, roomScreens } from '../rooms/screens'
 import { type TeamParamList, teamScreens } from '../team/screens'
 import { type VisitParamList, visitScreens } from '../visits/screens'
-import type { ScreenDefinition, TabName } from './defineScreens'
+import type { MenuEntry, MenuName, ScreenDefinition, TabName } from './defineScreens'
 
 export type AppParamList = {
   Tabs: NavigatorScreenParams<Record<TabName, undefined>>
@@ -52,12 +53,12 @@ export const SCREENS = {
   ...officeScreens,
   ...chatScreens,
   ...moreScreens,
+  ...notificationScreens,
+  ...passkeyScreens,
   ...managementScreens,
   ...teamScreens,
   ...plannedChangeScreens,
   ...noticeScreens,
-  ...notificationScreens,
-  ...passkeyScreens,
   ...requestScreens,
   ...roomScreens,
   ...visitScreens,
@@ -70,3 +71,12 @@ export const SCREENS = {
   ...reportScreens,
   ...auditScreens
 } as Record<string, ScreenDefinition>
+
+export function listMenuEntries(
+  menu: MenuName,
+  role: AccessRole
+): (MenuEntry & { name: string })[] {
+  return Object.entries(SCREENS).flatMap(([name, { menuEntry, roles }]) =>
+    menuEntry?.menu === menu && roles.includes(role) ? [{ name, ...menuEntry }] : []
+  )
+}

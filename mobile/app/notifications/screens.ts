@@ -10,6 +10,11 @@ export const notificationScreens: ScreenDefinitions<NotificationParamList> = {
     path: 'notifications/settings',
     tab: 'More',
     roles: ALL_ROLES,
-    menuEntry: { menu: 'account', icon: 'notifications-outline', title: 'notifications.title' }
+    menuEntry: {
+      menu: 'account',
+      icon: 'notifications-outline',
+      title: 'notifications.title',
+      subtitle: 'notifications.menuSubtitle'
+    }
   }
 }

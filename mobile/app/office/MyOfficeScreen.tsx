@@ -21,6 +21,7 @@ import { UpcomingChangesSection } from '@/components/plannedChanges/UpcomingChan
 import { useOpenDeskChat } from '@/hooks/chat/conversations'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useUnits } from '@/hooks/office'
+import { useIsWideLayout } from '@/hooks/theme'
 
 type Props = { unitId?: string }
 
@@ -28,6 +29,7 @@ export default function MyOfficeScreen({ unitId }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const openDeskChat = useOpenDeskChat()
+  const isWide = useIsWideLayout()
   const query = useUnits()
   const unit = query.data?.find(({ id }) => id === unitId) ?? query.data?.[0]
   return (
@@ -60,7 +62,7 @@ export default function MyOfficeScreen({ unitId }: Props): ReactNode {
                     <DisruptionCallout unitId={unit.id} asksForFeedback />
                   </View>
                   <UpcomingChangesSection unitIds={[unit.id]} />
-                  <UnitNoticesSection unitId={unit.id} />
+                  {isWide && <UnitNoticesSection unitId={unit.id} />}
                 </>
               }
               second={
@@ -68,6 +70,7 @@ export default function MyOfficeScreen({ unitId }: Props): ReactNode {
                   <SpaceSection unit={unit} />
                   <AccessSection level={unit.level} />
                   <LeaseSection unit={unit} />
+                  {!isWide && <UnitNoticesSection unitId={unit.id} />}
                 </>
               }
             />

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { EmptyState } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { TimelineStep } from '@/components/common/TimelineStep'
 import { VirtualList } from '@/components/common/VirtualList'
+import { UnitCard } from '@/components/office/UnitCard'
 import { UNIT_STATUS_STYLES } from '@/constants/office'
 import { useUnits, useUnitStatusHistory } from '@/hooks/office'
 import { useFormatter } from '@/hooks/tower'
-import { joinDetails } from '@/lib/text'
+import { joinDetails, preventWrapping } from '@/lib/text'
 
 type Props = { unitId: string }
 
@@ -19,16 +21,17 @@ export default function StatusHistoryScreen({ unitId }: Props): ReactNode {
   const history = useUnitStatusHistory(unitId)
   const unit = useUnits().data?.find(({ id }) => id === unitId)
   return (
-    <Screen
-      title={t('office.history.title')}
-      subtitle={
-        unit && joinDetails(t('office.unit', { number: unit.unitNumber }), unit.companyName)
-      }
-      query={history}
-      scrolls={false}>
+    <Screen title={t('office.history.title')} query={history} scrolls={false}>
       <VirtualList
         query={history}
         separator={null}
+        header={
+          unit && (
+            <View className="pb-5">
+              <UnitCard unit={unit} showsAlerts={false} />
+            </View>
+          )
+        }
         empty={
           <EmptyState
             icon="time-outline"
@@ -48,7 +51,7 @@ export default function StatusHistoryScreen({ unitId }: Props): ReactNode {
                 desk && t(`common.desks.${desk}`),
                 expectedEndAt &&
                   t('office.history.expectedEnd', {
-                    time: formatter.formatDateTime(expectedEndAt, 'inline')
+                    time: preventWrapping(formatter.formatDateTime(expectedEndAt, 'inline'))
                   })
               )}
             </Text>

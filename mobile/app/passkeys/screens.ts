@@ -9,12 +9,22 @@ export const passkeyScreens: ScreenDefinitions<PasskeyParamList> = {
     path: 'passkeys',
     tab: 'More',
     roles: ALL_ROLES,
-    menuEntry: { menu: 'account', icon: 'finger-print-outline', title: 'passkeys.title' }
+    menuEntry: {
+      menu: 'account',
+      icon: 'finger-print-outline',
+      title: 'passkeys.title',
+      subtitle: 'passkeys.menuSubtitle'
+    }
   },
   Devices: {
     path: 'devices',
     tab: 'More',
     roles: ALL_ROLES,
-    menuEntry: { menu: 'account', icon: 'phone-portrait-outline', title: 'auth.devices.title' }
+    menuEntry: {
+      menu: 'account',
+      icon: 'phone-portrait-outline',
+      title: 'auth.devices.title',
+      subtitle: 'auth.devices.menuSubtitle'
+    }
   }
 }

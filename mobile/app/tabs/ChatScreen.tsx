@@ -10,6 +10,7 @@ export default function ChatScreen(): ReactNode {
   return (
     <SplitView
       primary="list"
+      hasNarrowList
       list={<ConversationListPane />}
       detail={
         <EmptyState

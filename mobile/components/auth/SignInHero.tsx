@@ -17,7 +17,7 @@ export function SignInHero(): ReactNode {
           <TowerDrawing floorCount={18} litLevel={12} litColor="brass" proportion="tall" />
         </View>
       </View>
-      <View className="w-[60%] gap-1.5">
+      <View className="w-[60%] max-w-[220px] gap-1.5">
         <Text role="heading" variant="display" color="on-hero">
           {t('common.appName')}
         </Text>

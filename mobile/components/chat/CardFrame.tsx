@@ -32,7 +32,7 @@ export function CardFrame({ icon, surface, isLoading, content }: Props): ReactNo
             <Text variant="label" color={color}>
               {content.title}
             </Text>
-            {` · ${content.detail}`}
+            {`\u00a0· ${content.detail}`}
           </>
         ) : (
           t(isLoading ? 'common.loading' : 'chat.cardUnavailable')

@@ -5,8 +5,10 @@ import { TextInput, type TextInputKeyPressEvent, View } from 'react-native'
 
 import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
-import { usePalette } from '@/hooks/theme'
-import { isSendShortcut } from '@/lib/device/sendShortcut'
+import { useKeyboardFocus } from '@/hooks/keyboardFocus'
+import { useIsScreenFocused } from '@/hooks/navigation'
+import { useIsCompactLayout, usePalette } from '@/hooks/theme'
+import { isSendShortcut } from '@/lib/device/hardwareKeyboard'
 
 type Props = {
   label: string
@@ -15,6 +17,8 @@ type Props = {
   canSend: boolean
   onSend: () => void
   isNote?: boolean
+  /** True while a sheet that adds to the draft is open. The input takes the focus after it. */
+  isCovered?: boolean
   leading?: ReactNode
 }
 
@@ -25,10 +29,14 @@ export function ComposerInput({
   canSend,
   onSend,
   isNote,
+  isCovered,
   leading
 }: Props): ReactNode {
   const { t } = useTranslation()
   const palette = usePalette()
+  const inputRef = useKeyboardFocus(useIsScreenFocused() && !isCovered)
+  const shortLabel = t(isNote ? 'inbox.notes.label' : 'chat.composer.message')
+  const placeholder = useIsCompactLayout() ? shortLabel : label
   const [isFocused, setIsFocused] = useState(false)
   // No `maxLength`: it would cut a long paste without telling the user.
   const excessLength = value.trim().length - MESSAGE_MAX_LENGTH
@@ -50,9 +58,10 @@ export function ComposerInput({
       <View className="flex-row items-end gap-2">
         {leading}
         <TextInput
+          ref={inputRef}
           multiline
           aria-label={label}
-          placeholder={label}
+          placeholder={placeholder}
           placeholderTextColor={isNote ? palette.warn : palette.muted}
           value={value}
           onChangeText={onChange}

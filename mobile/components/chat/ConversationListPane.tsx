@@ -5,13 +5,9 @@ import { useCurrentUser } from '@/hooks/session'
 
 import { DeskListPane } from './DeskListPane'
 
-type Props = { selectedId?: string }
+type Props = { selectedId?: string; initialSearch?: string }
 
-export function ConversationListPane({ selectedId }: Props): ReactNode {
+export function ConversationListPane(props: Props): ReactNode {
   const { staffDesk } = useCurrentUser()
-  return staffDesk ? (
-    <InboxPane ownDesk={staffDesk} selectedId={selectedId} />
-  ) : (
-    <DeskListPane selectedId={selectedId} />
-  )
+  return staffDesk ? <InboxPane ownDesk={staffDesk} {...props} /> : <DeskListPane {...props} />
 }

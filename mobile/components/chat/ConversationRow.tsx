@@ -10,6 +10,7 @@ import { useMessageDraft } from '@/hooks/chat/messageDraft'
 import { usePendingMessages } from '@/hooks/chat/messages'
 import { useTypingLabel } from '@/hooks/chat/typing'
 import { useCurrentUser } from '@/hooks/session'
+import { useIsCompactLayout } from '@/hooks/theme'
 
 type Props = {
   conversation: Conversation
@@ -78,7 +79,10 @@ export function ConversationRow({
           </Text>
           <CountBadge count={conversation.unreadCount} />
         </View>
-        <Text variant="caption" color={typingLabel ? 'brass' : 'muted'} numberOfLines={1}>
+        <Text
+          variant="caption"
+          color={typingLabel ? 'brass' : 'muted'}
+          numberOfLines={useIsCompactLayout() ? 2 : 1}>
           {typingLabel ?? detail}
         </Text>
       </View>

@@ -15,7 +15,7 @@ import { useFormatter } from '@/hooks/tower'
 import { ConversationRow } from './ConversationRow'
 import { MessageSearchResults } from './MessageSearchResults'
 
-type Props = { selectedId?: string }
+type Props = { selectedId?: string; initialSearch?: string }
 
 function DeskRow({
   conversation,
@@ -39,10 +39,10 @@ function DeskRow({
   )
 }
 
-export function DeskListPane({ selectedId }: Props): ReactNode {
+export function DeskListPane({ selectedId, initialSearch = '' }: Props): ReactNode {
   const { t } = useTranslation()
   const conversations = useDeskConversations()
-  const [searchText, setSearchText] = useState('')
+  const [searchText, setSearchText] = useState(initialSearch)
   const search = useSearchTerm(searchText)
   return (
     <Screen

@@ -12,9 +12,21 @@ import { useTypingSignal } from '@/hooks/chat/typing'
 import { ComposerInput } from './ComposerInput'
 import { MessageCard } from './MessageCard'
 
-type Props = { conversation: Conversation; label: string; isBlocked?: boolean }
+type Props = {
+  conversation: Conversation
+  label: string
+  isBlocked?: boolean
+  isCovered?: boolean
+  onAttachCard?: () => void
+}
 
-export function MessageComposer({ conversation, label, isBlocked }: Props): ReactNode {
+export function MessageComposer({
+  conversation,
+  label,
+  isBlocked,
+  isCovered,
+  onAttachCard
+}: Props): ReactNode {
   const { t } = useTranslation()
   const { draft, canSend, updateDraft, sendDraft } = useMessageDraft(conversation)
   const signalTyping = useTypingSignal(conversation.id)
@@ -56,12 +68,22 @@ export function MessageComposer({ conversation, label, isBlocked }: Props): Reac
         onChange={handleBodyChange}
         canSend={canSend && !isBlocked}
         onSend={sendDraft}
+        isCovered={isCovered}
         leading={
-          <PhotoPicker onPick={(photo) => updateDraft({ photo })}>
-            {(openPicker) => (
-              <IconButton icon="image-outline" label={t('common.photo.add')} onPress={openPicker} />
+          <View className="flex-row">
+            <PhotoPicker onPick={(photo) => updateDraft({ photo })}>
+              {(openPicker) => (
+                <IconButton
+                  icon="image-outline"
+                  label={t('common.photo.add')}
+                  onPress={openPicker}
+                />
+              )}
+            </PhotoPicker>
+            {onAttachCard && (
+              <IconButton icon="attach" label={t('inbox.cards.title')} onPress={onAttachCard} />
             )}
-          </PhotoPicker>
+          </View>
         }
       />
     </View>

@@ -10,6 +10,7 @@ import { DESK_ICONS } from '@/constants/icons'
 import { useMessageSearch, useViewerSide } from '@/hooks/chat/conversations'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
+import { getSearchExcerpt } from '@/lib/chat/searchExcerpt'
 
 type Props = { search: string }
 
@@ -38,13 +39,23 @@ export function MessageSearchResults({ search }: Props): ReactNode {
             )
           }
           title={isStaff ? tenantName : t(`common.desks.${desk}`)}
-          subtitle={body}
+          subtitle={getSearchExcerpt(body, search).map(({ text, isMatch }, index) =>
+            isMatch ? (
+              <Text key={index} variant="label">
+                {text}
+              </Text>
+            ) : (
+              text
+            )
+          )}
           trailing={
             <Text variant="small" color="muted">
               {formatter.formatRowTime(at)}
             </Text>
           }
-          onPress={() => navigation.navigate('Conversation', { conversationId, seq: String(seq) })}
+          onPress={() =>
+            navigation.navigate('Conversation', { conversationId, seq: String(seq), search })
+          }
         />
       )}
     />

@@ -61,6 +61,13 @@ export function TimelineList({
   }
   useImperativeHandle(ref, () => ({ scrollToEnd }))
 
+  // Content that fits cannot scroll, so no scroll event reports the position.
+  function handleLoad(): void {
+    const list = listRef.current
+    if (list && list.getChildContainerDimensions().height <= list.getWindowSize().height)
+      onAtEndChange(true)
+  }
+
   function handleScroll({
     contentOffset,
     contentSize,
@@ -89,6 +96,7 @@ export function TimelineList({
         startRenderingFromBottom: true,
         autoscrollToBottomThreshold: useAutoscrollThreshold(followsEnd)
       }}
+      onLoad={handleLoad}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       onStartReachedThreshold={1}
       keyboardDismissMode="on-drag"

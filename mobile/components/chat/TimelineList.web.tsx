@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactNode, useImperativeHandle, useRef } from 'react'
+import { type CSSProperties, type ReactNode, useEffect, useImperativeHandle, useRef } from 'react'
 
 import type { TimelineListProps } from './TimelineList'
 
@@ -31,6 +31,11 @@ export function TimelineList({
 }: TimelineListProps): ReactNode {
   const scrollerRef = useRef<HTMLDivElement>(null)
   useImperativeHandle(ref, () => ({ scrollToEnd: () => scrollerRef.current?.scrollTo({ top: 0 }) }))
+
+  // An initial row near the end needs no scrolling, so no scroll event reports the position.
+  useEffect(() => {
+    if (scrollerRef.current?.scrollTop === 0) onAtEndChange(true)
+  }, [onAtEndChange])
 
   function handleScroll({ scrollTop, scrollHeight, clientHeight }: HTMLElement): void {
     const distanceToEnd = -scrollTop

@@ -13,9 +13,18 @@ type Props = {
   isSelected?: boolean
   icon?: IconName
   disabled?: boolean
+  /** Takes an equal share of its row instead of the width of its label. */
+  isStretched?: boolean
 }
 
-export function Chip({ label, onPress, isSelected, icon, disabled }: Props): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  disabled,
+  isStretched
+}: Props): ReactNode {
   const color = isSelected ? 'on-ink' : 'text'
   // ARIA allows `pressed` on a button. The phones' accessibility APIs have `selected` instead.
   const selectionProps = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isSelected }
@@ -25,11 +34,16 @@ export function Chip({ label, onPress, isSelected, icon, disabled }: Props): Rea
       {...selectionProps}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-11 max-w-full justify-center active:opacity-70 ${disabled ? 'opacity-40' : ''}`}>
+      className={`min-h-11 max-w-full justify-center active:opacity-70 ${isStretched ? 'flex-1' : ''} ${disabled ? 'opacity-40' : ''}`}>
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-ink bg-ink' : 'border-line bg-page'}`}>
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border ${isStretched ? '' : 'min-w-11 px-3.5'} ${isSelected ? 'border-ink bg-ink' : 'border-line bg-page'}`}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={isStretched ? 1.2 : 2}
+          className="shrink">
           {label}
         </Text>
       </View>

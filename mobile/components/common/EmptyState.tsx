@@ -26,7 +26,11 @@ export function EmptyState({ icon, title, body, action }: Props): ReactNode {
       <Text color="muted" className="mb-3 max-w-[320px] text-center">
         {body}
       </Text>
-      {action && <Button {...action} isCompact />}
+      {action && (
+        <View className="min-w-[120px] max-w-full">
+          <Button {...action} isCompact />
+        </View>
+      )}
     </View>
   )
 }

@@ -10,7 +10,7 @@ import { Text } from './Text'
 
 type Props = {
   title: string
-  subtitle?: string
+  subtitle?: ReactNode
   subtitleLines?: number
   icon?: IconName
   tone?: Tone
@@ -37,7 +37,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

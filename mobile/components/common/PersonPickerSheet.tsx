@@ -29,6 +29,7 @@ export function PersonPickerSheet({ filter, onSelect, ...sheetProps }: Props): R
     <Sheet {...sheetProps} scrolls={false}>
       <View className="px-5 pb-2">
         <SearchField
+          autoFocus="hardwareKeyboard"
           label={t('common.people.search')}
           value={searchText}
           onChange={setSearchText}

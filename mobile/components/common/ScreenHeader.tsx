@@ -49,7 +49,7 @@ export function ScreenHeader({
       {leading && <View className="mr-3">{leading}</View>}
       <View className="flex-1 pr-2">
         {eyebrow ? (
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {eyebrow}
           </Text>
         ) : null}

@@ -19,7 +19,12 @@ export function SearchSheet({ children, ...sheetProps }: Props): ReactNode {
   return (
     <Sheet {...sheetProps} scrolls={false}>
       <View className="px-5 pb-2">
-        <SearchField label={t('common.search')} value={searchText} onChange={setSearchText} />
+        <SearchField
+          autoFocus="hardwareKeyboard"
+          label={t('common.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       </View>
       {children(searchText)}
     </Sheet>

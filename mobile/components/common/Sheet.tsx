@@ -53,7 +53,7 @@ export function Sheet({
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="small" color="muted">
+                  <Text variant="small" color="muted" className="-mr-10">
                     {subtitle}
                   </Text>
                 ) : null}

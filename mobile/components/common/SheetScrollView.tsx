@@ -1,5 +1,12 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react'
-import { Keyboard, ScrollView, TextInput, View } from 'react-native'
+import {
+  type ComponentRef,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useRef,
+  useState
+} from 'react'
+import { Keyboard, Platform, ScrollView, TextInput, View } from 'react-native'
 
 type Props = { children: ReactNode }
 
@@ -11,7 +18,14 @@ export function SheetScrollView({ children }: Props): ReactNode {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null)
   const content = useRef<ComponentRef<typeof View>>(null)
   const viewportHeight = useRef(0)
+  const contentHeight = useRef(0)
   const scrollOffset = useRef(0)
+  const [overflows, setOverflows] = useState(false)
+
+  function updateHeight(heightRef: RefObject<number>, height: number): void {
+    heightRef.current = height
+    setOverflows(viewportHeight.current > 0 && contentHeight.current > viewportHeight.current + 1)
+  }
 
   useEffect(() => {
     function revealInput(_left: number, top: number, _width: number, height: number): void {
@@ -29,10 +43,13 @@ export function SheetScrollView({ children }: Props): ReactNode {
   return (
     <ScrollView
       ref={scrollView}
-      className="grow-0"
+      className={`grow-0 border-b ${overflows ? 'border-line' : 'border-page'}`}
+      // In the browser, a region without controls must be focusable to scroll by keyboard.
+      tabIndex={Platform.OS === 'web' && overflows ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
-      onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => updateHeight(viewportHeight, nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => updateHeight(contentHeight, height)}
       onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}>
       <View ref={content} className="gap-4 px-5 pb-3">
         {children}

@@ -15,7 +15,9 @@ const VARIANT_CLASSES = {
   label: 'font-inter-semibold text-[13px] leading-[18px]',
   small: 'font-inter text-[13px] leading-[18px]',
   tag: 'font-inter-semibold text-[12px] leading-[16px]',
-  caption: 'font-inter text-[12px] leading-[16px]'
+  caption: 'font-inter text-[12px] leading-[16px]',
+  selectedTab: 'font-inter-semibold text-[11px] leading-[16px]',
+  tab: 'font-inter text-[11px] leading-[16px]'
 }
 
 type Props = TextProps & {
@@ -35,6 +37,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="standard"
       {...textProps}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: usePalette()[color] }, style]}

@@ -17,8 +17,11 @@ export function TimelineStep({ title, time, tone, isLast, children }: Props): Re
         {!isLast && <View className="-mb-[5px] w-0.5 flex-1 bg-line" />}
       </View>
       <View className="flex-1 gap-1.5 pb-4">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="strong" color={time ? 'text' : 'muted'}>
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
+          <Text
+            variant="strong"
+            color={time ? 'text' : 'muted'}
+            className="shrink grow basis-[55%]">
             {title}
           </Text>
           <Text variant="small" color="muted">

@@ -1,25 +1,31 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 
-import type { ToastContent } from '@/lib/toast'
+import { useIsCompactLayout } from '@/hooks/theme'
+import { hideToast, type ToastContent } from '@/lib/toast'
 
 import { Icon } from './Icon'
+import { IconButton } from './IconButton'
 import { Text } from './Text'
 import { TextLink } from './TextLink'
 
 function ToastCard({ icon, title, body, action }: ToastContent): ReactNode {
+  const { t } = useTranslation()
+  const hasIcon = !(useIsCompactLayout() && action)
+
   function runAction(): void {
-    Toast.hide()
+    hideToast()
     action?.onPress()
   }
   return (
     <View
       role="alert"
       testID="toast"
-      className="w-[92%] max-w-[440px] flex-row items-center gap-3 rounded-2xl border border-ink-raised bg-ink px-4 py-3.5">
-      <Icon name={icon} color="on-ink" />
+      className="w-[92%] max-w-[440px] flex-row items-center gap-3 rounded-[18px] border-2 border-page bg-ink py-3.5 pl-4 pr-1">
+      {hasIcon && <Icon name={icon} color="on-ink" />}
       <View className="flex-1">
         <Text variant="strong" color="on-ink" numberOfLines={3}>
           {title}
@@ -31,6 +37,14 @@ function ToastCard({ icon, title, body, action }: ToastContent): ReactNode {
         ) : null}
       </View>
       {action && <TextLink label={action.label} onPress={runAction} color="on-ink" />}
+      <View className="-my-3 -ml-1">
+        <IconButton
+          icon="close"
+          color="on-ink-muted"
+          label={t('common.dismiss')}
+          onPress={hideToast}
+        />
+      </View>
     </View>
   )
 }

@@ -7,7 +7,6 @@ import { useFormatter } from '@/hooks/tower'
 import { formatWeekday, WEEKDAYS } from '@/lib/weekdays'
 
 import { Chip } from './Chip'
-import { ChipRow } from './ChipRow'
 import { Field } from './Field'
 import { SwitchRow } from './SwitchRow'
 import { TimeField } from './TimeField'
@@ -33,16 +32,17 @@ export function WeeklyHoursField({ value, onChange, error }: Props): ReactNode {
   return (
     <View className="gap-1">
       <Field label={t('common.hours.weekdays')}>
-        <ChipRow wraps>
+        <View className="max-w-[420px] flex-row gap-1">
           {WEEKDAYS.map((weekday) => (
             <Chip
               key={weekday}
+              isStretched
               label={formatWeekday(formatter, weekday)}
               isSelected={value.weekdays.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
             />
           ))}
-        </ChipRow>
+        </View>
       </Field>
       <SwitchRow
         title={t('common.hours.allDay')}

@@ -13,6 +13,7 @@ import { OverdueWorksSection } from '@/components/plannedChanges/OverdueWorksSec
 import { OpenRequestsTile } from '@/components/requests/OpenRequestsTile'
 import { VisitorsDueTile } from '@/components/visits/VisitorsDueTile'
 import { useConversationCounts } from '@/hooks/chat/conversations'
+import { useInboxFilter } from '@/hooks/chat/inbox'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useUnits } from '@/hooks/office'
 import { useTower } from '@/hooks/tower'
@@ -23,6 +24,13 @@ type Props = { desk: Desk }
 export function StaffHome({ desk }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
+  const { setFilter } = useInboxFilter(desk)
+
+  function openWaitingChats(): void {
+    setFilter({ view: 'waiting', desk })
+    navigation.navigate('Tabs', { screen: 'Chat' })
+  }
+
   return (
     <Screen
       variant="tab"
@@ -36,7 +44,7 @@ export function StaffHome({ desk }: Props): ReactNode {
         <StatTile
           value={useConversationCounts().data?.waitingCount}
           label={t('home.chatsWaiting')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Chat' })}
+          onPress={openWaitingChats}
         />
         <OpenRequestsTile />
         <VisitorsDueTile />

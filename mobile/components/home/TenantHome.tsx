@@ -52,16 +52,16 @@ export function TenantHome(): ReactNode {
               {(items) => <UnitOverview units={items} />}
             </QueryView>
             <Shortcuts />
-            <PasskeyOffer />
+            <NextBookingSection />
           </>
         }
         second={
           <>
-            <NextBookingSection />
             <View className="flex-row flex-wrap gap-2.5">
               <OpenRequestsTile />
               <UnpaidInvoicesTile />
             </View>
+            <PasskeyOffer />
             <NoticesSection />
           </>
         }

@@ -32,8 +32,8 @@ export function AssignmentBar({
   }
 
   return (
-    <View className="min-h-11 flex-row items-center gap-4 border-b border-line px-5">
-      <Text variant="small" color="muted" numberOfLines={2} className="flex-1">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center gap-4 border-b border-line px-5 py-2">
+      <Text variant="small" color="muted" numberOfLines={2} className="shrink grow basis-1/4">
         {isOwn ? t('inbox.assignment.own') : otherAssignee}
       </Text>
       {!isOwn && <TextLink label={t('inbox.assignment.take')} onPress={() => assignTo(user.id)} />}

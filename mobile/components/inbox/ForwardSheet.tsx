@@ -43,7 +43,9 @@ export function ForwardSheet({ conversation, firstSeq, onClose }: Props): ReactN
       onClose={onClose}
       footer={
         <Button
-          label={t('inbox.forward.submit', { count: seqs.length })}
+          label={
+            desk ? t('inbox.forward.submit', { count: seqs.length }) : t('inbox.forward.chooseDesk')
+          }
           disabled={!desk || seqs.length === 0}
           isLoading={forwarding.isPending}
           onPress={() =>

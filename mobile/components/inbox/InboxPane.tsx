@@ -14,26 +14,22 @@ import { SearchField } from '@/components/common/SearchField'
 import { VirtualList } from '@/components/common/VirtualList'
 import { DESK_ICONS } from '@/constants/icons'
 import { useConversationCounts } from '@/hooks/chat/conversations'
-import { type InboxFilter, useInbox } from '@/hooks/chat/inbox'
-import { useDraft } from '@/hooks/drafts'
+import { useInbox, useInboxFilter } from '@/hooks/chat/inbox'
 import { useSearchTerm } from '@/hooks/search'
 
 import { InboxRow } from './InboxRow'
 import { StartConversationButton } from './StartConversationButton'
 
-type Props = { ownDesk: Desk; selectedId?: string }
+type Props = { ownDesk: Desk; selectedId?: string; initialSearch?: string }
 
-export function InboxPane({ ownDesk, selectedId }: Props): ReactNode {
+export function InboxPane({ ownDesk, selectedId, initialSearch }: Props): ReactNode {
   const { t } = useTranslation()
-  const savedFilter = useDraft<InboxFilter>('inbox.filter')
-  const canSwitchDesk = ownDesk === 'management'
-  const desk = (canSwitchDesk && savedFilter.value?.desk) || ownDesk
-  const view = savedFilter.value?.view ?? 'all'
+  const { desk, view, canSwitchDesk, setFilter } = useInboxFilter(ownDesk)
   const inbox = useInbox({ view, desk })
   const waitingCount = useConversationCounts(desk).data?.waitingCount
   const [isChoosingDesk, setIsChoosingDesk] = useState(false)
   // Undefined while the search field is hidden.
-  const [searchText, setSearchText] = useState<string>()
+  const [searchText, setSearchText] = useState(initialSearch)
   const search = useSearchTerm(searchText ?? '')
   const isSearching = searchText !== undefined
 
@@ -47,7 +43,7 @@ export function InboxPane({ ownDesk, selectedId }: Props): ReactNode {
             (option === 'waiting' && waitingCount ? ` ${waitingCount}` : '')
           }
           isSelected={option === view}
-          onPress={() => savedFilter.save({ desk, view: option })}
+          onPress={() => setFilter({ desk, view: option })}
         />
       ))}
     </ChipRow>
@@ -113,7 +109,7 @@ export function InboxPane({ ownDesk, selectedId }: Props): ReactNode {
             icon: DESK_ICONS[value]
           }))}
           value={desk}
-          onChange={(nextDesk) => savedFilter.save({ view, desk: nextDesk })}
+          onChange={(nextDesk) => setFilter({ view, desk: nextDesk })}
           onClose={() => setIsChoosingDesk(false)}
         />
       )}

@@ -15,14 +15,14 @@ export function NoticeKindPicker({ value, onChange }: Props): ReactNode {
     <View
       role="radiogroup"
       aria-label={t('notices.form.kind')}
-      className="flex-row flex-wrap gap-2">
+      className="flex-row flex-wrap gap-1.5">
       {NOTICE_KINDS.map((kind) => (
         <Pressable
           key={kind}
           role="radio"
           aria-checked={kind === value}
           onPress={() => onChange(kind)}
-          className={`min-w-[28%] grow items-center gap-1.5 rounded-2xl active:opacity-70 ${kind === value ? 'border-2 border-ink px-[3px] py-[11px]' : 'border border-line px-1 py-3'}`}>
+          className={`min-w-[26%] grow items-center gap-1.5 rounded-2xl active:opacity-70 ${kind === value ? 'border-2 border-ink px-px py-[11px]' : 'border border-line px-0.5 py-3'}`}>
           <IconTile icon={NOTICE_KIND_ICONS[kind]} tone={NOTICE_TONES[kind].upcoming} />
           <Text variant="tag">{t(`notices.kinds.${kind}`)}</Text>
         </Pressable>

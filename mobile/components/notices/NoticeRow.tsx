@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useNoticeDescription } from '@/hooks/noticeDescription'
 import { useCurrentUser } from '@/hooks/session'
-import { joinDetails } from '@/lib/text'
+import { joinDetails, preventWrapping } from '@/lib/text'
 
 import { ReportCountBadge } from './ReportCountBadge'
 
@@ -14,9 +14,11 @@ type Props = {
   notice: NoticeSummary
   /** The list that stays beside the opened notice in a wide window. */
   view?: string
+  /** Defaults to opening the notice. */
+  onPress?: () => void
 }
 
-export function NoticeRow({ notice, view }: Props): ReactNode {
+export function NoticeRow({ notice, view, onPress }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const isStaff = useCurrentUser().role === 'staff'
@@ -24,7 +26,7 @@ export function NoticeRow({ notice, view }: Props): ReactNode {
   const details =
     phase === 'upcoming'
       ? [isStaff ? scopeLabel : statusLabel, schedule]
-      : [statusLabel, isStaff ? scopeLabel : t(`common.desks.${notice.desk}`), age]
+      : [statusLabel, isStaff ? scopeLabel : t(`common.desks.${notice.desk}`), preventWrapping(age)]
   const openReportCount = phase === 'resolved' ? null : notice.reportCount
   return (
     <ListRow
@@ -33,7 +35,7 @@ export function NoticeRow({ notice, view }: Props): ReactNode {
       title={notice.title}
       subtitle={joinDetails(...details)}
       trailing={openReportCount ? <ReportCountBadge count={openReportCount} /> : undefined}
-      onPress={() => navigation.navigate('Notice', { noticeId: notice.id, view })}
+      onPress={onPress ?? (() => navigation.navigate('Notice', { noticeId: notice.id, view }))}
     />
   )
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 
 import type { ScreenRoute } from '@/app/navigation/linking'
 import { useNotificationAlerts, useSystemNotifications } from '@/hooks/notificationAlerts'
+import { hideToast } from '@/lib/toast'
 
 type Props = { route: ScreenRoute }
 
@@ -9,5 +10,7 @@ type Props = { route: ScreenRoute }
 export function NotificationListener({ route }: Props): ReactNode {
   useNotificationAlerts(route)
   useSystemNotifications()
+  // A toast can quote a message, so it must not outlast the session.
+  useEffect(() => hideToast, [])
   return null
 }

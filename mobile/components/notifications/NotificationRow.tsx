@@ -31,7 +31,7 @@ export function NotificationRow({ notification, onPress }: Props): ReactNode {
       </View>
       <View className="flex-1 justify-center gap-0.5">
         <View className="flex-row items-baseline gap-3">
-          <Text variant={isUnread ? 'strong' : 'body'} numberOfLines={2} className="flex-1">
+          <Text variant={isUnread ? 'strong' : 'body'} numberOfLines={3} className="flex-1">
             {title}
           </Text>
           <Text variant="small" color={detailColor}>

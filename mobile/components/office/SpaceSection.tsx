@@ -1,7 +1,7 @@
 import type { Unit } from '@oriel/contract/office/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Icon } from '@/components/common/Icon'
 import { QueryView } from '@/components/common/QueryView'
@@ -11,14 +11,20 @@ import { Text } from '@/components/common/Text'
 import type { IconName } from '@/constants/icons'
 import { useParking } from '@/hooks/office'
 import { useFormatter } from '@/hooks/tower'
-import { joinDetails } from '@/lib/text'
+import { joinDetails, preventWrapping } from '@/lib/text'
 
 type Props = { unit: Unit }
 type TileProps = { icon: IconName; title: string; detail: string }
 
-function Tile({ icon, title, detail }: TileProps): ReactNode {
+// At the default text size.
+const TILE_MIN_WIDTH = 150
+
+function SpaceTile({ icon, title, detail }: TileProps): ReactNode {
+  const minWidth = TILE_MIN_WIDTH * Math.min(1.8, useWindowDimensions().fontScale)
   return (
-    <View className="min-h-[58px] min-w-[150px] grow basis-[45%] flex-row items-center gap-2.5 rounded-2xl bg-soft px-3 py-2">
+    <View
+      className="min-h-[58px] grow basis-[45%] flex-row items-center gap-2.5 rounded-2xl bg-soft px-3 py-2"
+      style={{ minWidth }}>
       <Icon name={icon} size={21} />
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
@@ -39,7 +45,7 @@ export function SpaceSection({ unit }: Props): ReactNode {
         {(parking) => (
           <View className="flex-row flex-wrap gap-2.5">
             {unit.verandas.map(({ id, type, areaM2 }) => (
-              <Tile
+              <SpaceTile
                 key={id}
                 icon={type === 'covered' ? 'umbrella-outline' : 'sunny-outline'}
                 title={t(`office.space.${type}`)}
@@ -48,18 +54,18 @@ export function SpaceSection({ unit }: Props): ReactNode {
             ))}
             {parking.map(({ id, kind, bayNumber, plate }) =>
               kind === 'assigned' ? (
-                <Tile
+                <SpaceTile
                   key={id}
                   icon="car-outline"
                   title={t('office.space.bay', { number: bayNumber })}
-                  detail={joinDetails(t('office.space.assigned'), plate)}
+                  detail={joinDetails(t('office.space.assigned'), plate && preventWrapping(plate))}
                 />
               ) : (
-                <Tile
+                <SpaceTile
                   key={id}
                   icon="ticket-outline"
                   title={t('office.space.onStreet')}
-                  detail={joinDetails(t('office.space.permit'), plate)}
+                  detail={joinDetails(t('office.space.permit'), plate && preventWrapping(plate))}
                 />
               )
             )}

@@ -5,6 +5,7 @@ import type { Fact } from '@/components/common/FactRow'
 import { useUnitNotices } from '@/hooks/notices'
 import { useUnitPlannedChanges } from '@/hooks/plannedChanges'
 import { useFormatter } from '@/hooks/tower'
+import { preventWrapping } from '@/lib/text'
 
 import { HeroStrip } from './HeroStrip'
 
@@ -28,7 +29,7 @@ export function UnitAlertStrip({ unitId }: Props): ReactNode {
   if (change) {
     const text = t('plannedChanges.statusFrom', {
       status: t(`office.status.${change.status}`),
-      time: formatter.formatDateTime(change.startsAt, 'inline')
+      time: preventWrapping(formatter.formatDateTime(change.startsAt, 'inline'))
     })
     facts.push({ icon: 'calendar-outline', text })
   }

@@ -40,7 +40,7 @@ export function UnitCard({ unit, showsAlerts = true, onPress }: Props): ReactNod
           </View>
         </View>
         <View className="w-[64%] gap-0.5">
-          <Text variant="small" color="on-hero-muted" numberOfLines={3}>
+          <Text variant="small" color="on-hero-muted" numberOfLines={4}>
             {unit.companyName ?? t('office.vacant')}
           </Text>
           <Text variant="title" color="on-hero" maxFontSizeMultiplier={1.4}>

@@ -6,16 +6,16 @@ import { View } from 'react-native'
 
 import { Card } from '@/components/common/Card'
 import { Text } from '@/components/common/Text'
-import { TextLink } from '@/components/common/TextLink'
-import { useAppNavigation } from '@/hooks/navigation'
 import { useNow } from '@/hooks/runtime'
 import { useFormatter } from '@/hooks/tower'
+import { preventWrapping } from '@/lib/text'
+
+import { StatusHistoryLink } from './StatusHistoryLink'
 
 type Props = { unit: Unit }
 
 export function UnitStatusCard({ unit }: Props): ReactNode {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
   const formatter = useFormatter()
   const now = useNow()
   const { statusExpectedEndAt: expectedEndAt, statusDesk } = unit
@@ -24,7 +24,7 @@ export function UnitStatusCard({ unit }: Props): ReactNode {
   const time =
     updateDate === formatter.today
       ? formatter.formatTime(unit.statusUpdatedAt)
-      : formatter.formatDay(updateDate, 'inline')
+      : preventWrapping(formatter.formatDay(updateDate, 'inline'))
   return (
     <Card className="gap-0.5">
       <Text variant="strong">{unit.statusNote || t(`office.statusSummary.${unit.status}`)}</Text>
@@ -36,15 +36,12 @@ export function UnitStatusCard({ unit }: Props): ReactNode {
         </Text>
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pt-2">
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" className="shrink grow basis-1/2">
           {statusDesk
             ? t('office.updatedBy', { desk: t(`common.desks.${statusDesk}`), time })
             : t('office.since', { time })}
         </Text>
-        <TextLink
-          label={t('office.history.title')}
-          onPress={() => navigation.navigate('StatusHistory', { unitId: unit.id })}
-        />
+        <StatusHistoryLink unitId={unit.id} />
       </View>
     </Card>
   )

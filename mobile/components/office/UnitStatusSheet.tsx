@@ -23,6 +23,7 @@ import { showSuccessToast } from '@/lib/toast'
 
 import { ScheduleFields } from './ScheduleFields'
 import { StatusConflictCallout } from './StatusConflictCallout'
+import { StatusHistoryLink } from './StatusHistoryLink'
 import { StatusPicker } from './StatusPicker'
 import { UnitsField } from './UnitsField'
 
@@ -119,6 +120,7 @@ export function UnitStatusSheet({ unit, startsLater, onClose }: Props): ReactNod
         onChange={unitIds.field.onChange}
         error={unitIds.fieldState.error?.message}
         isCollapsed={unit !== undefined && singleUnit !== undefined}
+        trailing={singleUnit && <StatusHistoryLink unitId={singleUnit.id} />}
       />
       <StatusPicker value={status} onChange={changeStatus} />
       <FormTextField

@@ -15,17 +15,20 @@ type Props = {
   error?: string
   /** Draws a chip instead of a field, for a form whose title already names its one unit. */
   isCollapsed?: boolean
+  /** Shown beside the chip. */
+  trailing?: ReactNode
 }
 
-export function UnitsField({ unitIds, onChange, error, isCollapsed }: Props): ReactNode {
+export function UnitsField({ unitIds, onChange, error, isCollapsed, trailing }: Props): ReactNode {
   const { t } = useTranslation()
   const selectedUnits = useSelectedUnits(unitIds)
   const [isOpen, setIsOpen] = useState(false)
   return (
     <>
       {isCollapsed ? (
-        <View className="-mb-1 items-start">
+        <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-3">
           <Chip icon="add" label={t('office.picker.addUnits')} onPress={() => setIsOpen(true)} />
+          {trailing}
         </View>
       ) : (
         <PickerField

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { useDeletePasskey } from '@/hooks/passkeys'
 import { useNow } from '@/hooks/runtime'
 import { useFormatter } from '@/hooks/tower'
-import { joinDetails } from '@/lib/text'
+import { joinDetails, preventWrapping } from '@/lib/text'
 import { showSuccessToast } from '@/lib/toast'
 
 type Props = { passkey: Passkey }
@@ -23,7 +23,7 @@ export function PasskeyRow({ passkey }: Props): ReactNode {
   const name = providerName ?? deviceName ?? t('passkeys.unnamed')
   const origin = joinDetails(
     t('passkeys.addedOn', { date: formatter.formatFullDate(formatter.getDate(createdAt)) }),
-    providerName && deviceName
+    providerName && deviceName && preventWrapping(deviceName)
   )
   const usage = lastUsedAt
     ? t('passkeys.lastUsed', { age: formatter.formatAge(lastUsedAt, now) })

@@ -77,7 +77,7 @@ export function OverdueWorkSheet({ work, action, onClose }: Props): ReactNode {
       }>
       {isExtension ? (
         <>
-          <ChipRow wraps>
+          <ChipRow>
             {EXTENSION_MINUTES.map((minutes) => (
               <Chip
                 key={minutes}

@@ -10,14 +10,14 @@ import { useUnits } from '@/hooks/office'
 import { useNow } from '@/hooks/runtime'
 import { useFormatter } from '@/hooks/tower'
 import { getUnitsLabel, groupOverdueUnits, type OverdueWork } from '@/lib/office/units'
-import { joinDetails } from '@/lib/text'
+import { joinDetails, preventWrapping } from '@/lib/text'
 
 import { type OverdueAction, OverdueWorkSheet } from './OverdueWorkSheet'
 
 function OverdueWorkCard({ work }: { work: OverdueWork }): ReactNode {
   const { t } = useTranslation()
   const [action, setAction] = useState<OverdueAction>()
-  const time = useFormatter().formatDateTime(work.expectedEndAt, 'inline')
+  const time = preventWrapping(useFormatter().formatDateTime(work.expectedEndAt, 'inline'))
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-4 gap-y-2.5 rounded-2xl bg-warn-soft px-4 py-3">
       <View className="shrink grow basis-[240px] flex-row gap-2.5">

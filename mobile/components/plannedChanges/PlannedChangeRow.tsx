@@ -28,6 +28,7 @@ export function PlannedChangeRow({ change, onPress }: Props): ReactNode {
           ? joinDetails(statusLabel, period)
           : `${joinDetails(statusLabel, getUnitsLabel(t, units))}\n${period}`
       }
+      subtitleLines={4}
       onPress={onPress}
     />
   )

@@ -43,7 +43,7 @@ export function FloatingTabBar({ items }: Props): ReactNode {
         {isBlurred && <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />}
         <View
           role="tablist"
-          className={`flex-1 flex-row px-2 ${isBlurred ? 'bg-glass' : 'bg-page'}`}>
+          className={`flex-1 flex-row rounded-full px-2 ${isBlurred ? 'bg-glass' : 'bg-page'}`}>
           {items.map(({ label, accessibilityLabel, icon, unreadCount, isSelected, onPress }) => (
             <Pressable
               key={label}
@@ -59,11 +59,11 @@ export function FloatingTabBar({ items }: Props): ReactNode {
                 </View>
               </View>
               <Text
-                variant={isSelected ? 'tag' : 'caption'}
+                variant={isSelected ? 'selectedTab' : 'tab'}
                 color={isSelected ? 'text' : 'muted'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.1}
-                className="min-w-[52px] text-center">
+                className="min-w-[50px] text-center">
                 {label}
               </Text>
             </Pressable>

@@ -2,13 +2,13 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { useColorScheme, View } from 'react-native'
+import { View } from 'react-native'
 
 import { ThemeRoot } from '@/components/common/ThemeRoot'
 import { PALETTES } from '@/constants/theme'
 import { useAppSelector } from '@/hooks/runtime'
 import { useLocale } from '@/hooks/session'
-import { ColorSchemeContext } from '@/hooks/theme'
+import { ColorSchemeContext, useSystemColorScheme } from '@/hooks/theme'
 import { applySystemChrome } from '@/lib/device/systemChrome'
 import { changeLanguage, i18n } from '@/lib/i18n'
 import { showErrorToast } from '@/lib/toast'
@@ -19,7 +19,7 @@ type Props = { children: ReactNode }
 export function PreferencesProvider({ children }: Props): ReactNode {
   const locale = useLocale()
   const appearance = useAppSelector(({ preferences }) => preferences.appearance)
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const systemScheme = useSystemColorScheme()
   const scheme = appearance === 'system' ? systemScheme : appearance
 
   const [hasLanguage, setHasLanguage] = useState(i18n.language === locale)

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { MenuName } from '@/app/navigation/defineScreens'
-import { SCREENS } from '@/app/navigation/screens'
+import { listMenuEntries } from '@/app/navigation/screens'
 import { ListRow } from '@/components/common/ListRow'
 import { RowGroup } from '@/components/common/RowGroup'
 import { Section } from '@/components/common/Section'
@@ -16,10 +16,7 @@ type Props = { menu: MenuName }
 export function ScreenMenu({ menu }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const role = useAccessRole()
-  const entries = Object.entries(SCREENS).flatMap(([name, { menuEntry, roles }]) =>
-    menuEntry?.menu === menu && roles.includes(role) ? [{ name, ...menuEntry }] : []
-  )
+  const entries = listMenuEntries(menu, useAccessRole())
   if (entries.length === 0) return null
   return (
     <Section title={t(`common.menus.${menu}`)}>

@@ -18,11 +18,12 @@ import {
   useRouteMutation,
   useRoutePages
 } from '../api'
+import { useDraft } from '../drafts'
 import { useRuntime } from '../runtime'
 import { useOpenConversation, useViewerSide } from './conversations'
 import { attachCardToDraft } from './messageDraft'
 
-export type InboxFilter = { view: InboxView; desk: Desk }
+type InboxFilter = { view: InboxView; desk: Desk }
 
 type InboxRoutes = typeof inboxRoutes
 
@@ -62,6 +63,20 @@ export function useStartConversation(card?: Card): RouteMutation<InboxRoutes['st
       openConversation(conversation)
     }
   })
+}
+
+/** The inbox's view and desk, which the device remembers. */
+export function useInboxFilter(
+  ownDesk: Desk
+): InboxFilter & { canSwitchDesk: boolean; setFilter: (filter: InboxFilter) => void } {
+  const { value, save } = useDraft<InboxFilter>('inbox.filter')
+  const canSwitchDesk = ownDesk === 'management'
+  return {
+    view: value?.view ?? 'all',
+    desk: (canSwitchDesk && value?.desk) || ownDesk,
+    canSwitchDesk,
+    setFilter: save
+  }
 }
 
 export function useInbox(query: InboxFilter): PagedQuery<Conversation> {

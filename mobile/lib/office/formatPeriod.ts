@@ -1,6 +1,10 @@
 import type { TFunction } from 'i18next'
 
 import type { Formatter } from '../Formatter'
+import { preventWrapping } from '../text'
+
+// Prevents the line break that a dash allows after it.
+const WORD_JOINER = '\u2060'
 
 /** `Sat 19 Jun, 08:00–14:00`, `Today, 08:00 – tomorrow, 12:00` or `From tomorrow, 08:00` */
 export function formatPeriod(
@@ -11,8 +15,8 @@ export function formatPeriod(
 ): string {
   if (end === null)
     return t('office.periodFrom', { time: formatter.formatDateTime(start, 'inline') })
-  const startText = formatter.formatDateTime(start)
+  const startText = preventWrapping(formatter.formatDateTime(start))
   return formatter.getDate(start) === formatter.getDate(end)
-    ? `${startText}–${formatter.formatTime(end)}`
-    : `${startText} – ${formatter.formatDateTime(end, 'inline')}`
+    ? `${startText}–${WORD_JOINER}${formatter.formatTime(end)}`
+    : `${startText} – ${preventWrapping(formatter.formatDateTime(end, 'inline'))}`
 }

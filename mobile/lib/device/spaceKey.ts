@@ -1,0 +1,2 @@
+// iOS and Android press the focused control on Space by themselves.
+export {}
