@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test'
 
 import { getConversationId, sendMessages } from '../fixtures/chat'
+import { issueInvoice } from '../fixtures/invoices'
+import { createNotice } from '../fixtures/notices'
 import { createRequest } from '../fixtures/requests'
 import { deactivateUser, getUserId } from '../fixtures/team'
 import { getButton, getTextbox, getVisibleText, WIDE_VIEWPORT } from '../support/browserApp'
@@ -82,6 +84,7 @@ test('a saved reply is created and inserted', async ({ openApp, server }) => {
   await getButton(page, 'Save').click()
   await getButton(page, /^Parcel/).click()
   await expect(getTextbox(page, 'Reply to Jonas')).toHaveValue('It is at the front desk.')
+  await expect(getTextbox(page, 'Reply to Jonas')).toBeFocused()
 })
 
 test('another desk sees only the forwarded message', async ({ openApp, server }) => {
@@ -120,6 +123,30 @@ test("staff send a request's card to its owner", async ({ openApp, server }) => 
   await getButton(page, 'Write to the tenant').click()
   await getButton(page, 'Send').click()
   await expect(member.getByTestId('message-bubble')).toContainText(title)
+})
+
+test('the card picker offers only what a member can open', async ({ openApp, server }) => {
+  await createNotice(server, { title: 'No cooling' })
+  await createNotice(server, { title: 'No water', unitNumbers: ['15A'] })
+  await issueInvoice(server)
+  const id = await getConversationId(server, 'management')
+  const page = await openApp('management', { path: `/chat/${id}` })
+  await getButton(page, 'Attach a card').click()
+  const picker = page.getByRole('dialog')
+  await getButton(picker, /^No cooling/).waitFor()
+  await expect(picker.getByTestId('skeleton')).toHaveCount(0)
+  await expect(getButton(picker, /^(?!Close)/)).toHaveText([/Unit 12A/, /No cooling/])
+})
+
+test("management sends an invoice's card to an admin", async ({ openApp, server }) => {
+  const { number } = await issueInvoice(server)
+  const id = await getConversationId(server, 'management', 'admin')
+  const page = await openApp('management', { path: `/chat/${id}` })
+  await getButton(page, 'Attach a card').click()
+  await getButton(page, new RegExp(number)).click()
+  await getButton(page, 'Send').click()
+  const bubble = page.getByTestId('message-bubble').filter({ hasText: number })
+  await expect(bubble.getByRole('img', { name: 'Sent' })).toBeVisible()
 })
 
 test('the reply field is replaced when the tenant leaves', async ({ openApp, server }) => {

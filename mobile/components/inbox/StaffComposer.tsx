@@ -1,4 +1,4 @@
-import type { Conversation, InboxDetails } from '@oriel/contract/chat/schemas'
+import type { Card, Conversation, InboxDetails } from '@oriel/contract/chat/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -13,6 +13,7 @@ import { useMessageWindow } from '@/hooks/chat/messages'
 import { useCurrentUser } from '@/hooks/session'
 import { getFirstName } from '@/lib/text'
 
+import { CardPickerSheet } from './CardPickerSheet'
 import { NoteComposer } from './NoteComposer'
 import { SavedRepliesSheet } from './SavedRepliesSheet'
 
@@ -22,7 +23,8 @@ export function StaffComposer({ conversation, inbox }: Props): ReactNode {
   const { t } = useTranslation()
   const user = useCurrentUser()
   const [isNoteMode, setIsNoteMode] = useState(false)
-  const [isChoosingReply, setIsChoosingReply] = useState(false)
+  const [openSheet, setOpenSheet] = useState<'savedReplies' | 'cards'>()
+  const closeSheet = (): void => setOpenSheet(undefined)
   const { draft, updateDraft } = useMessageDraft(conversation)
   // A colleague's reply that arrived after this draft was begun.
   const unseenReply = useMessageWindow(conversation).query.data?.findLast(
@@ -32,8 +34,13 @@ export function StaffComposer({ conversation, inbox }: Props): ReactNode {
 
   function insertSavedReply(body: string): void {
     updateDraft({ body: draft.body ? `${draft.body}\n${body}` : body })
-    setIsChoosingReply(false)
+    closeSheet()
     setIsNoteMode(false)
+  }
+
+  function attachCard(card: Card): void {
+    updateDraft({ card })
+    closeSheet()
   }
 
   return (
@@ -59,7 +66,10 @@ export function StaffComposer({ conversation, inbox }: Props): ReactNode {
             isSelected={isNoteMode}
             onPress={() => setIsNoteMode(true)}
           />
-          <Chip label={t('inbox.savedReplies.title')} onPress={() => setIsChoosingReply(true)} />
+          <Chip
+            label={t('inbox.savedReplies.title')}
+            onPress={() => setOpenSheet('savedReplies')}
+          />
           <RequestForTenantChip conversation={conversation} />
         </ChipRow>
       </View>
@@ -70,10 +80,20 @@ export function StaffComposer({ conversation, inbox }: Props): ReactNode {
           conversation={conversation}
           label={t('inbox.replyTo', { name: getFirstName(inbox.userName) })}
           isBlocked={unseenReply !== undefined}
+          isCovered={openSheet !== undefined}
+          onAttachCard={() => setOpenSheet('cards')}
         />
       )}
-      {isChoosingReply && (
-        <SavedRepliesSheet onSelect={insertSavedReply} onClose={() => setIsChoosingReply(false)} />
+      {openSheet === 'savedReplies' && (
+        <SavedRepliesSheet onSelect={insertSavedReply} onClose={closeSheet} />
+      )}
+      {openSheet === 'cards' && (
+        <CardPickerSheet
+          desk={conversation.desk}
+          inbox={inbox}
+          onSelect={attachCard}
+          onClose={closeSheet}
+        />
       )}
     </>
   )

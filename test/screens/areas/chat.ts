@@ -46,6 +46,11 @@ export const chatScenarios: ScreenScenario[] = [
     interact: (page, t) => page.getByRole('button', { name: t('inbox.savedReplies.title') }).click()
   },
   {
+    name: 'inbox-card-picker',
+    ...staffConversation,
+    interact: (page, t) => page.getByRole('button', { name: t('inbox.cards.title') }).click()
+  },
+  {
     name: 'inbox-forward',
     ...staffConversation,
     async interact(page, t) {
