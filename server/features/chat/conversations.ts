@@ -94,6 +94,21 @@ async function listTenantConversations(context: Context, viewer: Viewer): Promis
   return selectConversations(context, viewer, selection)
 }
 
+/** Matches one page by its ids, so that a view without an index in its order joins only that page. */
+function buildPageFilter(
+  { database }: Context,
+  viewer: Viewer,
+  { filter, orderBy = [], limit }: Selection
+): SQL {
+  const pageIds = database
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(and(getConversationAccessFilter(viewer), filter))
+    .orderBy(...orderBy)
+    .limit(limit)
+  return sql`${conversations.id} = any(array${pageIds})`
+}
+
 async function listInbox(
   context: Context,
   viewer: Viewer,
@@ -116,7 +131,10 @@ async function listInbox(
     viewFilters[query.view],
     keyset.filter
   )
-  const rows = await selectConversations(context, viewer, { ...keyset, filter })
+  const rows = await selectConversations(context, viewer, {
+    ...keyset,
+    filter: isWaitingView ? buildPageFilter(context, viewer, { ...keyset, filter }) : filter
+  })
   return keyset.toPage(rows, (row) => [
     isWaitingView ? (row.inbox?.waitingSince ?? null) : row.lastMessageAt,
     row.id

@@ -128,6 +128,12 @@ test('one file can replace the last admin', async ({ management, admin, member }
   expect((await member.call(authRoutes.getCurrentUser)).role).toBe('admin')
 })
 
+test('an admin who is not in the file lets it demote another', async ({ server, management }) => {
+  await createUser(server, { role: 'admin' })
+  const rows = await previewRows(management, 'people', [PEOPLE_HEADER, DEMOTED_ADMIN])
+  expect(rows).toMatchObject([{ outcome: 'changed' }])
+})
+
 test("a role change closes the user's sockets", async ({ management, member }) => {
   const socket = await member.connect()
   await importFile(management, 'people', [PEOPLE_HEADER, PROMOTED_MEMBER])
