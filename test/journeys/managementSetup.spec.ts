@@ -41,6 +41,7 @@ test('the checklist leads from an empty database to a tenant who sees their offi
   await submitForm(page, {
     'Legal name': 'Zenith Lda',
     'Registered address': 'Cais 1',
+    'VAT ID': 'PT123456789',
     IBAN: 'GB82 WEST 1234 5698 7654 32'
   })
 

@@ -129,12 +129,16 @@ async function recordChargeChange(
   charge: Charge,
   entry: { action: AuditAction; changes?: AuditChanges }
 ): Promise<void> {
+  const rows = await context.database
+    .select({ name: companies.name })
+    .from(companies)
+    .where(eq(companies.id, charge.companyId))
   await recordAuditEntry(context, {
     ...entry,
     actorId: viewer.userId,
     entity: 'charge',
     entityId: charge.id,
-    label: charge.description
+    label: `${getRowOrNotFound(rows).name} · ${charge.description}`
   })
   await refreshDrafts(context, viewer, eq(invoices.companyId, charge.companyId))
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import { authRoutes } from '@oriel/contract/auth/routes'
 import { invoiceRoutes } from '@oriel/contract/invoices/routes'
 import { paymentRoutes } from '@oriel/contract/payments/routes'
 import {
+  createCharge,
   creditInvoice,
   getInvoice,
   issueInvoice,
@@ -10,7 +12,7 @@ import {
   recordTransfer,
   startPayment
 } from '@oriel/test/fixtures/invoices'
-import { getCompanyId } from '@oriel/test/fixtures/management'
+import { getCompanyId, listAuditEntries } from '@oriel/test/fixtures/management'
 import { test } from '@oriel/test/support/serverTest'
 import { parse } from 'csv-parse/sync'
 import { expect } from 'vitest'
@@ -69,6 +71,18 @@ test('a retried transfer is recorded once', async ({ server }) => {
     status: 'unpaid',
     balanceCents: 100_000
   })
+})
+
+test("a payment names its invoice in the reader's language", async ({ server, admin }) => {
+  const { payments } = await recordTransfer(server, await issueInvoice(server))
+  await admin.call(authRoutes.updateCurrentUser, { body: { locale: 'de' } })
+  const payment = await admin.call(paymentRoutes.getPayment, { params: payments[0] })
+  expect(payment.description).toBe('Rechnung 2027-0001')
+})
+
+test("a charge's audit entry names the company", async ({ server }) => {
+  const { id } = await createCharge(server)
+  expect(await listAuditEntries(server, id)).toMatchObject([{ label: 'Halden Partners · Rent' }])
 })
 
 test('a transfer dated in the future is a field error', async ({ server }) => {

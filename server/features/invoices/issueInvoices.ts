@@ -61,7 +61,7 @@ export async function issueDrafts(
     const drafts = await listDrafts(context, viewer, isSelected)
     for (const draft of drafts) {
       const parties = await getCurrentParties(context, viewer, draft.companyId)
-      assertCompleteParties(parties, draft.companyName)
+      assertCompleteParties(parties, draft)
       const number = await allocateInvoiceNumber(context, dates.issueDate)
       const rows = await context.database
         .update(invoices)

@@ -56,13 +56,15 @@ export async function getCurrentParties(
 
 export function assertCompleteParties(
   { issuer, recipient }: InvoiceParties,
-  companyName: string
+  { companyId, companyName }: { companyId: string; companyName: string }
 ): void {
   if (!issuer.legalName || !issuer.address || !issuer.vatId || !issuer.iban) {
     throw new ApiError(invoiceErrors.tower_billing_details_missing)
   }
   if (!recipient.legalName || !recipient.address) {
-    throw new ApiError(invoiceErrors.company_billing_details_missing, { details: { companyName } })
+    throw new ApiError(invoiceErrors.company_billing_details_missing, {
+      details: { companyId, companyName }
+    })
   }
 }
 

@@ -54,7 +54,12 @@ test('each setup step completes with its first row', async ({ server }) => {
   const staffRole = { role: 'staff', staffDesk: 'reception' }
   const actionsByStep = {
     tower: send(routes.updateTowerSettings, { name: 'Zenith', address: 'Quay 1' }),
-    billing: send(routes.updateTowerSettings, { legalName: 'Z', iban: 'GB82WEST12345698765432' }),
+    billing: send(routes.updateTowerSettings, {
+      legalName: 'Z',
+      legalAddress: 'Cais 1',
+      vatId: 'PT123456789',
+      iban: 'GB82WEST12345698765432'
+    }),
     companies: send(routes.createCompany, { id: companyId, name: 'Juniper' }),
     units: send(routes.createUnit, { unitNumber: '1A', level: 1, areaM2: 90 }),
     people: send(teamRoutes.createUser, { name: 'Ada', email: 'ada@example.com', companyId }),
@@ -68,6 +73,11 @@ test('each setup step completes with its first row', async ({ server }) => {
     const progress = await manager.call(routes.getSetupProgress)
     expect(Object.keys(progress).filter((name) => progress[name])).toEqual(expectedSteps)
   }
+})
+
+serverTest('the billing step is incomplete without a VAT ID', async ({ management }) => {
+  await management.call(routes.updateTowerSettings, { body: { vatId: '' } })
+  expect(await management.call(routes.getSetupProgress)).toMatchObject({ billing: false })
 })
 
 serverTest('a plan is needed once a gym is offered', async ({ server, management }) => {

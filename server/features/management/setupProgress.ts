@@ -14,6 +14,9 @@ import { tower } from '../../db/schema/tower'
 import { publishEvent } from '../../lib/realtime/publish'
 import { getTower } from '../tower/tower'
 
+/** The details without which no invoice can be issued. */
+const ISSUER_COLUMNS = [tower.legalName, tower.legalAddress, tower.vatId, tower.iban]
+
 function hasRow(table: PgTable, filter: SQL = sql`true`): SQL<boolean> {
   return sql<boolean>`exists (select from ${table} where ${filter})`
 }
@@ -28,7 +31,7 @@ export async function getSetupProgress(context: Context): Promise<SetupProgress>
   const rows = await context.database
     .select({
       tower: sql<boolean>`${and(ne(tower.name, ''), ne(tower.address, ''))}`,
-      billing: sql<boolean>`${and(ne(tower.legalName, ''), ne(tower.iban, ''))}`,
+      billing: sql<boolean>`${and(...ISSUER_COLUMNS.map((column) => ne(column, '')))}`,
       companies: hasRow(companies),
       units: hasRow(units),
       people: hasRow(users, isNotNull(users.companyId)),

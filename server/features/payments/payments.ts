@@ -12,6 +12,7 @@ import { companies, users } from '../../db/schema/people'
 import { publishEvent } from '../../lib/realtime/publish'
 import type { Topic } from '../../lib/realtime/topics'
 import { getViewerCompanyId, type Viewer } from '../../lib/viewer'
+import { getInvoiceTitle } from '../invoices/texts'
 import { PAYABLE_FIELDS, type PayableKind, type PaymentRow } from './payables'
 
 /** A tenant sees their personal payments, and an admin also those of the company's invoices. */
@@ -30,7 +31,11 @@ async function selectPayments(
   { orderBy, limit }: { orderBy: SQL[]; limit?: number } = { orderBy: [desc(payments.seq)] }
 ): Promise<Payment[]> {
   const query = database
-    .select({ row: payments, debtorName: sql<string>`coalesce(${companies.name}, ${users.name})` })
+    .select({
+      row: payments,
+      invoiceNumber: invoices.number,
+      debtorName: sql<string>`coalesce(${companies.name}, ${users.name})`
+    })
     .from(payments)
     .innerJoin(users, eq(users.id, payments.createdBy))
     .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
@@ -38,10 +43,12 @@ async function selectPayments(
     .where(and(getPaymentAccessFilter(viewer), filter))
     .orderBy(...orderBy)
   const rows = await (limit ? query.limit(limit) : query)
-  return rows.map(({ row, debtorName }) => {
+  return rows.map(({ row, invoiceNumber, debtorName }) => {
     const canResume = row.status === 'pending' && row.createdBy === viewer.userId
     return {
       ...row,
+      // The stored description is in the language of whoever paid.
+      description: invoiceNumber ? getInvoiceTitle(invoiceNumber, viewer.locale) : row.description,
       debtorName,
       currency: CURRENCY,
       providerPaymentId: row.method === 'card' ? row.reference : null,

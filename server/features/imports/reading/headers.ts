@@ -22,8 +22,8 @@ const SYNONYMS: Record<ImportField, string> = {
     'unit number, unit no, suite, suite number, office, einheit nr, einheitsnummer, mieteinheit, büro',
   level: 'floor, floor number, storey, ebene, stockwerk, stock, geschoss',
   areaM2: 'floor area, size, m², sqm, qm, mietfläche, größe',
-  coveredVerandaM2: 'veranda covered, veranda überdacht',
-  openVerandaM2: 'veranda open, veranda offen',
+  coveredVerandaM2: 'veranda covered, terrasse überdacht, überdachte veranda, veranda überdacht',
+  openVerandaM2: 'veranda open, terrasse offen, offene veranda, veranda offen',
   leaseStart: 'lease start date, lease from, start date, start, from, vertragsbeginn, beginn, von',
   leaseEnd:
     'lease end date, lease expiry, lease to, end date, end, until, to, vertragsende, ende, bis',
