@@ -4,9 +4,6 @@ import type { InvoiceStatus } from '@oriel/contract/invoices/schemas'
 import type { IconName } from './icons'
 import type { Tone } from './theme'
 
-/** Below this window width, amounts get smaller type and rows lose their icon. */
-export const SMALL_PHONE_WIDTH = 360
-
 export const INVOICE_STATUS_TONES: Record<InvoiceStatus, Tone> = {
   draft: 'neutral',
   unpaid: 'warn',

@@ -2,6 +2,8 @@ import { amenityRoutes } from '@oriel/contract/amenities/routes'
 import type { Amenity, AmenityKind } from '@oriel/contract/amenities/schemas'
 import { useTranslation } from 'react-i18next'
 
+import { findInQuery } from '@/lib/query/findInQuery'
+
 import {
   type ListQuery,
   type RouteMutation,
@@ -13,6 +15,10 @@ import { useTower } from './tower'
 
 export function useAmenities(): ListQuery<Amenity> {
   return useRouteList(amenityRoutes.listAmenities, {})
+}
+
+export function useAmenity(kind: string): ReturnType<typeof findInQuery<Amenity>> {
+  return findInQuery(useAmenities(), (amenity) => amenity.kind === kind)
 }
 
 export function useUpdateAmenity(

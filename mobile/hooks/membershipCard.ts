@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/lib/toast'
 
+import { type CardPayment, useCardPayment } from './cardPayment'
 import { useAppNavigation } from './navigation'
-import { type CardPayment, useCardPayment } from './payments'
 import { useRuntime } from './runtime'
 
 /** After a payment the member stays with their pass, and a toast offers the receipt. */

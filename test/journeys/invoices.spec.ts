@@ -2,9 +2,17 @@ import { readFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 
 import { invoiceRoutes } from '@oriel/contract/invoices/routes'
+import { managementRoutes } from '@oriel/contract/management/routes'
 import { expect } from '@playwright/test'
 
-import { BLANK_PDF, issueInvoice } from '../fixtures/invoices'
+import {
+  BLANK_PDF,
+  createCharge,
+  issueInvoice,
+  recordTransfer,
+  runBilling
+} from '../fixtures/invoices'
+import { callAsManagement, getCompanyId } from '../fixtures/management'
 import { getButton, getTextbox, getVisibleText } from '../support/browserApp'
 import { test } from '../support/journeyTest'
 
@@ -114,6 +122,47 @@ test('management adds a charge, runs the month and issues, and the admin sees it
   await expect(getButton(admin, /2027-0001.*€1,904.00 Unpaid/)).toBeVisible()
 })
 
+test('a run that lacks billing details links to them, and then stays on its month', async ({
+  server,
+  openApp
+}) => {
+  const { companyId } = await createCharge(server)
+  await runBilling(server, '2027-06')
+  await runBilling(server, '2027-07')
+  await callAsManagement(server, managementRoutes.updateCompany, {
+    params: { id: companyId },
+    body: { legalName: '' }
+  })
+  const page = await openApp('management', { path: '/billing/run' })
+  const confirmButton = getButton(page.getByRole('dialog'), 'Issue invoice')
+  await getButton(page, 'Issue invoice').click()
+  await confirmButton.click()
+  await getButton(page, 'Add the details').click()
+  await getTextbox(page, 'Legal name').fill('Halden Partners GmbH')
+  await getButton(page, 'Save').click()
+  await confirmButton.click()
+
+  await expect(getVisibleText(page, 'No drafts for June 2027')).toBeVisible()
+})
+
+test("a company's page leads to its invoice, whose transfer is reversed", async ({
+  server,
+  openApp
+}) => {
+  await issueInvoice(server, { companyId: await getCompanyId(server, 'otherAdmin') })
+  const { companyId } = await recordTransfer(server, await issueInvoice(server))
+  const page = await openApp('management', { path: `/manage/companies/${companyId}` })
+  await getButton(page, /^Invoices/).click()
+  await expect(getButton(page, /€1,190.00/)).toHaveText([/Halden Partners/])
+  await getButton(page, /^Halden Partners/).click()
+  await getButton(page, /Bank transfer/).click()
+  await getButton(page, 'Reverse transfer').click()
+  await getButton(page.getByRole('dialog'), 'Reverse transfer').click()
+  await getButton(page, 'Done').click()
+
+  await expect(getVisibleText(page, 'Unpaid', { exact: true })).toBeVisible()
+})
+
 test('crediting a partly transferred invoice leads to its refund', async ({ server, openApp }) => {
   await issueInvoice(server)
   const page = await openApp('management', { path: '/billing' })
@@ -121,7 +170,7 @@ test('crediting a partly transferred invoice leads to its refund', async ({ serv
   await getButton(page, 'Record a transfer').click()
   await getTextbox(page, 'Amount received (€)').fill('110,7')
   await getButton(page, 'Record transfer').click()
-  await expect(getVisibleText(page, '€1,079.30 still to pay · Due')).toBeVisible()
+  await expect(getVisibleText(page, '€1,079.30 still to pay Due')).toBeVisible()
 
   await getButton(page, 'Cancel with a credit note').click()
   await getTextbox(page, 'Reason').fill('Wrong floor area')
@@ -130,7 +179,8 @@ test('crediting a partly transferred invoice leads to its refund', async ({ serv
 
   await page.goto(`${server.url}/app/billing`)
   await getButton(page, 'Refunds due').click()
-  await getButton(page, /^Halden Partners.*€110.70/).click()
+  await getButton(page, 'Record the refund').click()
+  await expect(page.getByRole('dialog', { name: 'Have you refunded €110.70?' })).toBeVisible()
   await getButton(page, 'Mark as refunded').click()
   await expect(getVisibleText(page, 'Nothing to refund')).toBeVisible()
 })

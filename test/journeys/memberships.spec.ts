@@ -34,7 +34,10 @@ test('acceptance check 11: a membership on the company invoice is pending until 
   const admin = await openApp('admin', { path: '/company/memberships' })
   await getButton(member, /^Gym 06:00–23:00.*For members/).click()
   await expect(getVisibleText(member, /Private changing rooms and showers/)).toBeVisible()
+  await getButton(member, 'Back').click()
+  await getButton(member, /^Sauna/).click()
   await getButton(member, 'See membership').click()
+  await expect(member.getByRole('radio', { name: /^Gym & Spa/ })).toBeChecked()
   await joinGymPlan(member, /^Company invoice/)
   await expectStatus(member, 'Pending')
 
@@ -52,6 +55,8 @@ test('acceptance check 11: a card membership is pending until paid, and has a re
   await offerAmenities(server)
   const page = await openApp('member', { path: '/membership' })
   await joinGymPlan(page, /^Card/)
+  await page.getByRole('dialog', { name: 'Pay by card' }).waitFor()
+  await expect(page.getByText('Withdraw request')).toHaveCount(0)
   await submitTestCardInBrowser(page, 'decline')
   await expect(getVisibleText(page, /card was declined/)).toBeVisible()
   await expectStatus(page, 'Pending')
@@ -78,15 +83,25 @@ test("a declined request shows the admin's reason above the plans", async ({ ope
   await expect(getButton(member, 'Join')).toBeVisible()
 })
 
-test('a plan change is shown until it starts, and can be undone', async ({ openApp, server }) => {
+test('a scheduled change is shown, replaced after a warning, and undone', async ({
+  openApp,
+  server
+}) => {
   await createApprovedMembership(server)
   const page = await openApp('member', { path: '/membership' })
   await getButton(page, 'Change plan').click()
   await getButton(page.getByRole('dialog'), 'Change plan').click()
   const callout = getVisibleText(page, 'Changes to Gym & Spa on 1 Jul 2027, at €79.00 a month.')
   await expect(callout).toBeVisible()
-  await getButton(page, 'Undo').click()
+
+  await getButton(page, 'Pause membership').click()
+  await expect(getVisibleText(page, 'This cancels your change of plan.')).toBeVisible()
+  await getButton(page.getByRole('dialog'), 'Pause membership').click()
+  await expect(getVisibleText(page, 'Pauses on 1 Jul 2027.')).toBeVisible()
   await expect(callout).toHaveCount(0)
+
+  await getButton(page, 'Undo').click()
+  await expect(getVisibleText(page, 'Pauses on 1 Jul 2027.')).toHaveCount(0)
 })
 
 test('the drawn QR decodes in both themes, and the scanner names its holder', async ({
@@ -147,5 +162,5 @@ test('management sets up the gym and a plan in a tower without amenities', async
   await getButton(manager, 'Save').click()
 
   await expect(getButton(member, /^Gym 07:00–21:00.*Open now/)).toBeVisible()
-  await expect(getVisibleText(member, 'Plans from €29.50 a month')).toBeVisible()
+  await expect(getVisibleText(member, 'From €29.50 a month')).toBeVisible()
 })

@@ -19,7 +19,7 @@ test('a manager widens the period and reads the reply times', async ({ openApp, 
   const page = await openApp('management', { path: '/more' })
   await getButton(page, /Reports/).click()
   await expect(getVisibleText(page, 'No chats were answered in this period.')).toBeVisible()
-  await getButton(page, '13 weeks').click()
+  await getButton(page, 'Quarter').click()
   await expect(page.getByRole('img', { name: /Chat reply time. Highest: 6 min/ })).toBeVisible()
   await getButton(page, 'Chat reply time: show the figures').click()
   await expect(page.getByRole('dialog').getByText('10 min')).toBeVisible()

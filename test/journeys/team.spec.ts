@@ -66,7 +66,7 @@ test("a leaver's items go to a colleague, and the leaver is signed out", async (
 
 test('a member downloads their own data', async ({ openApp }) => {
   const page = await openApp('member', { path: '/more' })
-  await getButton(page, 'Your data').click()
+  await getButton(page, /^Your data/).click()
   const download = page.waitForEvent('download')
   await getButton(page, 'Download my data').click()
   const data = JSON.parse(await readFile(await (await download).path(), 'utf8'))

@@ -5,14 +5,15 @@ import { View } from 'react-native'
 import { AmenityAccessCard } from '@/components/amenities/AmenityAccessCard'
 import { AmenityActionButton } from '@/components/amenities/AmenityActionButton'
 import { AmenityDrawing } from '@/components/amenities/AmenityDrawing'
-import { AmenityQueryView } from '@/components/amenities/AmenityQueryView'
 import { WeekHoursSection } from '@/components/amenities/WeekHoursSection'
 import { Columns } from '@/components/common/Columns'
 import { FactRow } from '@/components/common/FactRow'
 import { OpenNowBadge } from '@/components/common/OpenNowBadge'
 import { Screen } from '@/components/common/Screen'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
+import { Skeleton } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
-import { useAmenities, useAmenityFormatter } from '@/hooks/amenities'
+import { useAmenity, useAmenityFormatter } from '@/hooks/amenities'
 import { useCurrentUser } from '@/hooks/session'
 
 type Props = { kind: string }
@@ -21,9 +22,13 @@ export default function AmenityScreen({ kind }: Props): ReactNode {
   const { t } = useTranslation()
   const { formatLevel } = useAmenityFormatter()
   const isTenant = useCurrentUser().role !== 'staff'
-  const query = useAmenities()
+  const query = useAmenity(kind)
   return (
-    <AmenityQueryView query={query} kind={kind}>
+    <ScreenLoader
+      title={t('amenities.title')}
+      width="wide"
+      query={query}
+      skeleton={<Skeleton hasHero />}>
       {(amenity) => (
         <Screen
           title={t(`amenities.names.${amenity.kind}`)}
@@ -50,6 +55,6 @@ export default function AmenityScreen({ kind }: Props): ReactNode {
           />
         </Screen>
       )}
-    </AmenityQueryView>
+    </ScreenLoader>
   )
 }

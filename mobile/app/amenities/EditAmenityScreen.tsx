@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 
 import { AmenityForm } from '@/components/amenities/AmenityForm'
-import { AmenityQueryView } from '@/components/amenities/AmenityQueryView'
-import { useAmenities } from '@/hooks/amenities'
+import { ScreenLoader } from '@/components/common/ScreenLoader'
+import { useAmenity } from '@/hooks/amenities'
 
 type Props = { kind: string }
 
 export default function EditAmenityScreen({ kind }: Props): ReactNode {
+  const { t } = useTranslation()
   return (
-    <AmenityQueryView query={useAmenities()} kind={kind}>
+    <ScreenLoader title={t('amenities.title')} query={useAmenity(kind)}>
       {(amenity) => <AmenityForm key={amenity.id} amenity={amenity} />}
-    </AmenityQueryView>
+    </ScreenLoader>
   )
 }

@@ -30,7 +30,7 @@ export default function ManageAmenitiesScreen(): ReactNode {
         leading={
           <AmenityDrawing
             kind={kind}
-            className={`h-12 w-[68px] rounded-xl ${isOffered ? 'opacity-100' : 'opacity-40'}`}
+            className={`h-11 w-[68px] rounded-xl ${isOffered ? 'opacity-100' : 'opacity-40'}`}
           />
         }
         title={t(`amenities.names.${kind}`)}

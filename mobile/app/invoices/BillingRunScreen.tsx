@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 
 import { DraftListPane } from '@/components/invoices/DraftListPane'
 import { InvoiceSplitView } from '@/components/invoices/InvoiceSplitView'
+import { useInitialValue } from '@/hooks/initialValue'
 import { useInvoiceDrafts } from '@/hooks/invoiceBilling'
 import { useFormatter } from '@/hooks/tower'
 
@@ -12,8 +13,9 @@ type Props = { month?: string; invoiceId?: string }
 export default function BillingRunScreen({ month: monthParam, invoiceId }: Props): ReactNode {
   const { today } = useFormatter()
   const query = useInvoiceDrafts()
-  const month =
-    monthSchema.safeParse(monthParam).data ?? getMonth(query.data?.[0]?.periodStart ?? today)
+  // Issuing a month's drafts must not put another month's under the same button.
+  const defaultMonth = useInitialValue(query.data && getMonth(query.data[0]?.periodStart ?? today))
+  const month = monthSchema.safeParse(monthParam).data ?? defaultMonth ?? getMonth(today)
   const drafts = query.data?.filter(({ periodStart }) => getMonth(periodStart) === month)
   return (
     <InvoiceSplitView

@@ -13,11 +13,13 @@ import { AmountCard } from '@/components/invoices/AmountCard'
 import { ChargeRow } from '@/components/invoices/ChargeRow'
 import { ChargeSheet } from '@/components/invoices/ChargeSheet'
 import { useBillingAccounts, useCharges } from '@/hooks/invoiceBilling'
+import { useAppNavigation } from '@/hooks/navigation'
 
-type Props = { companyId: string }
+type Props = { companyId: string; isPane?: boolean }
 
-export default function CompanyChargesScreen({ companyId }: Props): ReactNode {
+export default function CompanyChargesScreen({ companyId, isPane }: Props): ReactNode {
   const { t } = useTranslation()
+  const navigation = useAppNavigation()
   const account = useBillingAccounts().data?.find(({ id }) => id === companyId)
   const query = useCharges(companyId)
   const [editor, setEditor] = useState<{ charge?: Charge }>()
@@ -62,6 +64,7 @@ export default function CompanyChargesScreen({ companyId }: Props): ReactNode {
 
   return (
     <Screen
+      variant={isPane ? 'pane' : 'bar'}
       title={t('invoices.charges.title')}
       subtitle={account?.name}
       query={query}
@@ -71,7 +74,13 @@ export default function CompanyChargesScreen({ companyId }: Props): ReactNode {
         )
       }>
       {account?.hasBillingDetails === false && (
-        <Callout text={t('invoices.charges.detailsMissing')} />
+        <Callout
+          text={t('invoices.charges.detailsMissing')}
+          action={{
+            label: t('invoices.addDetails'),
+            onPress: () => navigation.navigate('CompanyForm', { companyId })
+          }}
+        />
       )}
       <QueryView query={query}>{renderCharges}</QueryView>
       {editor && account && (

@@ -1,4 +1,5 @@
 import { isApiError } from '@oriel/contract/errors'
+import type { BillingAccount } from '@oriel/contract/invoices/charges'
 import { externalInvoiceFormSchema } from '@oriel/contract/invoices/forms'
 import { addMonths, getLatestBillableMonth, getMonth } from '@oriel/contract/invoices/rules'
 import { INVOICE_PDF_MAX_BYTES, invoiceErrors } from '@oriel/contract/invoices/schemas'
@@ -13,10 +14,12 @@ import { FormSwitchRow } from '@/components/common/FormSwitchRow'
 import { FormTextField } from '@/components/common/FormTextField'
 import { PickerField } from '@/components/common/PickerField'
 import { Screen } from '@/components/common/Screen'
+import { SearchableField } from '@/components/common/SearchableField'
 import { SelectField } from '@/components/common/SelectField'
 import { useSchemaForm } from '@/hooks/forms'
 import { useBillingAccounts, useCreateExternalInvoice } from '@/hooks/invoiceBilling'
 import { useAppNavigation } from '@/hooks/navigation'
+import { useIsWideLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 import { createId } from '@/lib/device/createId'
 import { pickDocument, type PickedDocument } from '@/lib/device/documents'
@@ -29,6 +32,7 @@ export default function ExternalInvoiceScreen(): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const formatter = useFormatter()
+  const isWide = useIsWideLayout()
   const accounts = useBillingAccounts()
   const [id] = useState(createId)
   const [document, setDocument] = useState<PickedDocument>()
@@ -50,7 +54,8 @@ export default function ExternalInvoiceScreen(): ReactNode {
   const creation = useCreateExternalInvoice({
     onSuccess(invoice) {
       form.clearDraft()
-      navigation.replace('Invoice', { invoiceId: invoice.id })
+      if (isWide) navigation.popTo('Billing', { invoiceId: invoice.id })
+      else navigation.replace('Invoice', { invoiceId: invoice.id })
     },
     onError(error) {
       if (!isApiError(error, invoiceErrors.pdf_unreadable)) return form.showServerErrors(error)
@@ -64,9 +69,13 @@ export default function ExternalInvoiceScreen(): ReactNode {
     return { value, title: formatMonth(formatter, value) }
   })
 
-  function selectCompany(companyId: string): void {
+  function findAccount(companyId: string | null): BillingAccount | undefined {
+    return accounts.data?.find((account) => account.id === companyId)
+  }
+
+  function selectCompany(companyId: string | null): void {
     company.field.onChange(companyId)
-    const account = accounts.data?.find((candidate) => candidate.id === companyId)
+    const account = findAccount(companyId)
     if (!account || form.getValues('dueDate')) return
     const dueDate = addDays(formatter.today, account.paymentTermDays)
     form.setValue('dueDate', dueDate, { shouldValidate: true })
@@ -100,12 +109,11 @@ export default function ExternalInvoiceScreen(): ReactNode {
           onPress={submitForm}
         />
       }>
-      <SelectField
-        label={t('invoices.external.company')}
-        options={(accounts.data ?? []).map((account) => ({
-          value: account.id,
-          title: account.name
-        }))}
+      <SearchableField
+        label={t('management.company')}
+        query={accounts}
+        getTitle={({ name }) => name}
+        valueText={findAccount(company.field.value)?.name}
         value={company.field.value}
         onChange={selectCompany}
         error={company.fieldState.error?.message}

@@ -17,15 +17,13 @@ export default function InvoiceDocumentScreen({ invoiceId, kind = 'invoice' }: P
   const { t } = useTranslation()
   const query = useInvoice(invoiceId)
   const paddingBottom = useBottomInset()
+  const isCreditNote = kind === 'credit_note'
   return (
     <ScreenLoader query={query} title={t('invoices.invoice')}>
       {(invoice) => (
         <Screen
-          title={
-            kind === 'credit_note' && invoice.creditNote
-              ? t('invoices.creditNoteNumber', { number: invoice.creditNote.number })
-              : getInvoiceTitle(t, invoice)
-          }
+          title={isCreditNote ? t('invoices.creditNote') : getInvoiceTitle(t, invoice)}
+          subtitle={isCreditNote ? invoice.creditNote?.number : undefined}
           actions={<DocumentActions invoice={invoice} kind={kind} />}
           query={query}
           scrolls={false}>

@@ -8,31 +8,31 @@ import { SearchField } from '@/components/common/SearchField'
 import { InvoiceList } from '@/components/invoices/InvoiceList'
 import { InvoiceListHeader } from '@/components/invoices/InvoiceListHeader'
 import { InvoiceSplitView } from '@/components/invoices/InvoiceSplitView'
+import { useInitialValue } from '@/hooks/initialValue'
 import { useInvoiceExport, useInvoices } from '@/hooks/invoices'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useSearchTerm } from '@/hooks/search'
 import { useAccessRole } from '@/hooks/session'
 
-type Props = { invoiceId?: string }
+type Props = { invoiceId?: string; companyId?: string }
 
-export default function InvoicesScreen({ invoiceId }: Props): ReactNode {
+export default function InvoicesScreen({ invoiceId, companyId }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const isManagement = useAccessRole() === 'management'
   const [view, setView] = useState<InvoiceView>('all')
   const [searchText, setSearchText] = useState('')
   const search = useSearchTerm(searchText) || undefined
-  const invoices = useInvoices({ view, search })
-  const exportCsv = useInvoiceExport({ view, search })
-  const isSearching = search !== undefined
-  // Set once, so that a change in the list does not replace the invoice that is being paid.
-  const [defaultId, setDefaultId] = useState<string>()
-  if (!defaultId && invoices.data?.[0]) setDefaultId(invoices.data[0].id)
+  const invoices = useInvoices({ view, search, companyId })
+  const exportCsv = useInvoiceExport({ view, search, companyId })
+  const isTowerWide = isManagement && !companyId
+  // A change in the list must not replace the invoice that is being paid.
+  const defaultId = useInitialValue(invoices.data?.[0]?.id)
 
   const actions = (
     <>
       <IconButton icon="download-outline" label={t('invoices.list.export')} onPress={exportCsv} />
-      {isManagement && (
+      {isTowerWide && (
         <IconButton
           icon="add"
           isFilled
@@ -42,7 +42,7 @@ export default function InvoicesScreen({ invoiceId }: Props): ReactNode {
       )}
     </>
   )
-  const toolbar = isManagement && (
+  const toolbar = isTowerWide && (
     <SearchField label={t('invoices.list.search')} value={searchText} onChange={setSearchText} />
   )
 
@@ -52,7 +52,8 @@ export default function InvoicesScreen({ invoiceId }: Props): ReactNode {
       defaultId={defaultId}
       renderList={(selection) => (
         <Screen
-          title={t(isManagement ? 'invoices.billing.title' : 'invoices.title')}
+          title={t(isTowerWide ? 'invoices.billing.title' : 'invoices.title')}
+          subtitle={companyId && invoices.data?.[0]?.companyName}
           query={invoices}
           actions={actions}
           toolbar={toolbar}
@@ -60,9 +61,13 @@ export default function InvoicesScreen({ invoiceId }: Props): ReactNode {
           <InvoiceList
             {...selection}
             query={invoices}
-            isFiltered={view !== 'all' || isSearching}
+            filter={search ? 'search' : view}
             header={
-              <InvoiceListHeader view={view} onChangeView={setView} isSearching={isSearching} />
+              <InvoiceListHeader
+                view={view}
+                onChangeView={setView}
+                showsSummary={!search && !companyId}
+              />
             }
           />
         </Screen>

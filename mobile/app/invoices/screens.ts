@@ -5,11 +5,13 @@ import type { ScreenDefinitions } from '../navigation/defineScreens'
 export type InvoiceParamList = {
   /** In a wide window, `invoiceId` is the invoice beside the list. */
   Invoices: { invoiceId?: string } | undefined
-  Billing: { invoiceId?: string } | undefined
+  /** `companyId` restricts the list to one company. */
+  Billing: { invoiceId?: string; companyId?: string } | undefined
   Invoice: { invoiceId: string }
   InvoiceDocument: { invoiceId: string; kind?: DocumentKind }
   BillingRun: { month?: string; invoiceId?: string } | undefined
-  BillingAccounts: undefined
+  /** `companyId` is the company whose charges a wide window shows beside the list. */
+  BillingAccounts: { companyId?: string } | undefined
   CompanyCharges: { companyId: string }
   ExternalInvoice: undefined
 }

@@ -10,6 +10,7 @@ import { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS } from '@/constants/management'
 import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useCompany, useManagementMutation } from '@/hooks/management'
 import { useAppNavigation } from '@/hooks/navigation'
+import { useIsWideLayout } from '@/hooks/theme'
 import { createId } from '@/lib/device/createId'
 
 type Props = { companyId?: string }
@@ -26,6 +27,7 @@ const EMPTY_COMPANY = {
 function CompanyForm({ company }: { company?: Company }): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
+  const isWide = useIsWideLayout()
   const [id] = useState(() => company?.id ?? createId())
   const form = useSchemaForm(companyFieldsSchema, {
     defaultValues: company ?? EMPTY_COMPANY,
@@ -33,10 +35,12 @@ function CompanyForm({ company }: { company?: Company }): ReactNode {
   })
   const { control } = form
   const update = useManagementMutation('updateCompany', useSaveCallbacks(form))
-  const create = useManagementMutation(
-    'createCompany',
-    useSaveCallbacks(form, () => navigation.replace('Company', { companyId: id }))
-  )
+  const create = useManagementMutation('createCompany', useSaveCallbacks(form, openCompany))
+  function openCompany(): void {
+    if (isWide) navigation.popTo('Companies', { companyId: id })
+    else navigation.replace('Company', { companyId: id })
+  }
+
   const submitForm = form.handleSubmit((fields) => {
     if (company) update.mutate({ params: { id }, body: fields })
     else create.mutate({ body: { ...fields, id } })

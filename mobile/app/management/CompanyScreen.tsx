@@ -10,7 +10,8 @@ import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import { CompanyAccessSection } from '@/components/management/CompanyAccessSection'
-import { CompanyBillingSection } from '@/components/management/CompanyBillingSection'
+import { CompanyBillingLinks } from '@/components/management/CompanyBillingLinks'
+import { CompanyDetailsSection } from '@/components/management/CompanyDetailsSection'
 import { CompanyHero } from '@/components/management/CompanyHero'
 import { CompanyParkingSection } from '@/components/management/CompanyParkingSection'
 import { CompanyPeopleSection } from '@/components/management/CompanyPeopleSection'
@@ -22,26 +23,6 @@ import { useFormatter } from '@/hooks/tower'
 type Props = { companyId: string; isPane?: boolean }
 type ContentProps = { company: CompanyDetail }
 
-function BillingSections({ company }: ContentProps): ReactNode {
-  const { t } = useTranslation()
-  const navigation = useAppNavigation()
-  const companyId = company.id
-  return (
-    <>
-      <CompanyBillingSection
-        company={company}
-        onEdit={() => navigation.navigate('CompanyForm', { companyId })}
-      />
-      <ListRow
-        icon="receipt-outline"
-        title={t('management.companies.charges')}
-        subtitle={t('management.companies.chargesDetail')}
-        onPress={() => navigation.navigate('CompanyCharges', { companyId })}
-      />
-    </>
-  )
-}
-
 function CurrentCompany({ company }: ContentProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
@@ -51,12 +32,13 @@ function CurrentCompany({ company }: ContentProps): ReactNode {
       <CompanyHero company={company} />
       <CompanyUnitsSection companyId={companyId} />
       <CompanyPeopleSection company={company} />
+      <CompanyBillingLinks companyId={companyId} />
       <CompanyParkingSection companyId={companyId} />
       <CompanyAccessSection company={company} />
-      <BillingSections company={company} />
+      <CompanyDetailsSection company={company} />
       <Button
         label={t('management.moveOut.title')}
-        variant="destructive"
+        variant="destructiveLink"
         icon="exit-outline"
         onPress={() => navigation.navigate('MoveOut', { companyId })}
       />
@@ -82,7 +64,8 @@ function FormerCompany({ company, archivedAt }: ContentProps & { archivedAt: str
         title={t('management.companies.formerPeople')}
         onPress={() => navigation.push('People', { companyId: company.id, group: 'former' })}
       />
-      <BillingSections company={company} />
+      <CompanyBillingLinks companyId={company.id} />
+      <CompanyDetailsSection company={company} />
     </>
   )
 }

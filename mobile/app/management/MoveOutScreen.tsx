@@ -48,11 +48,13 @@ function MoveOutForm({ company, units }: FormProps): ReactNode {
       }>
       <Callout text={t('management.moveOut.warning')} />
       <RowGroup>
-        <ListRow
-          icon="people-outline"
-          title={t('management.moveOut.people', { count: company.peopleCount })}
-          subtitle={t('management.moveOut.peopleDetail')}
-        />
+        {company.peopleCount > 0 && (
+          <ListRow
+            icon="people-outline"
+            title={t('management.moveOut.people', { count: company.peopleCount })}
+            subtitle={t('management.moveOut.peopleDetail')}
+          />
+        )}
         <ListRow
           icon="key-outline"
           title={t('management.moveOut.units')}
@@ -63,6 +65,7 @@ function MoveOutForm({ company, units }: FormProps): ReactNode {
           tone={company.billingEmail ? 'neutral' : 'warn'}
           title={t('management.moveOut.invoices')}
           subtitle={company.billingEmail ?? t('management.moveOut.noBillingEmail')}
+          onPress={() => navigation.navigate('CompanyForm', { companyId: id })}
         />
       </RowGroup>
       <LeaseDateField

@@ -1,17 +1,14 @@
-import { ApiError, commonErrors } from '@oriel/contract/errors'
 import { validateUnit } from '@oriel/contract/management/rules'
 import { MIN_UNIT_LEVEL, unitFieldsSchema } from '@oriel/contract/management/schemas'
 import type { Unit } from '@oriel/contract/office/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ErrorState } from '@/components/common/ErrorState'
 import { FieldPair } from '@/components/common/FieldPair'
 import { FormDecimalField } from '@/components/common/FormDecimalField'
 import { FormScreen } from '@/components/common/FormScreen'
 import { FormStepper } from '@/components/common/FormStepper'
 import { FormTextField } from '@/components/common/FormTextField'
-import { Screen } from '@/components/common/Screen'
 import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { ArchiveUnitButton } from '@/components/management/ArchiveUnitButton'
 import { LeaseFields } from '@/components/management/LeaseFields'
@@ -22,6 +19,7 @@ import { useManagementMutation } from '@/hooks/management'
 import { useUnits } from '@/hooks/office'
 import { useTower } from '@/hooks/tower'
 import { createId } from '@/lib/device/createId'
+import { findInQuery } from '@/lib/query/findInQuery'
 
 type Props = { unitId?: string; companyId?: string }
 type FormProps = { unit?: Unit; companyId: string | null }
@@ -76,26 +74,14 @@ function UnitForm({ unit, companyId }: FormProps): ReactNode {
 
 export default function UnitFormScreen({ unitId, companyId }: Props): ReactNode {
   const { t } = useTranslation()
-  const query = useUnits()
-  const title = t('management.units.title')
-
-  function renderStoredUnit(units: Unit[]): ReactNode {
-    const unit = units.find(({ id }) => id === unitId)
-    if (unit) {
-      const tenantId = unit.companyId ?? companyId ?? null
-      return <UnitForm key={tenantId} unit={unit} companyId={tenantId} />
-    }
-    return (
-      <Screen title={title}>
-        <ErrorState error={new ApiError(commonErrors.not_found)} />
-      </Screen>
-    )
-  }
-
+  const query = findInQuery(useUnits(), ({ id }) => id === unitId)
   if (!unitId) return <UnitForm companyId={companyId ?? null} />
   return (
-    <ScreenLoader title={title} query={query}>
-      {renderStoredUnit}
+    <ScreenLoader title={t('management.units.title')} query={query}>
+      {(unit) => {
+        const tenantId = unit.companyId ?? companyId ?? null
+        return <UnitForm key={tenantId} unit={unit} companyId={tenantId} />
+      }}
     </ScreenLoader>
   )
 }

@@ -9,6 +9,7 @@ import { VirtualList } from '@/components/common/VirtualList'
 import { useMembershipReceipts } from '@/hooks/memberships'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
+import { formatMonth } from '@/lib/invoiceText'
 
 export default function MembershipReceiptsScreen(): ReactNode {
   const { t } = useTranslation()
@@ -33,7 +34,7 @@ export default function MembershipReceiptsScreen(): ReactNode {
         renderItem={({ paymentId, periodStart, planName, amountCents }) => (
           <ListRow
             icon="receipt-outline"
-            title={formatter.formatDateParts(periodStart, { month: 'long', year: 'numeric' })}
+            title={formatMonth(formatter, periodStart)}
             subtitle={planName}
             trailing={<Text variant="strong">{formatter.formatMoney(amountCents)}</Text>}
             onPress={() => paymentId && navigation.navigate('Receipt', { paymentId })}

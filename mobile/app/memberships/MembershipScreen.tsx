@@ -10,7 +10,9 @@ import { useMembershipCardPayment } from '@/hooks/membershipCard'
 import { useMembershipOverview } from '@/hooks/memberships'
 import { useStorePurchase } from '@/hooks/membershipStore'
 
-export default function MembershipScreen(): ReactNode {
+type Props = { facility?: string }
+
+export default function MembershipScreen({ facility }: Props): ReactNode {
   const { t } = useTranslation()
   const query = useMembershipOverview()
   const cardPayment = useMembershipCardPayment(query.data?.membership)
@@ -38,6 +40,7 @@ export default function MembershipScreen(): ReactNode {
         return isChoosingPlan ? (
           <JoinView
             overview={overview}
+            facility={facility}
             onJoined={handleJoined}
             onCancel={() => setIsEditingRequest(false)}
           />

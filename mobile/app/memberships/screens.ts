@@ -3,7 +3,8 @@ import { TENANT_ROLES } from '@oriel/contract/roles'
 import type { ScreenDefinitions } from '../navigation/defineScreens'
 
 export type MembershipParamList = {
-  Membership: undefined
+  /** `facility` preselects the cheapest plan that includes it. */
+  Membership: { facility?: string } | undefined
   MembershipReceipts: undefined
   CompanyMemberships: { group?: string } | undefined
   TowerMemberships: { group?: string } | undefined

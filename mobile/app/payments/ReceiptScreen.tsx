@@ -6,6 +6,7 @@ import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
 import { ReceiptCard } from '@/components/payments/ReceiptCard'
+import { ReverseTransferButton } from '@/components/payments/ReverseTransferButton'
 import { useAppNavigation } from '@/hooks/navigation'
 import { usePayment, useReceiptExport } from '@/hooks/payments'
 import { useFormatter } from '@/hooks/tower'
@@ -43,6 +44,7 @@ export default function ReceiptScreen({ paymentId }: Props): ReactNode {
                 }
               />
             )}
+            <ReverseTransferButton payment={payment} />
           </>
         )}
       </QueryView>

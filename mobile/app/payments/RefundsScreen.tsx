@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet'
 import { EmptyState } from '@/components/common/EmptyState'
-import { ListRow } from '@/components/common/ListRow'
 import { Screen } from '@/components/common/Screen'
-import { Text } from '@/components/common/Text'
 import { VirtualList } from '@/components/common/VirtualList'
-import { PAYMENT_METHOD_ICONS } from '@/constants/payments'
+import { RefundCard } from '@/components/payments/RefundCard'
 import { useRecordRefund, useRefundsDue } from '@/hooks/payments'
 import { useFormatter } from '@/hooks/tower'
-import { joinDetails } from '@/lib/text'
 import { showSuccessToast } from '@/lib/toast'
 
 export default function RefundsScreen(): ReactNode {
@@ -40,17 +37,9 @@ export default function RefundsScreen(): ReactNode {
             body={t('payments.refunds.emptyBody')}
           />
         }
+        separator={null}
         renderItem={(payment) => (
-          <ListRow
-            icon={PAYMENT_METHOD_ICONS[payment.method]}
-            title={payment.debtorName}
-            subtitle={joinDetails(
-              payment.description,
-              formatter.formatDay(formatter.getDate(payment.at))
-            )}
-            trailing={<Text variant="strong">{formatter.formatMoney(payment.refundDueCents)}</Text>}
-            onPress={() => setSelected(payment)}
-          />
+          <RefundCard payment={payment} onRecord={() => setSelected(payment)} />
         )}
       />
       {selected && (

@@ -8,7 +8,7 @@ import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
 import { Skeleton } from '@/components/common/Skeleton'
-import { CompanyBillingSection } from '@/components/management/CompanyBillingSection'
+import { CompanyDetailsSection } from '@/components/management/CompanyDetailsSection'
 import { CompanyHero } from '@/components/management/CompanyHero'
 import { ParkingList } from '@/components/management/ParkingList'
 import { PlateSheet } from '@/components/team/PlateSheet'
@@ -35,7 +35,7 @@ export default function OwnCompanyScreen(): ReactNode {
             }
             second={
               <>
-                <CompanyBillingSection company={company} />
+                <CompanyDetailsSection company={company} />
                 <Callout
                   tone="neutral"
                   icon="information-circle-outline"

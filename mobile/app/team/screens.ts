@@ -53,6 +53,11 @@ export const teamScreens: ScreenDefinitions<TeamParamList> = {
     path: 'my-data',
     tab: 'More',
     roles: ALL_ROLES,
-    menuEntry: { menu: 'account', icon: 'download-outline', title: 'team.ownData.title' }
+    menuEntry: {
+      menu: 'account',
+      icon: 'download-outline',
+      title: 'team.ownData.title',
+      subtitle: 'team.ownData.menu'
+    }
   }
 }

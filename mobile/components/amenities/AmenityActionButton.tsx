@@ -21,7 +21,7 @@ export function AmenityActionButton({ amenity }: Props): ReactNode {
       <Button
         label={label}
         icon={accessType === 'member' ? 'qr-code-outline' : undefined}
-        onPress={() => navigation.navigate('Membership')}
+        onPress={() => navigation.navigate('Membership', { facility: amenity.kind })}
       />
     )
   }

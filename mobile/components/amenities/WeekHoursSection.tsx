@@ -6,8 +6,8 @@ import { View } from 'react-native'
 
 import { RowGroup } from '@/components/common/RowGroup'
 import { Section } from '@/components/common/Section'
-import { Text } from '@/components/common/Text'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
+import { ValueRow } from '@/components/common/ValueRow'
 import { useFormatter } from '@/hooks/tower'
 
 type Props = { hours: WeeklyHours }
@@ -23,20 +23,15 @@ export function WeekHoursSection({ hours }: Props): ReactNode {
         {dates.map((date) => {
           const isToday = date === formatter.today
           const isOpen = hours.weekdays.includes(getWeekday(date))
-          const variant = isToday ? 'strong' : 'body'
+          const weekday = formatter.formatDateParts(date, { weekday: 'long' })
           return (
-            <View
-              key={date}
-              accessible
-              className="flex-row flex-wrap justify-between gap-x-3 py-2.5">
-              <Text variant={variant}>
-                {isToday
-                  ? formatter.formatDay(date)
-                  : formatter.formatDateParts(date, { weekday: 'long' })}
-              </Text>
-              <Text variant={variant} color={isOpen ? 'text' : 'muted'}>
-                {isOpen ? formatter.formatHours(hours) : t('amenities.closed')}
-              </Text>
+            <View key={date} className="py-2.5">
+              <ValueRow
+                label={isToday ? formatter.formatDay(date) : weekday}
+                value={isOpen ? formatter.formatHours(hours) : t('amenities.closed')}
+                isTotal={isToday}
+                isMuted={!isOpen}
+              />
             </View>
           )
         })}

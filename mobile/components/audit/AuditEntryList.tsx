@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { EmptyState } from '@/components/common/EmptyState'
+import { InsetDivider } from '@/components/common/InsetDivider'
 import { SelectableRow } from '@/components/common/SelectableRow'
 import { Text } from '@/components/common/Text'
 import { VirtualList } from '@/components/common/VirtualList'
@@ -29,13 +30,10 @@ export function AuditEntryList({ query, isFiltered, selectedId, onSelect }: Prop
     const previous = query.data?.[index - 1]
     return (
       <View>
-        {(!previous || formatter.getDate(previous.at) !== date) && (
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="label"
-            color="muted"
-            className="px-5 pb-1 pt-3">
+        {previous && formatter.getDate(previous.at) === date ? (
+          <InsetDivider />
+        ) : (
+          <Text role="heading" aria-level={2} variant="section" className="px-5 pb-1 pt-3">
             {formatter.formatDay(date)}
           </Text>
         )}

@@ -28,7 +28,7 @@ export function ImportHistoryRow({ item }: Props): ReactNode {
         t('imports.rowCount', { count: item.rowCount }),
         isApplying
           ? t('imports.percentWritten', { percent: progressPercent })
-          : formatter.formatRowTime(item.appliedAt ?? item.createdAt)
+          : formatter.formatDay(formatter.getDate(item.appliedAt ?? item.createdAt))
       )}
       trailing={
         <StatusBadge tone={IMPORT_STAGE_TONES[stage]} label={t(`imports.stages.${stage}`)} />

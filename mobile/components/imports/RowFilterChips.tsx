@@ -21,7 +21,7 @@ export function RowFilterChips({
   )
   return (
     <>
-      <ChipRow wraps>
+      <ChipRow>
         <Chip
           label={t('common.all')}
           isSelected={!filter.outcome && !filter.code}

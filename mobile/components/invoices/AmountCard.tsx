@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Card } from '@/components/common/Card'
 import { Text } from '@/components/common/Text'
-import { SMALL_PHONE_WIDTH } from '@/constants/invoices'
+import { useIsCompactLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 
 type Props = {
@@ -12,27 +12,38 @@ type Props = {
   cents: number | undefined
   detail: string
   badge?: ReactNode
+  /** `outline` is for a list's total that stands beside a detail pane's hero card. */
+  variant?: keyof typeof TEXT_COLORS
 }
 
-export function AmountCard({ label, cents, detail, badge }: Props): ReactNode {
+const TEXT_COLORS = {
+  hero: { amount: 'on-hero', caption: 'on-hero-muted' },
+  outline: { amount: 'text', caption: 'muted' }
+} as const
+
+const MAX_DISPLAY_LENGTH = 13
+
+export function AmountCard({ label, cents, detail, badge, variant = 'hero' }: Props): ReactNode {
   const formatter = useFormatter()
+  const isCompact = useIsCompactLayout()
   const amount = cents === undefined ? '–' : formatter.formatMoney(cents)
-  const maxDisplayLength = useWindowDimensions().width < SMALL_PHONE_WIDTH ? 10 : 13
+  const isLarge = variant === 'hero' && !isCompact && amount.length <= MAX_DISPLAY_LENGTH
+  const colors = TEXT_COLORS[variant]
   return (
-    <Card variant="hero">
+    <Card variant={variant}>
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant="small" color="on-hero-muted" className="shrink">
+        <Text variant="small" color={colors.caption} className="shrink">
           {label}
         </Text>
         {badge}
       </View>
       <Text
-        variant={amount.length > maxDisplayLength ? 'title' : 'display'}
-        color="on-hero"
-        maxFontSizeMultiplier={1.1}>
+        variant={isLarge ? 'display' : 'title'}
+        color={colors.amount}
+        maxFontSizeMultiplier={1.3}>
         {amount}
       </Text>
-      <Text color="on-hero-muted">{detail}</Text>
+      <Text color={colors.caption}>{detail}</Text>
     </Card>
   )
 }

@@ -1,11 +1,12 @@
 import type { Charge } from '@oriel/contract/invoices/charges'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { ListRow } from '@/components/common/ListRow'
 import { Text } from '@/components/common/Text'
-import { CHARGE_KIND_ICONS, SMALL_PHONE_WIDTH } from '@/constants/invoices'
+import { CHARGE_KIND_ICONS } from '@/constants/invoices'
+import { useIsCompactLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 import { formatVatRate } from '@/lib/invoiceText'
 import { joinDetails } from '@/lib/text'
@@ -15,7 +16,7 @@ type Props = { charge: Charge; onEdit: () => void }
 export function ChargeRow({ charge, onEdit }: Props): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
-  const hasIcon = useWindowDimensions().width >= SMALL_PHONE_WIDTH
+  const hasIcon = !useIsCompactLayout()
   const { kind, endDate, isInvoiced } = charge
 
   function getSubtitle(): string {

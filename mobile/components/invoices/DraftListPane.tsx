@@ -9,21 +9,22 @@ import { Chip } from '@/components/common/Chip'
 import { ChipRow } from '@/components/common/ChipRow'
 import { EmptyState } from '@/components/common/EmptyState'
 import { IconButton } from '@/components/common/IconButton'
-import { InsetDivider } from '@/components/common/InsetDivider'
 import type { QueryState } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { VirtualList } from '@/components/common/VirtualList'
 import { useBillingMutation } from '@/hooks/invoiceBilling'
 import { useAppNavigation } from '@/hooks/navigation'
+import { useIsWideLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 import { formatMonth } from '@/lib/invoiceText'
-import { showToast } from '@/lib/toast'
+import { sumAmountCents } from '@/lib/invoiceTotals'
+import { showSuccessToast } from '@/lib/toast'
 
 import { AmountCard } from './AmountCard'
 import { InvoiceRow } from './InvoiceRow'
 import type { InvoiceSelection } from './InvoiceSplitView'
-import { IssueDraftsButton, sumAmountCents } from './IssueDraftsButton'
+import { IssueDraftsButton } from './IssueDraftsButton'
 
 type Props = InvoiceSelection & { month: string; query: QueryState<Invoice[]> }
 
@@ -54,16 +55,19 @@ function MonthStepper({ month }: { month: string }): ReactNode {
 export function DraftListPane({ month, query, selectedId, onSelect }: Props): ReactNode {
   const { t } = useTranslation()
   const monthName = formatMonth(useFormatter(), month)
+  const isWide = useIsWideLayout()
   const drafts = query.data ?? []
   const count = drafts.length
   const discard = useBillingMutation('discardDrafts')
-  const run = useBillingMutation('runBilling', {
-    onSuccess({ draftCount }) {
-      const title = t('invoices.run.nothingToBill', { month: monthName })
-      if (draftCount === 0) showToast({ icon: 'checkmark-done-outline', title })
-    }
-  })
-  const startRun = (): void => run.mutate({ body: { month } })
+  const run = useBillingMutation('runBilling')
+
+  // A run that changes no row still needs a visible result.
+  function showRunResult({ draftCount }: { draftCount: number }): void {
+    if (draftCount === 0) showSuccessToast(t('invoices.run.nothingToBill', { month: monthName }))
+    else if (count > 0) showSuccessToast(t('invoices.run.refreshed'))
+  }
+
+  const startRun = (): void => run.mutate({ body: { month } }, { onSuccess: showRunResult })
 
   const header = (
     <View className="gap-2.5 px-5 pb-1 pt-0.5">
@@ -71,8 +75,9 @@ export function DraftListPane({ month, query, selectedId, onSelect }: Props): Re
         label={t('invoices.run.toIssue')}
         cents={sumAmountCents(drafts)}
         detail={t('invoices.run.draftCount', { count })}
+        variant={isWide ? 'outline' : 'hero'}
       />
-      <ChipRow wraps>
+      <ChipRow>
         <Chip
           icon="refresh-outline"
           label={t('invoices.run.refresh')}
@@ -105,7 +110,6 @@ export function DraftListPane({ month, query, selectedId, onSelect }: Props): Re
       <VirtualList
         query={query}
         header={count > 0 ? header : undefined}
-        separator={InsetDivider}
         isPadded={false}
         empty={
           <EmptyState

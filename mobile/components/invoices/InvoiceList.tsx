@@ -1,4 +1,4 @@
-import type { Invoice } from '@oriel/contract/invoices/schemas'
+import type { Invoice, InvoiceView } from '@oriel/contract/invoices/schemas'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -19,11 +19,12 @@ import type { InvoiceSelection } from './InvoiceSplitView'
 type Props = InvoiceSelection & {
   query: ReturnType<typeof useInvoices>
   header: ReactElement
-  isFiltered: boolean
+  /** Chooses the text of the empty state. */
+  filter: InvoiceView | 'search'
 }
 
 /** An admin's rows are months, grouped by year. Management's are companies, grouped by month. */
-export function InvoiceList({ query, header, isFiltered, selectedId, onSelect }: Props): ReactNode {
+export function InvoiceList({ query, header, filter, selectedId, onSelect }: Props): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const isManagement = useAccessRole() === 'management'
@@ -69,8 +70,8 @@ export function InvoiceList({ query, header, isFiltered, selectedId, onSelect }:
             {() => (
               <EmptyState
                 icon="document-text-outline"
-                title={t(isFiltered ? 'invoices.list.noMatchTitle' : 'invoices.list.emptyTitle')}
-                body={t(isFiltered ? 'invoices.list.noMatchBody' : 'invoices.list.emptyBody')}
+                title={t(`invoices.list.empty.${filter}.title`)}
+                body={t(`invoices.list.empty.${filter}.body`)}
               />
             )}
           </QueryView>

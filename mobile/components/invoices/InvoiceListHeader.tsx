@@ -15,11 +15,12 @@ import { joinDetails } from '@/lib/text'
 import { AmountCard } from './AmountCard'
 import { BillingShortcuts } from './BillingShortcuts'
 
-type Props = { view: InvoiceView; onChangeView: (view: InvoiceView) => void; isSearching: boolean }
+type Props = { view: InvoiceView; onChangeView: (view: InvoiceView) => void; showsSummary: boolean }
 
 function OutstandingCard(): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
+  const isWide = useIsWideLayout()
   const summary = useInvoiceSummary().data
   let detail = t(summary ? 'invoices.summary.settled' : 'common.loading')
   if (summary && summary.unpaidCount > 0) {
@@ -31,19 +32,18 @@ function OutstandingCard(): ReactNode {
       label={t('invoices.summary.outstanding')}
       cents={summary?.outstandingCents}
       detail={detail}
+      variant={isWide ? 'outline' : 'hero'}
     />
   )
 }
 
-export function InvoiceListHeader({ view, onChangeView, isSearching }: Props): ReactNode {
+export function InvoiceListHeader({ view, onChangeView, showsSummary }: Props): ReactNode {
   const { t } = useTranslation()
   const isManagement = useAccessRole() === 'management'
-  // The detail pane's header is taller, and the two dark cards should start on one line.
-  const alignsWithDetail = useIsWideLayout() && !isManagement
   return (
-    <View className={`gap-2.5 px-5 ${alignsWithDetail ? 'pt-4' : ''}`}>
-      {!isSearching && <OutstandingCard />}
-      {!isSearching && isManagement && <BillingShortcuts />}
+    <View className="gap-2.5 px-5">
+      {showsSummary && <OutstandingCard />}
+      {showsSummary && isManagement && <BillingShortcuts />}
       <ChipRow>
         {INVOICE_VIEWS.filter((name) => isManagement || name !== 'overdue').map((name) => (
           <Chip

@@ -8,7 +8,6 @@ import { CrossFade } from '@/components/common/CrossFade'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter } from '@/hooks/tower'
 import { formatMonth } from '@/lib/invoiceText'
-import { joinDetails } from '@/lib/text'
 
 import { AmountCard } from './AmountCard'
 import { InvoiceStatusBadge } from './InvoiceStatusBadge'
@@ -27,13 +26,15 @@ export function InvoiceOverview({ invoice }: Props): ReactNode {
       return t('invoices.detail.issuedOn', { date: formatter.formatFullDate(invoice.issueDate) })
     }
     const overdueDays = getDaysBetween(dueDate, formatter.today)
-    return joinDetails(
-      balanceCents < amountCents &&
-        t('invoices.detail.balance', { amount: formatter.formatMoney(balanceCents) }),
+    const dueText =
       overdueDays > 0
         ? t('invoices.detail.overdueBy', { count: overdueDays })
         : t('invoices.detail.dueOn', { date: formatter.formatFullDate(dueDate) })
-    )
+    if (balanceCents === amountCents) return dueText
+    const balanceText = t('invoices.detail.balance', {
+      amount: formatter.formatMoney(balanceCents)
+    })
+    return `${balanceText}\n${dueText}`
   }
 
   return (

@@ -1,11 +1,12 @@
 import type { Invoice } from '@oriel/contract/invoices/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { ListRow } from '@/components/common/ListRow'
+import { SelectableRow } from '@/components/common/SelectableRow'
 import { Text } from '@/components/common/Text'
-import { SMALL_PHONE_WIDTH } from '@/constants/invoices'
+import { useIsCompactLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 import { formatShortDate } from '@/lib/invoiceText'
 import { joinDetails } from '@/lib/text'
@@ -17,13 +18,13 @@ type Props = { invoice: Invoice; title: string; isSelected: boolean; onPress: ()
 export function InvoiceRow({ invoice, title, isSelected, onPress }: Props): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
-  const hasIcon = useWindowDimensions().width >= SMALL_PHONE_WIDTH
+  const hasIcon = !useIsCompactLayout()
   const isDraft = invoice.status === 'draft'
   const dueText = t(invoice.isOverdue ? 'invoices.wasDue' : 'invoices.due', {
     date: formatShortDate(formatter, invoice.dueDate)
   })
   return (
-    <View className={`mx-2.5 rounded-2xl px-2.5 ${isSelected ? 'bg-soft' : ''}`}>
+    <SelectableRow isSelected={isSelected}>
       <ListRow
         icon={hasIcon ? 'document-text-outline' : undefined}
         title={title}
@@ -38,6 +39,6 @@ export function InvoiceRow({ invoice, title, isSelected, onPress }: Props): Reac
           </View>
         }
       />
-    </View>
+    </SelectableRow>
   )
 }

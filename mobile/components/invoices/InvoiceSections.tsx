@@ -12,7 +12,7 @@ import { BankDetailsSection } from './BankDetailsSection'
 import { DocumentPreview } from './DocumentPreview'
 import { InvoiceOverview } from './InvoiceOverview'
 import { LinesSection } from './LinesSection'
-import { ManagementLinks } from './ManagementActions'
+import { ManagementLinks } from './ManagementLinks'
 import { PaymentsSection } from './PaymentsSection'
 
 type Props = { invoice: InvoiceDetail }
@@ -37,6 +37,11 @@ export function InvoiceSections({ invoice }: Props): ReactNode {
   const isManagement = useAccessRole() === 'management'
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH
   const preview = <DocumentPreview invoice={invoice} />
+  const links = isManagement ? (
+    <ManagementLinks invoice={invoice} />
+  ) : (
+    <AskButton invoice={invoice} />
+  )
   const bankDetails = !isManagement && invoice.balanceCents > 0 && (
     <BankDetailsSection invoice={invoice} />
   )
@@ -48,8 +53,19 @@ export function InvoiceSections({ invoice }: Props): ReactNode {
       {!hasTwoColumns && preview}
       <LinesSection lines={invoice.lines} />
       {invoice.acceptsCards && bankDetails}
-      {isManagement ? <ManagementLinks invoice={invoice} /> : <AskButton invoice={invoice} />}
+      {!hasTwoColumns && links}
     </>
   )
-  return hasTwoColumns ? <Columns first={sections} second={preview} /> : sections
+  if (!hasTwoColumns) return sections
+  return (
+    <Columns
+      first={sections}
+      second={
+        <>
+          {preview}
+          {links}
+        </>
+      }
+    />
+  )
 }

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { EmptyState } from '@/components/common/EmptyState'
 import { SplitView } from '@/components/common/SplitView'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useIsWideLayout } from '@/hooks/theme'
@@ -19,7 +17,6 @@ type Props = {
 }
 
 export function InvoiceSplitView({ invoiceId, defaultId, renderList }: Props): ReactNode {
-  const { t } = useTranslation()
   const navigation = useAppNavigation()
   const isWide = useIsWideLayout()
   const selectedId = invoiceId ?? (isWide ? defaultId : undefined)
@@ -33,17 +30,7 @@ export function InvoiceSplitView({ invoiceId, defaultId, renderList }: Props): R
     <SplitView
       primary={invoiceId ? 'detail' : 'list'}
       list={renderList({ selectedId, onSelect: selectInvoice })}
-      detail={
-        selectedId ? (
-          <InvoicePane key={selectedId} invoiceId={selectedId} />
-        ) : (
-          <EmptyState
-            icon="document-text-outline"
-            title={t('invoices.list.selectTitle')}
-            body={t('invoices.list.selectBody')}
-          />
-        )
-      }
+      detail={selectedId && <InvoicePane key={selectedId} invoiceId={selectedId} />}
     />
   )
 }

@@ -3,19 +3,16 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { Callout } from '@/components/common/Callout'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
 import { useBillingMutation } from '@/hooks/invoiceBilling'
 import { useFormatter } from '@/hooks/tower'
-import { translateError } from '@/lib/i18n'
+import { sumAmountCents } from '@/lib/invoiceTotals'
 import { showSuccessToast } from '@/lib/toast'
 
-type Props = { drafts: Invoice[] }
+import { IssueErrorCallout } from './IssueErrorCallout'
 
-export function sumAmountCents(drafts: Invoice[]): number {
-  return drafts.reduce((sum, { amountCents }) => sum + amountCents, 0)
-}
+type Props = { drafts: Invoice[] }
 
 function IssueSheet({ drafts, onClose }: Props & { onClose: () => void }): ReactNode {
   const { t } = useTranslation()
@@ -40,12 +37,15 @@ function IssueSheet({ drafts, onClose }: Props & { onClose: () => void }): React
         />
       }>
       <Text color="muted">{t('invoices.run.issueBody', { amount })}</Text>
-      {issue.error && <Callout tone="bad" text={translateError(t, issue.error)} />}
+      {issue.error && <IssueErrorCallout error={issue.error} onOpenForm={issue.reset} />}
     </Sheet>
   )
 }
 
-export function IssueDraftsButton({ drafts }: Props): ReactNode {
+export function IssueDraftsButton({
+  drafts,
+  variant
+}: Props & { variant?: 'primary' | 'secondary' }): ReactNode {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
   return (
@@ -53,6 +53,7 @@ export function IssueDraftsButton({ drafts }: Props): ReactNode {
       <Button
         label={t('invoices.run.issue', { count: drafts.length })}
         icon="paper-plane-outline"
+        variant={variant}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <IssueSheet drafts={drafts} onClose={() => setIsOpen(false)} />}

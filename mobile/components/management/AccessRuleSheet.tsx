@@ -21,7 +21,7 @@ type Props = {
   onClose: () => void
 }
 
-const OWN_MODES = ['allDay', 'hours', 'none'] as const
+const OWN_MODES = ['none', 'allDay', 'hours'] as const
 type Mode = 'inherited' | (typeof OWN_MODES)[number]
 
 const ALL_DAY: DailyHours = { opensAt: '00:00', closesAt: '00:00' }

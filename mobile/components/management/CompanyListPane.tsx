@@ -83,7 +83,6 @@ export function CompanyListPane({ selectedId, onSelect }: Props): ReactNode {
       <VirtualList
         query={companies}
         isPadded={false}
-        separator={null}
         empty={
           searchText ? (
             <NoMatchState />

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Card } from '@/components/common/Card'
 import { RowGroup } from '@/components/common/RowGroup'
 import { Section } from '@/components/common/Section'
-import { Text } from '@/components/common/Text'
+import { ValueRow } from '@/components/common/ValueRow'
 
 type Props = {
   title: string
@@ -20,15 +20,8 @@ export function DetailSection({ title, details, onEdit }: Props): ReactNode {
       <Card className="!py-1">
         <RowGroup>
           {details.map(([label, value]) => (
-            <View
-              key={label}
-              className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-0.5 py-3">
-              <Text variant="small" color="muted" className="shrink">
-                {label}
-              </Text>
-              <Text selectable color={value ? 'text' : 'muted'} className="shrink">
-                {value || t('management.notSet')}
-              </Text>
+            <View key={label} className="py-3">
+              <ValueRow label={label} value={value || t('management.notSet')} isMuted={!value} />
             </View>
           ))}
         </RowGroup>

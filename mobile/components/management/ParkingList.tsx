@@ -1,5 +1,4 @@
 import type { ParkingEntitlement } from '@oriel/contract/office/schemas'
-import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -9,17 +8,12 @@ import { RowGroup } from '@/components/common/RowGroup'
 import { Skeleton } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import { useParking } from '@/hooks/office'
+import { getParkingTitle } from '@/lib/management/formats'
 
 type Props = {
   /** Undefined for a tenant's own company. */
   companyId?: string
   onSelect: (parking: ParkingEntitlement) => void
-}
-
-export function getParkingTitle(t: TFunction, { bayNumber }: ParkingEntitlement): string {
-  return bayNumber
-    ? t('office.space.bay', { number: bayNumber })
-    : t('management.parking.kinds.on_street')
 }
 
 export function ParkingList({ companyId, onSelect }: Props): ReactNode {

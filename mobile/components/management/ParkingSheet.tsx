@@ -14,8 +14,7 @@ import { CODE_INPUT_PROPS } from '@/constants/management'
 import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useManagementMutation } from '@/hooks/management'
 import { createId } from '@/lib/device/createId'
-
-import { getParkingTitle } from './ParkingList'
+import { getParkingTitle } from '@/lib/management/formats'
 
 type Props = { companyId: string; parking?: ParkingEntitlement; onClose: () => void }
 type RemoveProps = { parking: ParkingEntitlement; onRemoved: () => void }

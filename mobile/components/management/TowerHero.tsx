@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Card } from '@/components/common/Card'
 import { Text } from '@/components/common/Text'
 import { TowerDrawing } from '@/components/office/TowerDrawing'
+import { useIsCompactLayout } from '@/hooks/theme'
 import { useTower } from '@/hooks/tower'
 
 type Props = {
@@ -20,6 +21,7 @@ const LONG_TITLE_LENGTH = 30
 
 export function TowerHero({ title, detail, litLevel, floorCount, children }: Props): ReactNode {
   const tower = useTower()
+  const longTitleVariant = useIsCompactLayout() ? 'strong' : 'bar'
   return (
     <Card variant="hero" className="min-h-[160px]">
       {/* Without this frame, a phone takes the percentages of the size inside the padding. */}
@@ -34,7 +36,7 @@ export function TowerHero({ title, detail, litLevel, floorCount, children }: Pro
       </View>
       <View className="w-[64%] grow justify-end gap-1">
         <Text
-          variant={title.length > LONG_TITLE_LENGTH ? 'bar' : 'heading'}
+          variant={title.length > LONG_TITLE_LENGTH ? longTitleVariant : 'heading'}
           color="on-hero"
           maxFontSizeMultiplier={1.4}>
           {title}

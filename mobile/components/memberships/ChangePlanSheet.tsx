@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
+import { Callout } from '@/components/common/Callout'
 import { Sheet } from '@/components/common/Sheet'
 
 import { PlanPicker } from './PlanPicker'
@@ -10,6 +11,7 @@ import { PlanPicker } from './PlanPicker'
 type Props = {
   plans: MembershipPlan[]
   subtitle: string
+  warning?: string
   isLoading: boolean
   onConfirm: (planId: string) => void
   onClose: () => void
@@ -18,6 +20,7 @@ type Props = {
 export function ChangePlanSheet({
   plans,
   subtitle,
+  warning,
   isLoading,
   onConfirm,
   onClose
@@ -39,6 +42,7 @@ export function ChangePlanSheet({
         )
       }>
       <PlanPicker plans={plans} selectedId={planId} onSelect={setPlanId} />
+      {warning !== undefined && <Callout text={warning} />}
     </Sheet>
   )
 }

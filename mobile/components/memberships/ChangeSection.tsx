@@ -24,6 +24,12 @@ const CHANGE_ICONS: Record<ChangeType, IconName> = {
   end: 'exit-outline'
 }
 
+const TYPES_BY_STATE: Record<'active' | 'requested' | 'unpaid', ChangeType[]> = {
+  active: ['plan', 'pause', 'end'],
+  requested: ['resume', 'end'],
+  unpaid: ['plan', 'end']
+}
+
 /** The changes that a member can schedule for the start of next month. */
 export function ChangeSection({ membership, storePurchase }: Props): ReactNode {
   const { t } = useTranslation()
@@ -38,11 +44,12 @@ export function ChangeSection({ membership, storePurchase }: Props): ReactNode {
 
   const isStoreBilled = billing === 'store'
   const otherPlans = plans.filter(
-    (plan) => plan.id !== membership.planId && (!isStoreBilled || storePlanIds.includes(plan.id))
+    (plan) =>
+      plan.id !== membership.planId &&
+      plan.name !== scheduledChange?.planName &&
+      (!isStoreBilled || storePlanIds.includes(plan.id))
   )
-  const types: ChangeType[] =
-    pauseReason === 'requested' ? ['resume', 'end'] : ['plan', 'pause', 'end']
-  const availableTypes = types.filter((type) =>
+  const availableTypes = TYPES_BY_STATE[pauseReason ?? 'active'].filter((type) =>
     type === 'plan' ? otherPlans.length > 0 : type !== scheduledChange?.type
   )
   const dates = {
@@ -50,14 +57,24 @@ export function ChangeSection({ membership, storePurchase }: Props): ReactNode {
     lastDate: formatter.formatFullDate(getLastDayOfMonth(formatter.today))
   }
 
+  // A membership has one scheduled change, which a new one replaces.
+  const replacementWarning =
+    scheduledChange && scheduledChange.type !== openType
+      ? t(`memberships.change.${scheduledChange.type}.replaced`)
+      : undefined
+
   function changePlan(planId: string): void {
     if (isStoreBilled) storePurchase.mutate({ membershipId: id, planId }, { onSuccess: closeSheet })
     else change.mutate({ params: { id }, body: { type: 'plan', planId } })
   }
 
   function getConfirmationText(type: Exclude<ChangeType, 'plan'>): string {
-    const text = t(`memberships.change.${type}.body`, dates)
-    return isStoreBilled ? `${text} ${t('memberships.store.manageInStore')}` : text
+    const paragraphs = [
+      t(`memberships.change.${type}.body`, dates),
+      replacementWarning,
+      isStoreBilled && t('memberships.store.manageInStore')
+    ]
+    return paragraphs.filter(Boolean).join('\n\n')
   }
 
   return (
@@ -76,6 +93,7 @@ export function ChangeSection({ membership, storePurchase }: Props): ReactNode {
         <ChangePlanSheet
           plans={otherPlans}
           subtitle={t('memberships.change.plan.body', dates)}
+          warning={replacementWarning}
           isLoading={change.isPending || storePurchase.isPending}
           onConfirm={changePlan}
           onClose={closeSheet}

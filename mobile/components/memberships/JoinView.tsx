@@ -25,12 +25,13 @@ import { ReceiptsButton } from './ReceiptsButton'
 
 type Props = {
   overview: MembershipOverview
+  facility?: string
   onJoined: (membership: Membership) => void
   /** Leaves a pending membership as it is. */
   onCancel: () => void
 }
 
-export function JoinView({ overview, onJoined, onCancel }: Props): ReactNode {
+export function JoinView({ overview, facility, onJoined, onCancel }: Props): ReactNode {
   const { t } = useTranslation()
   const { membership, billingMethods } = overview
   const pending = membership?.status === 'pending' ? membership : undefined
@@ -42,7 +43,10 @@ export function JoinView({ overview, onJoined, onCancel }: Props): ReactNode {
   const [chosenBilling, setChosenBilling] = useState<BillingMethod>(pending?.billing ?? 'invoice')
   const join = useMembershipMutation('joinPlan', { onSuccess: onJoined })
 
-  const plan = plansQuery.data?.find((item) => item.id === planId) ?? plansQuery.data?.[0]
+  const plan =
+    plansQuery.data?.find((item) => item.id === planId) ??
+    plansQuery.data?.find((item) => item.facilities.some((kind) => kind === facility)) ??
+    plansQuery.data?.[0]
   const isSoldInStore = plan !== undefined && storePlanIds.includes(plan.id)
   const methods = billingMethods.filter((method) => method !== 'store' || isSoldInStore)
   const billing = methods.includes(chosenBilling) ? chosenBilling : 'invoice'

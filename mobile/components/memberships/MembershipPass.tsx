@@ -3,15 +3,14 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Card } from '@/components/common/Card'
 import { CrossFade } from '@/components/common/CrossFade'
 import { Icon } from '@/components/common/Icon'
 import { QrCode } from '@/components/common/QrCode'
 import { Text } from '@/components/common/Text'
 import type { IconName } from '@/constants/icons'
-import { useFormatter, useTower } from '@/hooks/tower'
+import { useFormatter } from '@/hooks/tower'
 
-import { MembershipStatusBadge } from './MembershipStatusBadge'
+import { MembershipCard } from './MembershipCard'
 
 type Props = { membership: OwnMembership }
 
@@ -31,35 +30,13 @@ function getNoPassReason(membership: OwnMembership): keyof typeof NO_PASS_ICONS 
 export function MembershipPass({ membership }: Props): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
-  const tower = useTower()
-  const { status, pass, userName, companyName, planName, startDate, monthlyCents } = membership
+  const { status, pass } = membership
   // Offline, the cached membership can outlast its last active day.
   const isOutdated = Boolean(pass?.validThrough && pass.validThrough < formatter.today)
   const noPassReason = getNoPassReason(membership)
-  const facts = [
-    { label: t('memberships.plan'), value: planName },
-    {
-      label: t(startDate ? 'memberships.memberSince' : 'memberships.review.requestedAt'),
-      value: formatter.formatFullDate(startDate ?? formatter.getDate(membership.requestedAt))
-    },
-    { label: t('memberships.perMonth'), value: formatter.formatMoney(monthlyCents) },
-    { label: t('memberships.paidBy'), value: t(`memberships.billing.${membership.billing}`) }
-  ]
 
   return (
-    <Card variant="hero" className="gap-4">
-      <View className="gap-0.5">
-        <View className="min-h-6 flex-row items-center justify-between gap-3">
-          <Text variant="small" color="on-hero-muted" numberOfLines={1} className="flex-1">
-            {tower.name}
-          </Text>
-          <View aria-live="polite">{!isOutdated && <MembershipStatusBadge status={status} />}</View>
-        </View>
-        <Text variant="title" color="on-hero" maxFontSizeMultiplier={1.4}>
-          {userName}
-        </Text>
-        <Text color="on-hero-muted">{companyName}</Text>
-      </View>
+    <MembershipCard membership={membership} showsStatus={!isOutdated}>
       <CrossFade value={status}>
         {pass && !isOutdated ? (
           <View className="items-center">
@@ -80,18 +57,6 @@ export function MembershipPass({ membership }: Props): ReactNode {
           </View>
         )}
       </CrossFade>
-      <View className="flex-row flex-wrap gap-y-3 border-t border-hero-raised pt-4">
-        {facts.map(({ label, value }) => (
-          <View key={label} accessible className="w-1/2 pr-1">
-            <Text variant="caption" color="on-hero-muted">
-              {label}
-            </Text>
-            <Text variant="label" color="on-hero">
-              {value}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </Card>
+    </MembershipCard>
   )
 }

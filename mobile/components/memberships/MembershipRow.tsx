@@ -16,17 +16,18 @@ export function MembershipRow({ membership, onPress }: Props): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const isAdmin = useAccessRole() === 'admin'
-  const { userName, companyName, planName, monthlyCents, status, scheduledChange } = membership
+  const { userName, companyName, planName, monthlyCents, scheduledChange } = membership
+  const detail = isAdmin ? formatter.formatMoney(monthlyCents) : companyName
   return (
     <ListRow
       leading={<Avatar name={userName} size={44} />}
       title={userName}
       subtitle={joinDetails(
         planName,
-        isAdmin ? formatter.formatMoney(monthlyCents) : companyName,
-        scheduledChange && t(`memberships.list.scheduled.${scheduledChange.type}`)
+        scheduledChange ? t(`memberships.list.scheduled.${scheduledChange.type}`) : detail
       )}
-      trailing={<MembershipStatusBadge status={status} />}
+      subtitleLines={1}
+      trailing={<MembershipStatusBadge membership={membership} />}
       onPress={onPress}
     />
   )

@@ -1,4 +1,5 @@
 import type { OwnMembership } from '@oriel/contract/memberships/schemas'
+import { isLivePayment } from '@oriel/contract/payments/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -6,8 +7,8 @@ import { Columns } from '@/components/common/Columns'
 import type { QueryState } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
 import { CardPaymentActions } from '@/components/payments/CardPaymentActions'
+import type { CardPayment } from '@/hooks/cardPayment'
 import type { StorePurchase } from '@/hooks/membershipStore'
-import type { CardPayment } from '@/hooks/payments'
 import { useRuntime } from '@/hooks/runtime'
 
 import { ChangeSection } from './ChangeSection'
@@ -38,6 +39,8 @@ export function MembershipView({
   const { t } = useTranslation()
   const { storeBilling } = useRuntime().services
   const { status, billing, paymentDue, pauseReason } = membership
+  // The server refuses to change or withdraw a request during a card payment.
+  const isPaying = cardPayment.payment !== undefined && isLivePayment(cardPayment.payment)
 
   function renderFooter(): ReactNode {
     if (paymentDue) {
@@ -60,11 +63,11 @@ export function MembershipView({
         first={<MembershipPass membership={membership} />}
         second={
           status === 'pending' ? (
-            <PendingSection membership={membership} onEditRequest={onEditRequest} />
+            !isPaying && <PendingSection membership={membership} onEditRequest={onEditRequest} />
           ) : (
             <>
               <ScheduledChangeCallout membership={membership} storePurchase={storePurchase} />
-              <FacilitiesSection facilities={membership.facilities} />
+              {status === 'active' && <FacilitiesSection facilities={membership.facilities} />}
               <ChangeSection membership={membership} storePurchase={storePurchase} />
             </>
           )

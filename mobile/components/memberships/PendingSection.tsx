@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/common/RowGroup'
 import { Section } from '@/components/common/Section'
 import { useMembershipMutation } from '@/hooks/memberships'
 import { useAccessRole } from '@/hooks/session'
+import { showSuccessToast } from '@/lib/toast'
 
 type Props = { membership: Membership; onEditRequest: () => void }
 
@@ -17,7 +18,9 @@ export function PendingSection({ membership, onEditRequest }: Props): ReactNode 
   const canApprove = useAccessRole() === 'admin' && billing === 'invoice'
   const [isConfirming, setIsConfirming] = useState(false)
   const approval = useMembershipMutation('approveMembership')
-  const withdrawal = useMembershipMutation('withdrawMembership')
+  const withdrawal = useMembershipMutation('withdrawMembership', {
+    onSuccess: () => showSuccessToast(t('memberships.pending.withdrawn'))
+  })
   return (
     <Section title={t('memberships.pending.title')}>
       <RowGroup>

@@ -32,9 +32,9 @@ export function PlanPicker({ plans, selectedId, onSelect }: Props): ReactNode {
             onPress={() => selectPlan(id)}
             className={`gap-2.5 rounded-2xl active:opacity-80 ${isSelected ? 'border-2 border-ink p-[13px]' : 'border border-line p-3.5'}`}>
             <View className="flex-row items-center gap-2.5">
-              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+              <View className="flex-1">
                 <Text variant="bar">{name}</Text>
-                <Text variant="strong">
+                <Text color="muted">
                   {t('memberships.monthlyPrice', { price: formatter.formatMoney(monthlyCents) })}
                 </Text>
               </View>

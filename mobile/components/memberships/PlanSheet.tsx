@@ -15,8 +15,9 @@ import { AMENITY_ICONS } from '@/constants/amenities'
 import { useAmenities } from '@/hooks/amenities'
 import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { usePlanMutation } from '@/hooks/memberships'
-import { useFormatter } from '@/hooks/tower'
+import { useLocale } from '@/hooks/session'
 import { createId } from '@/lib/device/createId'
+import { formatDecimalInput } from '@/lib/invoiceText'
 import { toggleValues } from '@/lib/toggleValues'
 
 type Props = {
@@ -31,14 +32,14 @@ const planFormSchema = planInputSchema.extend({
 
 export function PlanSheet({ plan, onClose }: Props): ReactNode {
   const { t } = useTranslation()
-  const formatter = useFormatter()
+  const locale = useLocale()
   const amenities = useAmenities().data ?? []
   const [newId] = useState(createId)
   const form = useSchemaForm(planFormSchema, {
     defaultValues: {
       name: plan?.name ?? '',
       facilities: plan?.facilities ?? ['gym'],
-      monthlyCents: plan ? formatter.formatNumber(plan.monthlyCents / 100) : ''
+      monthlyCents: plan ? formatDecimalInput(plan.monthlyCents, locale) : ''
     },
     draftKey: `plan.${plan?.id ?? 'new'}`
   })

@@ -7,7 +7,7 @@ import { Callout } from '@/components/common/Callout'
 import { OfflineCallout } from '@/components/common/OfflineCallout'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
-import type { CardPayment } from '@/hooks/payments'
+import type { CardPayment } from '@/hooks/cardPayment'
 import { useIsOffline } from '@/hooks/runtime'
 import { useFormatter } from '@/hooks/tower'
 
@@ -15,7 +15,7 @@ import { CheckoutSheet } from './CheckoutSheet'
 
 type Props = { cardPayment: CardPayment; amountCents: number }
 
-function PaymentCallout({ payment, setSheet }: CardPayment): ReactNode {
+function AttemptCallout({ payment, setSheet }: CardPayment): ReactNode {
   const { t } = useTranslation()
   if (payment?.status === 'declined') return <Callout tone="bad" text={t('payments.declined')} />
   if (!payment || !isLivePayment(payment)) return null
@@ -73,7 +73,7 @@ export function CardPaymentActions({ cardPayment, amountCents }: Props): ReactNo
         <OfflineCallout text={t('payments.needsConnection')} />
       ) : (
         <>
-          {!isStarting && <PaymentCallout {...cardPayment} />}
+          {!isStarting && <AttemptCallout {...cardPayment} />}
           <Button
             label={
               payment?.status === 'declined' ? t('payments.retry') : t('payments.pay', { amount })

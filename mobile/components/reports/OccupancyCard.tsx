@@ -52,7 +52,7 @@ export function OccupancyCard({ occupancy: { total, byLevel } }: Props): ReactNo
         leased: total.leasedUnitCount,
         count: total.unitCount
       })}
-      figures={figures}>
+      figureGroups={[{ title: t('reports.occupancy.breakdown'), figures }]}>
       <View className="grow flex-row flex-wrap items-center gap-x-6 gap-y-4">
         <View
           accessible

@@ -2,17 +2,14 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Button } from '@/components/common/Button'
-import { Callout } from '@/components/common/Callout'
 import { Card } from '@/components/common/Card'
 import { Icon } from '@/components/common/Icon'
 import { IconButton } from '@/components/common/IconButton'
-import { RowGroup } from '@/components/common/RowGroup'
-import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
-import { ValueRow } from '@/components/common/ValueRow'
 import type { IconName } from '@/constants/icons'
 import { useIsWideLayout } from '@/hooks/theme'
+
+import { type FigureGroup, FiguresSheet } from './FiguresSheet'
 
 const METRIC_ICONS = {
   replyTimes: 'chatbubbles-outline',
@@ -30,12 +27,17 @@ type Props = {
   /** Null shows the metric's empty state instead of `children`. */
   headline: string | null
   caption: string
-  /** Every value of the chart, as its text alternative. */
-  figures: { label: string; value: string }[]
+  figureGroups: FigureGroup[]
   children: ReactNode
 }
 
-export function ReportCard({ metric, headline, caption, figures, children }: Props): ReactNode {
+export function ReportCard({
+  metric,
+  headline,
+  caption,
+  figureGroups,
+  children
+}: Props): ReactNode {
   const { t } = useTranslation()
   const isWide = useIsWideLayout()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
@@ -76,25 +78,12 @@ export function ReportCard({ metric, headline, caption, figures, children }: Pro
         children
       )}
       {isSheetOpen && (
-        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
-          <Callout
-            tone="neutral"
-            icon="information-circle-outline"
-            text={t(`reports.${metric}.definition`)}
-          />
-          <RowGroup>
-            {figures.map((figure, index) => (
-              <View key={index} accessible className="py-2.5">
-                <ValueRow {...figure} />
-              </View>
-            ))}
-          </RowGroup>
-          <Button
-            label={t('common.done')}
-            variant="secondary"
-            onPress={() => setIsSheetOpen(false)}
-          />
-        </Sheet>
+        <FiguresSheet
+          title={title}
+          definition={t(`reports.${metric}.definition`)}
+          groups={figureGroups}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Card>
   )

@@ -6,6 +6,7 @@ import { formatOptionalValue, type Scale } from '@/lib/reports/scales'
 
 import { BarList } from './BarList'
 import { ColumnChart } from './ColumnChart'
+import type { FigureGroup } from './FiguresSheet'
 import { type Metric, ReportCard } from './ReportCard'
 
 type Props = {
@@ -20,18 +21,25 @@ type Props = {
 
 export function SeriesCard({ metric, scale, total, caption, series, breakdown }: Props): ReactNode {
   const { t } = useTranslation()
-  const figures = [...series, ...breakdown].map(({ label, value }) => ({
-    label,
-    value: formatOptionalValue(scale, value)
-  }))
+  const breakdownTitle = t(`reports.${metric}.breakdown`)
+  const seriesTitle = t(metric === 'arrears' ? 'reports.arrears.series' : 'reports.overTime')
+
+  function toFigureGroup(title: string, points: Point[]): FigureGroup {
+    const figures = points.map(({ label, value }) => ({
+      label,
+      value: formatOptionalValue(scale, value)
+    }))
+    return { title, figures }
+  }
+
   return (
     <ReportCard
       metric={metric}
       headline={total === null ? null : scale.formatValue(total)}
       caption={caption}
-      figures={figures}>
+      figureGroups={[toFigureGroup(breakdownTitle, breakdown), toFigureGroup(seriesTitle, series)]}>
       <ColumnChart title={t(`reports.${metric}.title`)} points={series} scale={scale} />
-      <BarList title={t(`reports.${metric}.breakdown`)} points={breakdown} scale={scale} />
+      <BarList title={breakdownTitle} points={breakdown} scale={scale} />
     </ReportCard>
   )
 }

@@ -20,7 +20,7 @@ export function LeaverButton({ user, onRemoved }: Props): ReactNode {
     <>
       <Button
         label={t('team.leaver.open')}
-        variant="destructive"
+        variant="destructiveLink"
         icon="person-remove-outline"
         onPress={() => setIsOpen(true)}
       />

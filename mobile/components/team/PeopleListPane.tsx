@@ -80,7 +80,6 @@ export function PeopleListPane({ group, companyId, selectedId, onSelect }: Props
       <VirtualList
         query={users}
         isPadded={false}
-        separator={null}
         empty={
           <EmptyState
             icon="people-outline"

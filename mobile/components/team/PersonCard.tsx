@@ -27,7 +27,7 @@ export function PersonCard({ user }: Props): ReactNode {
   return (
     <Card variant="hero" className="gap-4">
       <View className="flex-row items-start justify-between gap-4">
-        <Avatar name={user.name} size={56} />
+        <Avatar name={user.name} size={56} isOnHero />
         <View className="shrink">
           <RoleBadge user={user} />
         </View>

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/common/Button'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Sheet } from '@/components/common/Sheet'
-import { getParkingTitle } from '@/components/management/ParkingList'
 import { CODE_INPUT_PROPS } from '@/constants/management'
 import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useManagementMutation } from '@/hooks/management'
+import { getParkingTitle } from '@/lib/management/formats'
 
 type Props = { parking: ParkingEntitlement; onClose: () => void }
 

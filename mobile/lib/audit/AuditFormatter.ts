@@ -6,6 +6,7 @@ import { dailyHoursSchema, weeklyHoursSchema } from '@oriel/contract/openingHour
 import type { TFunction } from 'i18next'
 
 import type { Formatter } from '../Formatter'
+import { formatVatRate } from '../invoiceText'
 import { formatTimeZone, formatWeekdays } from '../management/formats'
 
 /** A null value was empty. */
@@ -128,9 +129,7 @@ export class AuditFormatter {
     if (field.endsWith('Cents')) return formatter.formatMoney(value)
     if (field.endsWith('M2')) return formatter.formatArea(value)
     if (field.endsWith('Days')) return this.t('common.units.days', { count: value })
-    if (field.endsWith('BasisPoints')) {
-      return this.t('reports.units.percent', { value: formatter.formatNumber(value / 100) })
-    }
+    if (field.endsWith('BasisPoints')) return formatVatRate(this.t, formatter, value)
     return formatter.formatNumber(value)
   }
 

@@ -1,3 +1,6 @@
+import type { ParkingEntitlement } from '@oriel/contract/office/schemas'
+import type { TFunction } from 'i18next'
+
 import type { Formatter } from '../Formatter'
 import { formatWeekday, WEEKDAYS } from '../weekdays'
 
@@ -12,4 +15,10 @@ export function formatWeekdays(formatter: Formatter, weekdays: number[]): string
 /** `America/New_York` becomes `New York, America`. */
 export function formatTimeZone(timeZone: string): string {
   return timeZone.replace(/_/g, ' ').split('/').reverse().join(', ')
+}
+
+export function getParkingTitle(t: TFunction, { bayNumber }: ParkingEntitlement): string {
+  return bayNumber
+    ? t('office.space.bay', { number: bayNumber })
+    : t('management.parking.kinds.on_street')
 }

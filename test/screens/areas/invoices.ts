@@ -37,7 +37,7 @@ export const invoiceScenarios: ScreenScenario[] = [
     name: 'invoice-credit-note',
     login: 'otherAdmin',
     path: createInvoicePath({}, { status: 'credited', suffix: '/document?kind=credit_note' }),
-    text: 'Credit note CN-'
+    text: 'CN-2'
   },
   { name: 'invoice-overdue', ...overdueInvoice },
   {

@@ -9,28 +9,9 @@ import { useBillingMutation } from '@/hooks/invoiceBilling'
 import { useAppNavigation } from '@/hooks/navigation'
 
 import { CreditNoteSheet } from './CreditNoteSheet'
-import { TransferSheet } from './TransferSheet'
+import { RecordTransferButton } from './RecordTransferButton'
 
 type Props = { invoice: InvoiceDetail }
-
-export function RecordTransferButton({
-  invoice,
-  variant
-}: Props & { variant: 'primary' | 'secondary' }): ReactNode {
-  const { t } = useTranslation()
-  const [isOpen, setIsOpen] = useState(false)
-  return (
-    <>
-      <Button
-        label={t('invoices.transfer.title')}
-        icon="swap-horizontal-outline"
-        variant={variant}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <TransferSheet invoice={invoice} onClose={() => setIsOpen(false)} />}
-    </>
-  )
-}
 
 /** Management's secondary actions, at the end of an invoice. */
 export function ManagementLinks({ invoice }: Props): ReactNode {
