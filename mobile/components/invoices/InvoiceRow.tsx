@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text'
 import { useIsCompactLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 import { formatShortDate } from '@/lib/invoiceText'
-import { joinDetails } from '@/lib/text'
+import { joinDetails, preventWrapping } from '@/lib/text'
 
 import { InvoiceStatusBadge } from './InvoiceStatusBadge'
 
@@ -28,9 +28,7 @@ export function InvoiceRow({ invoice, title, isSelected, onPress }: Props): Reac
       <ListRow
         icon={hasIcon ? 'document-text-outline' : undefined}
         title={title}
-        subtitle={
-          isDraft ? undefined : joinDetails(invoice.number, dueText.replace(/ /g, '\u00a0'))
-        }
+        subtitle={isDraft ? undefined : joinDetails(invoice.number, preventWrapping(dueText))}
         onPress={onPress}
         trailing={
           <View className="items-end gap-1">

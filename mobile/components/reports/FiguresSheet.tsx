@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Card } from '@/components/common/Card'
 import { Section } from '@/components/common/Section'
@@ -14,7 +12,6 @@ type Props = { title: string; definition: string; groups: FigureGroup[]; onClose
 
 /** A metric's definition and every value of its charts, as their text alternative. */
 export function FiguresSheet({ title, definition, groups, onClose }: Props): ReactNode {
-  const { t } = useTranslation()
   return (
     <Sheet title={title} onClose={onClose}>
       <Callout tone="neutral" icon="information-circle-outline" text={definition} />
@@ -27,7 +24,6 @@ export function FiguresSheet({ title, definition, groups, onClose }: Props): Rea
           </Card>
         </Section>
       ))}
-      <Button label={t('common.done')} variant="secondary" onPress={onClose} />
     </Sheet>
   )
 }
