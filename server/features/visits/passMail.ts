@@ -49,7 +49,9 @@ function getPassMailText(visit: Visit, tower: TowerRow, locale: Locale): string 
     `${texts.address}: ${tower.name}, ${tower.address}`,
     `${texts.code}: ${formatPassCode(visit.passCode)}`,
     '',
-    texts.instructions
+    texts.instructions,
+    '',
+    texts.mail.attachments
   ].join('\n')
 }
 

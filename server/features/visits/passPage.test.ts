@@ -1,6 +1,11 @@
 import { formatPassCode } from '@oriel/contract/visits/passCodes'
 import { visitRoutes } from '@oriel/contract/visits/routes'
-import { cancelVisit, createArrivedVisit, createVisit } from '@oriel/test/fixtures/visits'
+import {
+  cancelVisit,
+  createArrivedVisit,
+  createVisit,
+  setTowerTime
+} from '@oriel/test/fixtures/visits'
 import { test } from '@oriel/test/support/serverTest'
 import { expect } from 'vitest'
 
@@ -47,6 +52,12 @@ test('a revoked pass says so and has no QR code', async ({ server }) => {
   const { html } = await fetchPassPage(server, await cancelVisit(server, await createVisit(server)))
   expect(html).toContain('Pass revoked')
   expect(html).not.toContain('<svg')
+})
+
+test('after the arrival window the page refers the visitor to reception', async ({ server }) => {
+  const visit = await createVisit(server)
+  setTowerTime(server, '15:01')
+  expect((await fetchPassPage(server, visit)).html).toContain('Give your name at reception')
 })
 
 test("an unknown token gets a 404 page in the browser's language", async ({ server }) => {

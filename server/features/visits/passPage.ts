@@ -50,6 +50,12 @@ async function renderQrFigure(visit: Visit, locale: Locale): Promise<string> {
   </figure>`
 }
 
+/** Replaces the QR code of a pass that no longer scans. */
+function renderRefusal(state: Exclude<PassState, 'valid' | 'early'>, locale: Locale): string {
+  const { states, refusals } = VISIT_TEXTS[locale]
+  return `<section class="${state}"><h2>${states[state]}</h2><p>${refusals[state]}</p></section>`
+}
+
 async function renderPass(
   visit: Visit,
   state: PassState,
@@ -65,14 +71,15 @@ async function renderPass(
     [texts.address, tower.address]
   ].map(([label, value]) => `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>`)
   const calendarPath = buildRoutePath(visitRoutes.getPassCalendarFile, { params: visit })
+  const badge = `<strong class="state ${state}">${texts.states[state]}</strong>`
+  const footer = `<p>${texts.instructions}</p><a href="${calendarPath}">${texts.addToCalendar}</a>`
   return `<article>
-    <header>${escapeHtml(tower.name)} <strong class="state ${state}">${texts.states[state]}</strong></header>
+    <header>${escapeHtml(tower.name)} ${isUsable ? badge : ''}</header>
     <h1>${escapeHtml(visit.visitorName)}</h1>
-    ${isUsable ? await renderQrFigure(visit, locale) : ''}
+    ${isUsable ? await renderQrFigure(visit, locale) : renderRefusal(state, locale)}
     <dl>${facts.join('')}</dl>
   </article>
-  <p>${isUsable ? texts.instructions : texts.askHost}</p>
-  ${isUsable ? `<a href="${calendarPath}">${texts.addToCalendar}</a>` : ''}`
+  ${isUsable ? footer : ''}`
 }
 
 export async function getPassPage({

@@ -15,18 +15,21 @@ article { display: grid; gap: 16px; padding: 22px; border-radius: 24px; backgrou
 header { display: flex; flex-wrap: wrap; gap: 8px; align-items: center; justify-content: space-between }
 header, dt { color: var(--on-card-muted); font-size: 13px }
 h1 { font-size: 28px; line-height: 1.2; letter-spacing: -.7px }
-.state { padding: 4px 10px; border-radius: 12px; background: #fce8e6; color: #b3261e; font-size: 12px }
+.state { padding: 4px 10px; border-radius: 12px; font-size: 12px }
 .state::before { content: ""; display: inline-block; margin-right: 6px; border: 4px solid; border-radius: 50% }
-.valid { background: #e2f4ec; color: #17694a }
+.valid, .arrived { background: #e2f4ec; color: #17694a }
 .early { background: #e5edfc; color: #2455b5 }
-.late, .arrived { background: #fdf0d8; color: #8a5200 }
+.late { background: #fdf0d8; color: #8a5200 }
+.cancelled, .expired { background: #fce8e6; color: #b3261e }
+section { padding: 24px 16px; border-radius: 20px; text-align: center }
+h2 { margin-bottom: 4px; font-size: 17px }
 figure { justify-self: center; width: 100%; max-width: 241px; padding: 8px 8px 14px;
   border-radius: 20px; background: #fff; color: #1c1f2a }
 svg { display: block }
 figcaption { font-size: 18px; font-weight: 700; letter-spacing: 3px; text-align: center }
-dl { display: grid; grid-template-columns: 1fr auto; gap: 14px; padding-top: 16px;
+dl { display: grid; grid-template-columns: auto 1fr; gap: 14px 24px; padding-top: 16px;
   border-top: 1px dashed #8b90a0 }
-dl > :nth-child(n + 3) { grid-column: span 2 }
+dl > :first-child, dl > :last-child { grid-column: span 2 }
 dd { font-weight: 600 }
 a { padding: 16px; border: 1px solid var(--line); border-radius: 16px; color: inherit;
   font-weight: 700; text-align: center; text-decoration: none }

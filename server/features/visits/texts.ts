@@ -57,15 +57,22 @@ const ENGLISH_TEXTS = {
     valid: 'Valid now',
     early: 'Confirmed',
     late: 'Arrival window has ended',
-    arrived: 'Already used',
+    arrived: 'Checked in',
     cancelled: 'Pass revoked',
     expired: 'Pass revoked'
+  },
+  refusals: {
+    late: 'Give your name at reception, who can still check you in today.',
+    arrived: 'This pass has been used. For another visit, please ask your host for a new one.',
+    cancelled: 'This visit was cancelled. For a new pass, please ask your host.',
+    expired: 'The day of this visit has passed. For a new pass, please ask your host.'
   },
   mail: {
     getPassSubject: (towerName: string) => `Your visitor pass for ${towerName}`,
     getCancellationSubject: (towerName: string) => `Your visit to ${towerName} is cancelled`,
     getGreeting: (visitorName: string) => `Hello ${visitorName},`,
     getInvitation: (hostName: string) => `${hostName} is expecting you. Here is your pass:`,
+    attachments: 'The QR code and a calendar entry are attached.',
     getCancellation: (schedule: string) =>
       `Your visit on ${schedule} is cancelled, and its pass is no longer valid.`
   },
@@ -92,15 +99,22 @@ const GERMAN_TEXTS: typeof ENGLISH_TEXTS = {
     valid: 'Jetzt gültig',
     early: 'Bestätigt',
     late: 'Ankunftsfenster ist vorbei',
-    arrived: 'Bereits verwendet',
+    arrived: 'Eingecheckt',
     cancelled: 'Ausweis widerrufen',
     expired: 'Ausweis widerrufen'
+  },
+  refusals: {
+    late: 'Nennen Sie am Empfang Ihren Namen. Dort kann man Sie heute noch einchecken.',
+    arrived: 'Dieser Ausweis wurde verwendet. Ein weiterer Besuch braucht eine neue Einladung.',
+    cancelled: 'Dieser Besuch wurde abgesagt. Bitten Sie bei Bedarf um eine neue Einladung.',
+    expired: 'Der Tag dieses Besuchs ist vorbei. Bitten Sie bei Bedarf um eine neue Einladung.'
   },
   mail: {
     getPassSubject: (towerName) => `Ihr Besucherausweis: ${towerName}`,
     getCancellationSubject: (towerName) => `Ihr Besuch wurde abgesagt: ${towerName}`,
     getGreeting: (visitorName) => `Guten Tag ${visitorName},`,
     getInvitation: (hostName) => `${hostName} erwartet Sie. Hier ist Ihr Ausweis:`,
+    attachments: 'Den QR-Code und einen Kalendereintrag finden Sie im Anhang.',
     getCancellation: (schedule) =>
       `Ihr Besuch am ${schedule} wurde abgesagt. Der Ausweis gilt nicht mehr.`
   },
