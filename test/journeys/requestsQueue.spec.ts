@@ -75,6 +75,18 @@ test('a request from a chat message keeps its photo and is listed beside the cha
   await expect(page.getByRole('complementary')).toContainText('The blind is stuck')
 })
 
+test('a request that is taken from Unassigned opens from its toast', async ({
+  openApp,
+  server
+}) => {
+  await createRequest(server)
+  const page = await openApp('facilities', { path: '/queue' })
+  await getButton(page, 'Unassigned 1').click()
+  await getButton(page, 'Take').click()
+  await getButton(page.getByTestId('toast'), 'Open').click()
+  await expect(getVisibleText(page, 'You are on it')).toBeVisible()
+})
+
 test('search finds a request that the desk filter hides', async ({ openApp, server }) => {
   await createRequest(server)
   await createRequest(server, { type: 'delivery', title: 'Pallet' })

@@ -20,6 +20,12 @@ async function enterCode(page, code: string) {
   await getButton(page, 'Check').click()
 }
 
+async function submitInvitation(page, label = 'Create pass') {
+  await getButton(page, label).click()
+  await getButton(page.getByRole('dialog', { name: 'Share pass' }), 'Close').click()
+  await page.getByRole('dialog').waitFor({ state: 'detached' })
+}
+
 async function confirmAction(page, label: string) {
   await getButton(page, label).click()
   await getButton(page.getByRole('dialog'), label).click()
@@ -35,7 +41,7 @@ test('acceptance 7: a pass for 14:00–15:00 is refused at 12:30 and admits at 1
   await getButton(host, /^Arrives from/).click()
   await host.getByRole('radio', { name: '14' }).click()
   await getButton(host, 'Done').click()
-  await getButton(host, 'Create pass').click()
+  await submitInvitation(host)
   await expect(getVisibleText(host, '14:00–15:00')).toBeVisible()
   const code = await decodeDrawnQrCode(getPassQrCode(host))
   const staff = await openApp('reception', { path: '/queue' })
@@ -60,6 +66,8 @@ test('acceptance 8: a pass that the host cancelled is revoked', async ({ openApp
 
   const staff = await openApp('reception', { path: '/scanner' })
   await getVisibleText(staff, 'No access to the camera').waitFor()
+  await getButton(staff, 'Allow camera').click()
+  await getVisibleText(staff, "allow it in your browser's settings").waitFor()
   await enterCode(staff, code)
   await expect(getVisibleText(staff, 'Pass revoked')).toBeVisible()
 })
@@ -89,6 +97,14 @@ test('a USB scanner checks in one visitor after another without a click', async 
     await staff.keyboard.type(`${getPassPayload(visit)}\n`)
     await expect(staff.getByRole('alert')).toHaveText(new RegExp(`Arrived.*${visitorName}`))
   }
+})
+
+test('a desk keeps the focus in the code field after a typed code', async ({ openApp, server }) => {
+  const { passCode } = await createVisit(server, CURRENT_WINDOW)
+  const staff = await openApp('reception', { path: '/scanner', viewport: WIDE_VIEWPORT })
+  await getTextbox(staff, 'Pass code').pressSequentially(`${passCode}\n`)
+  await getButton(staff, 'Scan next').waitFor()
+  await expect(getTextbox(staff, 'Pass code')).toBeFocused()
 })
 
 test('the pass in both themes and its shared page hold the exact payload', async ({
@@ -127,7 +143,7 @@ test('a draft with a past visitor and a new guest creates a pass for each', asyn
   await getButton(page, /^Aiko Sato/).click()
   await page.waitForFunction(() => /hostName[\\":]+Aiko/.test(JSON.stringify(localStorage)))
   await page.reload()
-  await getButton(page, 'Create 2 passes').click()
+  await submitInvitation(page, 'Create 2 passes')
   await getButton(page, 'Ben Okri').click()
 
   const host = await server.getClient('colleague')
@@ -147,11 +163,10 @@ test('a past visitor is invited again from the list', async ({ openApp, server }
   const page = await openApp('member', { path: '/bookings?view=visitors' })
   await getButton(page, 'Past').click()
   await getButton(page, 'Invite Sofia Brandt again').click()
-  await getButton(page, 'Create pass').click()
-  await getPassQrCode(page).waitFor()
+  await submitInvitation(page)
   await getButton(page, 'Back').click()
   await getButton(page, 'Upcoming').click()
-  await expect(getButton(page, /^Sofia Brandt Northgate Audit Expected/)).toBeVisible()
+  await expect(getButton(page, /^Sofia Brandt 10:00–11:00 Northgate Audit Expected/)).toBeVisible()
 })
 
 test('reception finds a new visit by plate, and checks it in and out', async ({
@@ -170,7 +185,7 @@ test('reception finds a new visit by plate, and checks it in and out', async ({
   await confirmAction(page, 'Check in')
   await expect(getButton(page, 'On site 1')).toBeVisible()
   await confirmAction(page, 'Check out')
-  await expect(getButton(page, /^Sofia Brandt.*Checked out/)).toBeVisible()
+  await expect(getButton(page, /^Sofia Brandt.*Checked out 09:/)).toBeVisible()
 })
 
 test('a walk-in is on the printed list of who is on site', async ({ openApp, server }) => {
@@ -201,7 +216,7 @@ test('a question to reception carries a live visit card', async ({ openApp, serv
   const page = await openApp('member', { path: '/chat' })
   await getButton(page, /^Reception/).waitFor()
   await page.getByRole('tab', { name: 'Bookings' }).click()
-  await getButton(page, 'Visitors').click()
+  await page.getByRole('radio', { name: 'Visitors' }).click()
   await getButton(page, /^Sofia Brandt/).click()
   await getButton(page, 'Ask reception about this visit').click()
   await getTextbox(page, 'Message Reception').fill('She needs step-free access.')

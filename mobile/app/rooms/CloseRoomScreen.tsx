@@ -1,11 +1,14 @@
+import { dateSchema } from '@oriel/contract/fields'
+import { toInstant } from '@oriel/contract/time'
+import { useFormatter } from '@/hooks/tower'
+import { FormDateTimeField } from '@/components/common/FormDateTimeField'
 import { validateClosurePeriod } from '@oriel/contract/rooms/rules'
 import { roomClosureInputSchema } from '@oriel/contract/rooms/schemas'
 import { type ReactNode, useState } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
-import { DateTimeField } from '@/components/common/DateTimeField'
 import { FactRow } from '@/components/common/FactRow'
 import { FormTextField } from '@/components/common/FormTextField'
 import { QueryView } from '@/components/common/QueryView'
@@ -20,19 +23,25 @@ import { useRuntime } from '@/hooks/runtime'
 import { createId } from '@/lib/device/createId'
 import { showSuccessToast } from '@/lib/toast'
 
-export default function CloseRoomScreen(): ReactNode {
+type Props = { date?: string }
+
+const DEFAULT_START_TIME = '08:00'
+
+export default function CloseRoomScreen({ date }: Props): ReactNode {
   const { t } = useTranslation()
   const { clock } = useRuntime()
   const navigation = useAppNavigation()
   const rooms = useRooms()
   const [id] = useState(createId)
+  const { today, timeZone } = useFormatter()
+  const startDate = dateSchema.safeParse(date).data ?? today
+  const defaultStart = startDate > today ? toInstant(startDate, DEFAULT_START_TIME, timeZone) : null
   const form = useSchemaForm(roomClosureInputSchema, {
-    defaultValues: { roomId: '', start: null, end: '', reason: '' },
-    draftKey: 'room-closure'
+    defaultValues: { roomId: '', start: defaultStart, reason: '' },
+    draftKey: `room-closure:${startDate}`
   })
   const roomId = useController({ control: form.control, name: 'roomId' })
-  const start = useController({ control: form.control, name: 'start' })
-  const end = useController({ control: form.control, name: 'end' })
+  const start = useWatch({ control: form.control, name: 'start' })
   const affected = useAffectedBookings()
   const creation = useCreateRoomClosure({
     onError: (error) => affected.captureError(error) || form.showServerErrors(error),
@@ -79,18 +88,17 @@ export default function CloseRoomScreen(): ReactNode {
           />
         )}
       </QueryView>
-      <DateTimeField
+      <FormDateTimeField
+        control={form.control}
+        name="start"
         label={t('rooms.closure.start')}
         emptyLabel={t('rooms.closure.now')}
-        value={start.field.value ?? null}
-        onChange={start.field.onChange}
       />
-      <DateTimeField
+      <FormDateTimeField
+        control={form.control}
+        name="end"
         label={t('rooms.closure.end')}
-        earliest={start.field.value}
-        value={end.field.value || null}
-        onChange={end.field.onChange}
-        error={end.fieldState.error?.message}
+        earliest={start}
       />
       <FormTextField
         control={form.control}

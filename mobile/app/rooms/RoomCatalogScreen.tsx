@@ -11,8 +11,7 @@ import { RoomThumbnail } from '@/components/rooms/RoomThumbnail'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useRooms } from '@/hooks/rooms/rooms'
 import { useFormatter } from '@/hooks/tower'
-import { formatRoomHours } from '@/lib/rooms/formatting'
-import { joinDetails } from '@/lib/text'
+import { formatRoomHours, formatRoomSummary } from '@/lib/rooms/formatting'
 
 export default function RoomCatalogScreen(): ReactNode {
   const { t } = useTranslation()
@@ -38,13 +37,7 @@ export default function RoomCatalogScreen(): ReactNode {
           <ListRow
             leading={<RoomThumbnail room={room} size={56} />}
             title={room.name}
-            subtitle={[
-              joinDetails(
-                t('rooms.level', { level: room.level }),
-                t('rooms.seats', { count: room.capacity })
-              ),
-              formatRoomHours(t, formatter, room.hours)
-            ].join('\n')}
+            subtitle={`${formatRoomSummary(t, room)}\n${formatRoomHours(t, formatter, room.hours)}`}
             trailing={
               room.active ? undefined : (
                 <StatusBadge tone="neutral" label={t('rooms.catalog.archived')} />

@@ -1,3 +1,4 @@
+import { useIsWideLayout } from '@/hooks/theme'
 import { dateSchema } from '@oriel/contract/fields'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -22,6 +23,7 @@ export default function RoomScheduleScreen({ date }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const formatter = useFormatter()
+  const isWide = useIsWideLayout()
   const datePicker: DatePickerProps = {
     value: dateSchema.safeParse(date).data ?? formatter.today,
     onChange: (next) => navigation.setParams({ date: next })
@@ -34,11 +36,16 @@ export default function RoomScheduleScreen({ date }: Props): ReactNode {
       width="wide"
       scrolls={false}
       query={query}
-      actions={<CalendarButton {...datePicker} />}
+      actions={
+        <>
+          {isWide && <ClosuresChip />}
+          <CalendarButton {...datePicker} />
+        </>
+      }
       toolbar={
         <>
           <DayStrip {...datePicker} />
-          <ClosuresChip />
+          {!isWide && <ClosuresChip />}
           <TowerTimeNote />
         </>
       }
@@ -47,7 +54,7 @@ export default function RoomScheduleScreen({ date }: Props): ReactNode {
           <Button
             label={t('rooms.closure.title')}
             icon="lock-closed-outline"
-            onPress={() => navigation.navigate('CloseRoom')}
+            onPress={() => navigation.navigate('CloseRoom', { date: datePicker.value })}
           />
         )
       }>

@@ -9,7 +9,8 @@ export type RoomParamList = {
   NewBooking: { roomId: string; start: string; end: string }
   Booking: { bookingId: string }
   RoomSchedule: { date?: string } | undefined
-  CloseRoom: undefined
+  /** With a future `date`, the closure starts on that day. */
+  CloseRoom: { date?: string } | undefined
   RoomCatalog: undefined
   RoomEditor: { roomId?: string } | undefined
 }

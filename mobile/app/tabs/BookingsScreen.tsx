@@ -1,8 +1,7 @@
+import { SegmentedControl } from '@/components/common/SegmentedControl'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
 import { Screen } from '@/components/common/Screen'
 import { BookingsPane } from '@/components/rooms/BookingsPane'
 import { CalendarButton } from '@/components/rooms/CalendarButton'
@@ -26,16 +25,12 @@ export default function BookingsScreen(): ReactNode {
       query={useRooms()}
       actions={view === 'rooms' && <CalendarButton {...datePicker} />}
       toolbar={
-        <ChipRow>
-          {BOOKINGS_VIEWS.map((name) => (
-            <Chip
-              key={name}
-              label={t(`rooms.views.${name}`)}
-              isSelected={name === view}
-              onPress={() => setView(name)}
-            />
-          ))}
-        </ChipRow>
+        <SegmentedControl
+          label={t('common.tabs.Bookings')}
+          options={BOOKINGS_VIEWS.map((value) => ({ value, title: t(`rooms.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
       }>
       {view === 'rooms' && <RoomsPane datePicker={datePicker} />}
       {view === 'mine' && <BookingsPane onBookRoom={() => setView('rooms')} />}

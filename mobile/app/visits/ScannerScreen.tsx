@@ -1,16 +1,15 @@
+import { DueVisitorsSection } from '@/components/visits/DueVisitorsSection'
+import { useOpenTodaysVisitors } from '@/hooks/visits/visits'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Columns } from '@/components/common/Columns'
 import { ListRow } from '@/components/common/ListRow'
 import { Screen } from '@/components/common/Screen'
-import { Section } from '@/components/common/Section'
 import { MembershipScanResult } from '@/components/memberships/MembershipScanResult'
 import { createLazyComponent } from '@/components/shell/createLazyComponent'
 import { PassCodeForm } from '@/components/visits/PassCodeForm'
 import { PassScanResult } from '@/components/visits/PassScanResult'
-import { VisitPreviewList } from '@/components/visits/VisitPreviewList'
-import { useAppNavigation } from '@/hooks/navigation'
 import { useIsWideLayout } from '@/hooks/theme'
 import { useKeyboardScans } from '@/hooks/visits/keyboardScans'
 import { useScanner } from '@/hooks/visits/scanner'
@@ -23,11 +22,9 @@ const PassCamera = createLazyComponent(async () => {
 
 export default function ScannerScreen(): ReactNode {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
   const isWide = useIsWideLayout()
   const { scan, passRequest, submitCode, submitCameraCode, dismissResult } = useScanner()
-  const openVisitorList = (): void =>
-    navigation.navigate('TodaysVisitors', undefined, { pop: true })
+  const openTodaysVisitors = useOpenTodaysVisitors()
   useKeyboardScans(submitCode)
 
   function renderCameraOrResult(): ReactNode {
@@ -45,21 +42,13 @@ export default function ScannerScreen(): ReactNode {
           <>
             <PassCodeForm onSubmit={submitCode} />
             {isWide ? (
-              <Section
-                title={t('visits.reception.dueTile')}
-                action={{ label: t('common.seeAll'), onPress: openVisitorList }}>
-                <VisitPreviewList
-                  filter={{ view: 'due' }}
-                  emptyText={t('visits.reception.empty.due')}
-                  maxRowCount={5}
-                />
-              </Section>
+              <DueVisitorsSection />
             ) : (
               <ListRow
                 icon="search-outline"
                 title={t('visits.scanner.noPass')}
                 subtitle={t('visits.scanner.noPassHint')}
-                onPress={openVisitorList}
+                onPress={openTodaysVisitors}
               />
             )}
           </>

@@ -1,3 +1,4 @@
+import { VISIT_ICON } from '@/constants/visits'
 import type { Visit } from '@oriel/contract/visits/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -38,7 +39,7 @@ export default function TodaysVisitorsScreen({ visitId }: Props): ReactNode {
           <StaffVisitDetail key={visitId} visitId={visitId} variant="pane" />
         ) : (
           <EmptyState
-            icon="id-card-outline"
+            icon={VISIT_ICON}
             title={t('visits.reception.selectTitle')}
             body={t('visits.reception.selectBody')}
           />

@@ -40,8 +40,7 @@ export default function WalkInScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('visits.walkIn.title')}
-      subtitle={t('visits.walkIn.subtitle')}
+      title={t('visits.walkIn.add')}
       footer={
         <Button
           icon="log-in-outline"

@@ -1,3 +1,4 @@
+import { VISIT_ICON } from '@/constants/visits'
 import { ALL_ROLES, STAFF_ROLES, TENANT_ROLES } from '@oriel/contract/roles'
 
 import type { ScreenDefinitions } from '../navigation/defineScreens'
@@ -5,7 +6,7 @@ import type { ScreenDefinitions } from '../navigation/defineScreens'
 export type VisitParamList = {
   /** With `visitId`, the form starts with that visit's guest. */
   InviteVisitor: { visitId?: string } | undefined
-  /** With `action: 'share'`, a phone opens its share sheet over the pass. */
+  /** With `action: 'share'`, a share sheet opens over the pass. */
   Visit: { visitId: string; action?: 'share' }
   /** `visitId` is the visit beside the list in a wide window. */
   TodaysVisitors: { visitId?: string } | undefined
@@ -27,7 +28,7 @@ export const visitScreens: ScreenDefinitions<VisitParamList> = {
     roles: STAFF_ROLES,
     menuEntry: {
       menu: 'services',
-      icon: 'id-card-outline',
+      icon: VISIT_ICON,
       title: 'visits.reception.title',
       subtitle: 'visits.reception.menuSubtitle'
     }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
 import { PersonPickerSheet } from '@/components/common/PersonPickerSheet'
-import { useRequestMutation } from '@/hooks/requests'
+import { useRequestMutation } from '@/hooks/requests/requests'
 import { useCurrentUser } from '@/hooks/session'
 
 type Props = { request: ServiceRequest; onClose: () => void }

@@ -48,7 +48,10 @@ export function AssigneeCard({ request }: Props): ReactNode {
         trailing={
           user.role === 'staff' &&
           isOpen && (
-            <TextLink label={t('requests.assignee.assign')} onPress={() => setIsAssigning(true)} />
+            <TextLink
+              label={t(assigneeId ? 'requests.assignee.reassign' : 'requests.assignee.assign')}
+              onPress={() => setIsAssigning(true)}
+            />
           )
         }
       />

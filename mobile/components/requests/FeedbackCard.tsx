@@ -1,3 +1,4 @@
+import { REQUEST_DESKS } from '@oriel/contract/requests/rules'
 import { MAX_RATING } from '@oriel/contract/requests/inputs'
 import type { RequestDetail } from '@oriel/contract/requests/schemas'
 import type { ReactNode } from 'react'
@@ -8,8 +9,8 @@ import { Button } from '@/components/common/Button'
 import { Card } from '@/components/common/Card'
 import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
-import { useOpenRequestDraft } from '@/hooks/requestForm'
-import { useRequestMutation } from '@/hooks/requests'
+import { useOpenRequestDraft } from '@/hooks/requests/requestForm'
+import { useRequestMutation } from '@/hooks/requests/requests'
 import { playHaptic } from '@/lib/device/haptics'
 import { getRepeatPrefill } from '@/lib/requests/prefill'
 
@@ -23,6 +24,7 @@ export function FeedbackCard({ request }: Props): ReactNode {
   const openDraft = useOpenRequestDraft()
   const update = useRequestMutation('rateRequest', { onSuccess: () => playHaptic('success') })
   const shownRating = update.isPending ? update.variables.body.rating : (request.rating ?? 0)
+  const isFacilitiesWork = REQUEST_DESKS[request.type] === 'facilities'
   const hasFollowUp = request.linkedRequests.some(
     ({ followUpOfId, status }) => followUpOfId === request.id && status !== 'cancelled'
   )
@@ -57,7 +59,9 @@ export function FeedbackCard({ request }: Props): ReactNode {
         <Button
           isCompact
           variant="secondary"
-          label={t('requests.feedback.notFixed')}
+          label={t(
+            isFacilitiesWork ? 'requests.feedback.notFixed' : 'requests.feedback.notResolved'
+          )}
           onPress={openFollowUp}
         />
       )}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 
 import { StatTile } from '@/components/common/StatTile'
 import { useAppNavigation } from '@/hooks/navigation'
-import { useOpenRequestCounts, useQueueFilter } from '@/hooks/requests'
+import { useQueueFilter } from '@/hooks/requests/queue'
+import { useOpenRequestCounts } from '@/hooks/requests/requests'
 import { useCurrentUser } from '@/hooks/session'
 
 function DeskTile({ staffDesk }: { staffDesk: Desk }): ReactNode {

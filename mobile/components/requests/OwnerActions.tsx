@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
 import { ConfirmSheet } from '@/components/common/ConfirmSheet'
-import { useOpenRequestDraft } from '@/hooks/requestForm'
-import { useRequestMutation } from '@/hooks/requests'
+import { useOpenRequestDraft } from '@/hooks/requests/requestForm'
+import { useRequestMutation } from '@/hooks/requests/requests'
 import { getRepeatPrefill } from '@/lib/requests/prefill'
 
 type Props = { request: ServiceRequest }

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
-import { StatusBadge } from '@/components/common/StatusBadge'
 import { Text } from '@/components/common/Text'
 import { useNow } from '@/hooks/runtime'
 import { useCurrentUser } from '@/hooks/session'
@@ -22,21 +21,28 @@ type Props = {
   onTake: () => void
 }
 
-function DueTime({ request }: Pick<Props, 'request'>): ReactNode {
+function DueTime({ request, isUrgent }: { request: ServiceRequest; isUrgent: boolean }): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const minutesLate = getMinutesLate(request, useNow())
-  const instant = request.closedAt ?? request.preferredAt
-  const time = instant
-    ? formatter.formatDateTime(instant)
-    : t('requests.queue.since', { time: formatter.formatTimestamp(request.createdAt) })
+  const { createdAt, preferredAt, closedAt } = request
+
+  function formatDueTime(): string {
+    if (minutesLate > 0) {
+      const duration = formatter.formatRoundedDuration(minutesLate)
+      return joinDetails(
+        preferredAt && formatter.formatRowTime(preferredAt),
+        t('requests.queue.late', { duration })
+      )
+    }
+    const instant = closedAt ?? preferredAt
+    if (instant) return formatter.formatDateTime(instant)
+    return t('requests.queue.since', { time: formatter.formatTimestamp(createdAt) })
+  }
+
   return (
-    <Text variant="label" color={minutesLate > 0 ? 'bad' : 'muted'} className="flex-1">
-      {joinDetails(
-        time,
-        minutesLate > 0 &&
-          t('requests.queue.late', { duration: formatter.formatRoundedDuration(minutesLate) })
-      )}
+    <Text variant="label" color={isUrgent || minutesLate > 0 ? 'bad' : 'muted'} className="flex-1">
+      {joinDetails(isUrgent && t('requests.urgent'), formatDueTime())}
     </Text>
   )
 }
@@ -45,11 +51,8 @@ export function QueueCard({ request, isSelected, isTaking, onPress, onTake }: Pr
   const { t } = useTranslation()
   const { assigneeName, status } = request
   const isOwn = useCurrentUser().id === request.assigneeId
-  const details = joinDetails(
-    t(`requests.types.${request.type}.name`),
-    request.unitNumber,
-    request.companyName
-  )
+  const isUrgent = request.isUrgent && isOpenStatus(status)
+  const borderColor = isUrgent ? 'border-bad' : 'border-line'
   // A button cannot contain another, so the card is a touch target only and its upper part is the button.
   return (
     <Pressable
@@ -57,30 +60,27 @@ export function QueueCard({ request, isSelected, isTaking, onPress, onTake }: Pr
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      className={`mb-2.5 rounded-2xl border px-3.5 py-3 active:opacity-70 ${isSelected ? 'border-ink' : 'border-line'}`}>
-      <Pressable role="button" onPress={onPress} className="min-h-11 gap-1 active:opacity-70">
+      className={`mb-2.5 rounded-2xl border px-3.5 py-2.5 active:opacity-70 ${isSelected ? 'border-ink' : borderColor}`}>
+      <Pressable role="button" onPress={onPress} className="min-h-11 gap-0.5 active:opacity-70">
         <View className="flex-row items-center gap-2">
-          <DueTime request={request} />
+          <DueTime request={request} isUrgent={isUrgent} />
           <RequestStatusBadge status={status} />
         </View>
-        <View className="flex-row items-center gap-2">
-          {request.isUrgent && isOpenStatus(status) && (
-            <StatusBadge tone="bad" label={t('requests.urgent')} />
-          )}
-          <Text variant="strong" numberOfLines={2} className="flex-1">
-            {request.title}
+        <Text variant="strong" numberOfLines={2}>
+          {request.title}
+        </Text>
+      </Pressable>
+      <View className="mt-0.5 min-h-11 flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {joinDetails(request.unitNumber, request.companyName)}
           </Text>
-          <Text variant="caption" color="muted">
-            {`#${request.number}`}
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {joinDetails(`#${request.number}`, t(`requests.types.${request.type}.name`))}
           </Text>
         </View>
-      </Pressable>
-      <View className="flex-row items-center gap-3 pt-0.5">
-        <Text variant="small" color="muted" numberOfLines={2} className="flex-1">
-          {details}
-        </Text>
         {assigneeName && (
-          <Text variant="small" color="muted">
+          <Text variant="label" color="muted">
             {isOwn ? t('requests.queue.you') : getFirstName(assigneeName)}
           </Text>
         )}

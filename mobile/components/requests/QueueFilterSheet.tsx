@@ -84,7 +84,7 @@ export function QueueFilterSheet({ filter, onChange, onClose }: Props): ReactNod
         onChange={(type) => onChange({ ...filter, type })}
       />
       <FilterField
-        label={t('requests.queue.status')}
+        label={t('requests.statusFilter')}
         options={REQUEST_STATUSES}
         getOptionLabel={(status) => t(`requests.status.${status}`)}
         value={filter.status}

@@ -1,3 +1,4 @@
+import { useIsWideLayout } from '@/hooks/theme'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -7,17 +8,18 @@ import { Section } from '@/components/common/Section'
 import { Skeleton } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import { useAppNavigation } from '@/hooks/navigation'
-import { useLatestRequests } from '@/hooks/requests'
+import { useLatestRequests } from '@/hooks/requests/requests'
 import { useCurrentUser } from '@/hooks/session'
 
 import { RequestRow } from './RequestRow'
 
-const ROW_COUNT = 3
+const ROW_COUNTS = { phone: 3, wide: 8 }
 
 export function RecentRequestsSection(): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const query = useLatestRequests({ createdBy: useCurrentUser().id }, ROW_COUNT)
+  const rowCount = ROW_COUNTS[useIsWideLayout() ? 'wide' : 'phone']
+  const query = useLatestRequests({ createdBy: useCurrentUser().id }, rowCount)
   return (
     <Section
       title={t('requests.services.yourRequests')}
@@ -25,7 +27,7 @@ export function RecentRequestsSection(): ReactNode {
         label: t('requests.services.history'),
         onPress: () => navigation.navigate('RequestHistory')
       }}>
-      <QueryView query={query} skeleton={<Skeleton rowCount={ROW_COUNT} />}>
+      <QueryView query={query} skeleton={<Skeleton rowCount={rowCount} />}>
         {(requests) =>
           requests.length === 0 ? (
             <Text color="muted">{t('requests.services.empty')}</Text>

@@ -7,7 +7,7 @@ import { Screen } from '@/components/common/Screen'
 import { ScreenLoader } from '@/components/common/ScreenLoader'
 import { MessageTenantButton } from '@/components/inbox/MessageTenantButton'
 import { useOpenDeskChat } from '@/hooks/chat/conversations'
-import { useRequest } from '@/hooks/requests'
+import { useRequest } from '@/hooks/requests/requests'
 import { useCurrentUser } from '@/hooks/session'
 
 import { RequestDetailContent } from './RequestDetailContent'

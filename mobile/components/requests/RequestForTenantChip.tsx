@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Chip } from '@/components/common/Chip'
-import { useOpenRequestDraft } from '@/hooks/requestForm'
+import { useOpenRequestDraft } from '@/hooks/requests/requestForm'
 import { getConversationPrefill } from '@/lib/requests/prefill'
 
 type Props = { conversation: Conversation }

@@ -1,22 +1,20 @@
+import { SubmitFooter } from '@/components/common/SubmitFooter'
+import { Field } from '@/components/common/Field'
 import { chatRoutes } from '@oriel/contract/chat/routes'
 import { isVehicleType } from '@oriel/contract/requests/rules'
 import type { RequestType } from '@oriel/contract/requests/schemas'
 import { buildRoutePath } from '@oriel/contract/route'
 import { type ReactNode, useEffect, useState } from 'react'
-import { useFormState, useWatch } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { FormTextField } from '@/components/common/FormTextField'
-import { OfflineCallout } from '@/components/common/OfflineCallout'
 import { Screen } from '@/components/common/Screen'
-import { Text } from '@/components/common/Text'
 import { DisruptionCallout } from '@/components/notices/DisruptionCallout'
 import { UnitSwitcher } from '@/components/office/UnitSwitcher'
 import { useUnits } from '@/hooks/office'
-import { useRequestForm } from '@/hooks/requestForm'
-import { useIsOffline } from '@/hooks/runtime'
+import { useRequestForm } from '@/hooks/requests/requestForm'
 import { useCurrentUser } from '@/hooks/session'
 
 import { PhotoField } from './PhotoField'
@@ -30,13 +28,11 @@ type Props = { initialType: RequestType; prefilledDraftId?: string }
 export function RequestForm({ initialType, prefilledDraftId }: Props): ReactNode {
   const { t } = useTranslation()
   const isStaff = useCurrentUser().role === 'staff'
-  const isOffline = useIsOffline()
   const { form, isSubmitting, changeType, resetForm, submitForm } = useRequestForm(
     prefilledDraftId ?? initialType,
     initialType
   )
   const { control, trigger } = form
-  const hasErrors = Object.keys(useFormState({ control }).errors).length > 0
   const [type, tenant, unitId, passengers, photoId, sourceMessage] = useWatch({
     control,
     name: ['type', 'tenant', 'unitId', 'passengers', 'photoId', 'sourceMessage']
@@ -73,22 +69,15 @@ export function RequestForm({ initialType, prefilledDraftId }: Props): ReactNode
     <Screen
       title={t('requests.form.title')}
       footer={
-        <>
-          {isOffline && <OfflineCallout text={t('requests.form.offline')} />}
-          {hasErrors && (
-            <Text variant="small" color="bad" className="text-center">
-              {t('requests.form.hasErrors')}
-            </Text>
-          )}
-          <Button
-            label={t('requests.form.submit')}
-            disabled={isOffline}
-            isLoading={isSubmitting}
-            onPress={() => submitForm(unit?.id)}
-          />
-        </>
+        <SubmitFooter
+          control={control}
+          offlineText={t('requests.form.offline')}
+          label={t('requests.form.submit')}
+          isLoading={isSubmitting}
+          onPress={() => submitForm(unit?.id)}
+        />
       }>
-      {unit && !isStaff && <DisruptionCallout unitId={unit.id} />}
+      {unit && !isStaff && !isVehicleType(type) && <DisruptionCallout unitId={unit.id} />}
       {form.getValues('followUpOfId') && (
         <Callout tone="info" icon="link-outline" text={t('requests.feedback.followUpHint')} />
       )}
@@ -102,12 +91,14 @@ export function RequestForm({ initialType, prefilledDraftId }: Props): ReactNode
       )}
       <RequestTypeField value={type} onChange={changeType} />
       {isStaff && <TenantField control={control} onChange={removeMessagePhoto} />}
-      {unit && (
-        <UnitSwitcher
-          units={units}
-          selectedId={unit.id}
-          onSelect={(id) => form.setValue('unitId', id)}
-        />
+      {unit && units.length > 1 && (
+        <Field label={t('requests.form.unit')}>
+          <UnitSwitcher
+            units={units}
+            selectedId={unit.id}
+            onSelect={(id) => form.setValue('unitId', id)}
+          />
+        </Field>
       )}
       <FormTextField
         control={control}

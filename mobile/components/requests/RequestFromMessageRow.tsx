@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ListRow } from '@/components/common/ListRow'
-import { useOpenRequestDraft } from '@/hooks/requestForm'
+import { useOpenRequestDraft } from '@/hooks/requests/requestForm'
 import { getMessagePrefill } from '@/lib/requests/prefill'
 
 type Props = { conversation: Conversation; message: Message; onDone: () => void }

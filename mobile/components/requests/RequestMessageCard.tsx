@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { CardFrame, type MessageCardProps } from '@/components/chat/CardFrame'
 import { REQUEST_TYPE_ICONS } from '@/constants/requests'
 import { useAppNavigation } from '@/hooks/navigation'
-import { useRequest } from '@/hooks/requests'
+import { useRequest } from '@/hooks/requests/requests'
 import { joinDetails } from '@/lib/text'
 
 export function RequestMessageCard({ id, surface }: MessageCardProps): ReactNode {

@@ -10,7 +10,7 @@ import { ChipRow } from '@/components/common/ChipRow'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Sheet } from '@/components/common/Sheet'
 import { useSchemaForm } from '@/hooks/forms'
-import { useRequestMutation } from '@/hooks/requests'
+import { useRequestMutation } from '@/hooks/requests/requests'
 import { createId } from '@/lib/device/createId'
 import { getFirstName, joinDetails } from '@/lib/text'
 import { showSuccessToast } from '@/lib/toast'
@@ -46,7 +46,7 @@ export function RequestNoteSheet({ request, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={t('requests.note.add')}
-      subtitle={joinDetails(String(request.number), request.title)}
+      subtitle={joinDetails(`#${request.number}`, request.title)}
       onClose={onClose}
       footer={
         <Button

@@ -1,7 +1,8 @@
+import { useWindowDimensions } from 'react-native'
+import { REGULAR_LAYOUT_MIN_WIDTH } from '@/constants/theme'
 import type { ServiceRequest } from '@oriel/contract/requests/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 
 import { ListRow } from '@/components/common/ListRow'
 import { REQUEST_STATUS_TONES, REQUEST_TYPE_ICONS } from '@/constants/requests'
@@ -15,7 +16,7 @@ import { RequestStatusBadge } from './RequestStatusBadge'
 type Props = { request: ServiceRequest; onPress: () => void }
 
 /** Below this width the badge would crowd out the title, so the status moves to the second line. */
-const BADGE_MIN_WINDOW_WIDTH = { phone: 350, splitView: 1200 }
+const BADGE_MIN_WINDOW_WIDTH = { phone: REGULAR_LAYOUT_MIN_WIDTH, splitView: 1200 }
 
 export function RequestRow({ request, onPress }: Props): ReactNode {
   const { t } = useTranslation()
@@ -25,19 +26,17 @@ export function RequestRow({ request, onPress }: Props): ReactNode {
   const isOwner = useCurrentUser().id === request.createdBy
   const formatter = useFormatter()
   const instant = request.preferredAt ?? request.createdAt
+  const time = request.closedAt
+    ? formatter.formatDay(formatter.getDate(instant))
+    : formatter.formatDateTime(instant)
+  const ownerName = !isOwner && getFirstName(request.creatorName)
   return (
     <ListRow
       icon={REQUEST_TYPE_ICONS[request.type]}
       tone={hasBadge ? undefined : REQUEST_STATUS_TONES[request.status]}
       title={request.title}
-      subtitle={joinDetails(
-        !hasBadge && t(`requests.status.${request.status}`),
-        request.closedAt
-          ? formatter.formatDay(formatter.getDate(instant))
-          : formatter.formatDateTime(instant),
-        !isOwner && getFirstName(request.creatorName)
-      )}
-      trailing={hasBadge ? <RequestStatusBadge status={request.status} /> : undefined}
+      subtitle={joinDetails(!hasBadge && t(`requests.status.${request.status}`), time, ownerName)}
+      trailing={hasBadge && <RequestStatusBadge status={request.status} />}
       onPress={onPress}
     />
   )

@@ -1,3 +1,4 @@
+import { useRequestSelection } from '@/hooks/requests/requests'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -7,13 +8,15 @@ import { SplitView } from '@/components/common/SplitView'
 import { RequestDetailPane } from './RequestDetailPane'
 
 type Props = {
-  selectedId?: string
+  /** Replaces the prompt that is shown while no request is selected. */
+  placeholder?: ReactNode
   /** The list. */
   children: ReactNode
 }
 
-export function RequestSplitView({ selectedId, children }: Props): ReactNode {
+export function RequestSplitView({ placeholder, children }: Props): ReactNode {
   const { t } = useTranslation()
+  const { selectedId } = useRequestSelection()
   return (
     <SplitView
       primary="list"
@@ -22,11 +25,13 @@ export function RequestSplitView({ selectedId, children }: Props): ReactNode {
         selectedId ? (
           <RequestDetailPane key={selectedId} requestId={selectedId} variant="pane" />
         ) : (
-          <EmptyState
-            icon="reader-outline"
-            title={t('requests.selectTitle')}
-            body={t('requests.selectBody')}
-          />
+          (placeholder ?? (
+            <EmptyState
+              icon="reader-outline"
+              title={t('requests.selectTitle')}
+              body={t('requests.selectBody')}
+            />
+          ))
         )
       }
     />

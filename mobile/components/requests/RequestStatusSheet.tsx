@@ -11,7 +11,7 @@ import { Callout } from '@/components/common/Callout'
 import { FormTextField } from '@/components/common/FormTextField'
 import { Sheet } from '@/components/common/Sheet'
 import { useSchemaForm } from '@/hooks/forms'
-import { useRequestMutation } from '@/hooks/requests'
+import { useRequestMutation } from '@/hooks/requests/requests'
 import { createId } from '@/lib/device/createId'
 import { playHaptic } from '@/lib/device/haptics'
 import { getFirstName, joinDetails } from '@/lib/text'
@@ -59,7 +59,7 @@ export function RequestStatusSheet({ request, status, onClose }: Props): ReactNo
   return (
     <Sheet
       title={t(`requests.transitions.${status}.title`)}
-      subtitle={joinDetails(String(request.number), request.title)}
+      subtitle={joinDetails(`#${request.number}`, request.title)}
       onClose={onClose}
       footer={
         isObsolete ? (

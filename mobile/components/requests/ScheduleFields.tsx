@@ -7,7 +7,7 @@ import { View } from 'react-native'
 import { EmergencyCallout } from '@/components/common/EmergencyCallout'
 import { FormDateTimeField } from '@/components/common/FormDateTimeField'
 import { SwitchRow } from '@/components/common/SwitchRow'
-import type { RequestFormControl } from '@/hooks/requestForm'
+import type { RequestFormControl } from '@/hooks/requests/requestForm'
 
 type Props = { control: RequestFormControl }
 

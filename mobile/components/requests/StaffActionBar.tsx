@@ -6,9 +6,9 @@ import {
 import type { RequestDetail } from '@oriel/contract/requests/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
+import { ButtonRow } from '@/components/common/ButtonRow'
 
 import { RequestNoteSheet } from './RequestNoteSheet'
 import { RequestStatusSheet } from './RequestStatusSheet'
@@ -20,29 +20,32 @@ export function StaffActionBar({ request }: Props): ReactNode {
   const [targetStatus, setTargetStatus] = useState<StaffTargetStatus>()
   const [isAddingNote, setIsAddingNote] = useState(false)
   const [nextStatus] = getRemainingStatuses(request.status)
+  const canReject = canTransition(request.status, 'rejected', 'staff')
+  const noteButton = (
+    <Button
+      isCompact={canReject}
+      variant="secondary"
+      icon="create-outline"
+      label={t('requests.note.add')}
+      onPress={() => setIsAddingNote(true)}
+    />
+  )
   return (
     <>
-      <View className="flex-row gap-2">
-        <View className="flex-auto">
+      {canReject ? (
+        <ButtonRow>
+          {noteButton}
           <Button
-            isCompact={nextStatus !== undefined}
+            isCompact
             variant="secondary"
-            icon="create-outline"
-            label={t('requests.note.add')}
-            onPress={() => setIsAddingNote(true)}
+            icon="close-circle-outline"
+            label={t('requests.transitions.rejected.action')}
+            onPress={() => setTargetStatus('rejected')}
           />
-        </View>
-        {canTransition(request.status, 'rejected', 'staff') && (
-          <View className="flex-auto">
-            <Button
-              isCompact
-              variant="secondary"
-              label={t('requests.transitions.rejected.action')}
-              onPress={() => setTargetStatus('rejected')}
-            />
-          </View>
-        )}
-      </View>
+        </ButtonRow>
+      ) : (
+        noteButton
+      )}
       {nextStatus && (
         <Button
           label={t(`requests.transitions.${nextStatus}.action`)}

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { TenantPickerField } from '@/components/common/TenantPickerField'
-import type { RequestFormControl } from '@/hooks/requestForm'
+import type { RequestFormControl } from '@/hooks/requests/requestForm'
 import type { RequestFormValues } from '@/lib/requests/formSchema'
 import { joinDetails } from '@/lib/text'
 

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/common/RowGroup'
 import { Section } from '@/components/common/Section'
 import { REQUEST_TYPE_ICONS } from '@/constants/requests'
 import { useAppNavigation } from '@/hooks/navigation'
-import { useLatestRequests } from '@/hooks/requests'
+import { useLatestRequests } from '@/hooks/requests/requests'
 import { getFirstName, joinDetails } from '@/lib/text'
 
 type Props = { userId: string }

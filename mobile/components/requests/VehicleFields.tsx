@@ -9,7 +9,7 @@ import { ChipRow } from '@/components/common/ChipRow'
 import { FormStepper } from '@/components/common/FormStepper'
 import { FormTextField } from '@/components/common/FormTextField'
 import { useParking } from '@/hooks/office'
-import type { RequestFormControl } from '@/hooks/requestForm'
+import type { RequestFormControl } from '@/hooks/requests/requestForm'
 
 type Props = { control: RequestFormControl }
 

@@ -1,3 +1,4 @@
+import { formatRoomSummary } from '@/lib/rooms/formatting'
 import { type Period, SLOT_MINUTES } from '@oriel/contract/rooms/slots'
 import { getMinutesBetween } from '@oriel/contract/time'
 import type { ReactNode } from 'react'
@@ -8,7 +9,6 @@ import { Text } from '@/components/common/Text'
 import { SLOT_HEIGHT } from '@/constants/rooms'
 import type { RoomDay } from '@/hooks/rooms/schedule'
 import { useNow } from '@/hooks/runtime'
-import { joinDetails } from '@/lib/text'
 
 import { GridScrollView, TIME_AXIS_WIDTH } from './GridScrollView'
 import { ScheduleColumn } from './ScheduleColumn'
@@ -29,9 +29,10 @@ function CurrentTimeLine({ rows }: { rows: Period[] }): ReactNode {
   const rowOffset = rows.indexOf(row) + getMinutesBetween(row.start, now) / SLOT_MINUTES
   return (
     <View
-      className="absolute left-0 right-0 h-0.5 rounded-full bg-brass"
-      style={{ top: rowOffset * SLOT_HEIGHT, pointerEvents: 'none' }}
-    />
+      className="absolute -left-2.5 right-0 h-0.5 justify-center bg-brass"
+      style={{ top: rowOffset * SLOT_HEIGHT, pointerEvents: 'none' }}>
+      <View className="h-2 w-2 rounded-full bg-brass" />
+    </View>
   )
 }
 
@@ -48,22 +49,20 @@ export function AllRoomsTimeline({ date, roomDays }: Props): ReactNode {
               {room.name}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1}>
-              {joinDetails(
-                t('rooms.level', { level: room.level }),
-                t('rooms.seats', { count: room.capacity })
-              )}
+              {formatRoomSummary(t, room)}
             </Text>
           </View>
         ))}
       </View>
       <GridScrollView key={date} date={date} rows={rows}>
         <View className="flex-1 flex-row gap-1.5">
+          {/* Drawn under the bookings, where it cannot strike through a title. */}
+          <CurrentTimeLine rows={rows} />
           {roomDays.map(({ room, slots }) => (
             <View key={room.id} role="group" aria-label={room.name} className="flex-1 flex-row">
               <ScheduleColumn rows={rows} slots={slots} />
             </View>
           ))}
-          <CurrentTimeLine rows={rows} />
         </View>
       </GridScrollView>
     </>

@@ -12,7 +12,7 @@ import { RowGroup } from '@/components/common/RowGroup'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useRooms } from '@/hooks/rooms/rooms'
 import { useFormatter } from '@/hooks/tower'
-import { formatTimeRange } from '@/lib/rooms/formatting'
+import { formatRoomSummary, formatTimeRange } from '@/lib/rooms/formatting'
 import { joinDetails } from '@/lib/text'
 
 import { RoomThumbnail } from './RoomThumbnail'
@@ -66,8 +66,7 @@ export function BookingAlternatives({ request, schedule, onSelect }: Props): Rea
                 title={room.name}
                 subtitle={joinDetails(
                   formatTimeRange(formatter, placement),
-                  t('rooms.seats', { count: room.capacity }),
-                  t('rooms.level', { level: room.level })
+                  formatRoomSummary(t, room)
                 )}
                 onPress={() => onSelect(placement)}
               />

@@ -27,31 +27,33 @@ import { BookingHero } from './BookingHero'
 import { BookingPhaseBadge } from './BookingPhaseBadge'
 import { CancelBookingSheet } from './CancelBookingSheet'
 
-type Props = { booking: Booking }
-
-function AskReceptionRow({ booking }: Props): ReactNode {
-  const { t } = useTranslation()
-  const openDeskChat = useOpenDeskChat()
-  return (
-    <ListRow
-      icon="chatbubbles-outline"
-      title={t('rooms.detail.ask')}
-      subtitle={t('rooms.detail.askHint')}
-      onPress={() => openDeskChat('reception', { type: 'booking', id: booking.id })}
-    />
-  )
+type Props = {
+  booking: Booking
+  /** Further buttons, above "Cancel booking". */
+  children?: ReactNode
 }
 
-export function BookingDetails({ booking }: Props): ReactNode {
+function CancellationCallout({ booking }: Pick<Props, 'booking'>): ReactNode {
+  const { t } = useTranslation()
+  const isOwner = useCurrentUser().id === booking.userId
+  const { cancellationCause: cause, cancellationReason, userName } = booking
+  if (!cause || (cause === 'owner' && isOwner)) return null
+  const lines = [t(`rooms.cause.${cause}`, { name: userName }), cancellationReason]
+  return <Callout tone="bad" text={lines.filter(Boolean).join('\n')} />
+}
+
+export function BookingDetails({ booking, children }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
+  const openDeskChat = useOpenDeskChat()
   const user = useCurrentUser()
   const isTenant = user.role !== 'staff'
   const [isCancelling, setIsCancelling] = useState(false)
-  const { roomId, userName, cancellationCause, cancellationReason } = booking
+  const { roomId, userName } = booking
   const date = useFormatter().getDate(booking.start)
   const room = useRooms().data?.find(({ id }) => id === roomId)
   const phase = getBookingPhase(booking, useNow())
+  const isOver = phase === 'ended' || phase === 'cancelled'
 
   const facts: Fact[] = [
     { icon: 'people-outline', text: t('rooms.people', { count: booking.attendees }) }
@@ -69,15 +71,7 @@ export function BookingDetails({ booking }: Props): ReactNode {
         room={room}
         badge={<BookingPhaseBadge phase={phase} />}
       />
-      {cancellationCause && (
-        <Callout
-          tone="bad"
-          text={joinDetails(
-            t(`rooms.cause.${cancellationCause}`, { name: userName }),
-            cancellationReason
-          )}
-        />
-      )}
+      <CancellationCallout booking={booking} />
       <View className="gap-1.5 pt-1">
         <Text role="heading" aria-level={2} variant="heading">
           {getBookingTitle(t, booking)}
@@ -111,8 +105,16 @@ export function BookingDetails({ booking }: Props): ReactNode {
             onPress={isTenant ? () => navigation.navigate('Room', { roomId, date }) : undefined}
           />
         )}
-        {isTenant && <AskReceptionRow booking={booking} />}
+        {isTenant && (
+          <ListRow
+            icon="chatbubbles-outline"
+            title={t('rooms.detail.ask')}
+            subtitle={t(isOver ? 'rooms.detail.askLaterHint' : 'rooms.detail.askHint')}
+            onPress={() => openDeskChat('reception', { type: 'booking', id: booking.id })}
+          />
+        )}
       </RowGroup>
+      {children}
       {phase === 'upcoming' && (
         <Button
           label={t('rooms.detail.cancel')}

@@ -1,77 +1,57 @@
+import { View } from 'react-native'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
 
-import { Card } from '@/components/common/Card'
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
+import { DEFAULT_LIST_SCOPE, ListScopeChips } from '@/components/bookingsTab/ListScopeChips'
+import { ListWithPreview } from '@/components/bookingsTab/ListWithPreview'
 import { EmptyState } from '@/components/common/EmptyState'
-import { TowerTimeNote } from '@/components/common/TowerTimeNote'
+import { SelectableRow } from '@/components/common/SelectableRow'
 import { VirtualList } from '@/components/common/VirtualList'
 import { ROOM_ICON } from '@/constants/rooms'
-import { useBookings } from '@/hooks/rooms/bookings'
+import { usePreviewSelection } from '@/hooks/rooms/bookingsTab'
+import { useBookings, useOpenBooking } from '@/hooks/rooms/bookings'
 import { useCurrentUser } from '@/hooks/session'
-import { useIsWideLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 
 import { AddToCalendarButton } from './AddToCalendarButton'
 import { BookingDetails } from './BookingDetails'
 import { BookingRow } from './BookingRow'
-import { DateTile } from './DateTile'
 import { QuotaMeter } from './QuotaMeter'
 
 type Props = { onBookRoom: () => void }
-
-const PERIODS = ['upcoming', 'past'] as const
 
 export function BookingsPane({ onBookRoom }: Props): ReactNode {
   const { t } = useTranslation()
   const user = useCurrentUser()
   const { today } = useFormatter()
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming')
-  const [showsCompany, setShowsCompany] = useState(false)
-  const bookings = useBookings({ period, userId: showsCompany ? undefined : user.id })
-  const isWide = useIsWideLayout()
-  const [selectedId, setSelectedId] = useState<string>()
-  const selected = bookings.data?.find(({ id }) => id === selectedId) ?? bookings.data?.[0]
-
-  const list = (
-    <>
-      <View className="gap-2 px-5 py-1">
-        <Card variant="soft">
-          <QuotaMeter date={today} />
-        </Card>
-        <ChipRow>
-          {PERIODS.map((name) => (
-            <Chip
-              key={name}
-              label={t(`rooms.list.${name}`)}
-              isSelected={name === period}
-              onPress={() => setPeriod(name)}
-            />
-          ))}
-          {user.role === 'admin' && (
-            <Chip
-              icon={showsCompany ? 'checkbox' : 'square-outline'}
-              label={t('rooms.list.company')}
-              isSelected={showsCompany}
-              onPress={() => setShowsCompany(!showsCompany)}
-            />
-          )}
-        </ChipRow>
-        <TowerTimeNote />
-      </View>
+  const [scope, setScope] = useState(DEFAULT_LIST_SCOPE)
+  const { period, isCompanyWide } = scope
+  const bookings = useBookings({ period, userId: isCompanyWide ? undefined : user.id })
+  const { selectedItem, selectItem } = usePreviewSelection(bookings.data, useOpenBooking())
+  return (
+    <ListWithPreview
+      toolbar={
+        <>
+          <View className="py-2">
+            <QuotaMeter date={today} />
+          </View>
+          <ListScopeChips value={scope} onChange={setScope} />
+        </>
+      }
+      selectedItem={selectedItem}
+      renderPreview={(booking) => (
+        <BookingDetails booking={booking}>
+          {period === 'upcoming' && <AddToCalendarButton bookingId={booking.id} />}
+        </BookingDetails>
+      )}>
       <VirtualList
+        key={period}
         query={bookings}
+        isPadded={false}
         renderItem={(booking) => (
-          <BookingRow
-            booking={booking}
-            showsOwner={showsCompany}
-            leading={
-              <DateTile instant={booking.start} isSelected={isWide && booking === selected} />
-            }
-            onPress={isWide ? () => setSelectedId(booking.id) : undefined}
-          />
+          <SelectableRow isSelected={booking === selectedItem}>
+            <BookingRow booking={booking} showsOwner={isCompanyWide} onPress={selectItem} />
+          </SelectableRow>
         )}
         empty={
           <EmptyState
@@ -82,19 +62,6 @@ export function BookingsPane({ onBookRoom }: Props): ReactNode {
           />
         }
       />
-    </>
-  )
-  return (
-    <View className="flex-1 flex-row">
-      <View className="flex-1">{list}</View>
-      {isWide && selected && (
-        <View key={selected.id} className="flex-1">
-          <ScrollView contentContainerClassName="gap-4 px-5 pb-5 pt-1">
-            <BookingDetails booking={selected} />
-            {period === 'upcoming' && <AddToCalendarButton bookingId={selected.id} />}
-          </ScrollView>
-        </View>
-      )}
-    </View>
+    </ListWithPreview>
   )
 }

@@ -19,7 +19,7 @@ export function CalendarButton({ onChange, ...calendarProps }: DatePickerProps):
 
   // The negative margin keeps a header at the same height with and without the button.
   return (
-    <View className="-my-1.5">
+    <View className="-my-2">
       <IconButton
         icon="calendar-outline"
         label={t('rooms.chooseDay')}

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/ListRow'
 import { QueryView } from '@/components/common/QueryView'
 import { Section } from '@/components/common/Section'
 import { Skeleton } from '@/components/common/Skeleton'
-import { useNextBookings } from '@/hooks/rooms/bookings'
+import { useNextBookings, useOpenBooking } from '@/hooks/rooms/bookings'
 import { useOpenBookingsTab } from '@/hooks/rooms/bookingsTab'
 import { useCurrentUser } from '@/hooks/session'
 
@@ -15,6 +15,7 @@ import { BookingRow } from './BookingRow'
 export function NextBookingSection(): ReactNode {
   const { t } = useTranslation()
   const openBookingsTab = useOpenBookingsTab()
+  const openBooking = useOpenBooking()
   const query = useNextBookings(useCurrentUser().id)
   const hasMore = (query.data?.length ?? 0) > 1
   return (
@@ -27,7 +28,7 @@ export function NextBookingSection(): ReactNode {
         <QueryView query={query} skeleton={<Skeleton rowCount={1} />}>
           {([booking]) =>
             booking ? (
-              <BookingRow booking={booking} />
+              <BookingRow booking={booking} onPress={openBooking} />
             ) : (
               <ListRow
                 icon="add"

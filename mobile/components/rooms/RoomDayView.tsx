@@ -1,18 +1,15 @@
+import { DurationChips } from './DurationChips'
 import { getRemainingMinutes } from '@oriel/contract/rooms/rules'
 import type { Room } from '@oriel/contract/rooms/schemas'
-import { BOOKING_DURATIONS } from '@oriel/contract/rooms/slots'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
 import { MonthCalendar } from '@/components/common/MonthCalendar'
 import { QueryView } from '@/components/common/QueryView'
 import { Screen } from '@/components/common/Screen'
-import { Text } from '@/components/common/Text'
 import { TowerTimeNote } from '@/components/common/TowerTimeNote'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useBookingQuota } from '@/hooks/rooms/bookings'
@@ -50,20 +47,7 @@ export function RoomDayView({ room, datePicker }: Props): ReactNode {
   const controls = (
     <View className="gap-2">
       {selection.isTaken && <Callout tone="bad" text={t('rooms.day.selectionTaken')} />}
-      <View>
-        <Text variant="label">{t('rooms.day.duration')}</Text>
-        <ChipRow>
-          {BOOKING_DURATIONS.map((minutes) => (
-            <Chip
-              key={minutes}
-              label={formatter.formatDuration(minutes)}
-              isSelected={minutes === selection.minutes}
-              disabled={minutes > selection.maxMinutes}
-              onPress={() => selection.selectMinutes(minutes)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <DurationChips selection={selection} />
       <QuotaMeter date={date} selectedMinutes={period && selection.minutes} />
     </View>
   )
@@ -119,7 +103,7 @@ export function RoomDayView({ room, datePicker }: Props): ReactNode {
             </ScrollView>
           </View>
         ) : (
-          <View className="px-5 py-3">{controls}</View>
+          <View className="border-t border-line px-5 py-3">{controls}</View>
         )}
       </View>
     </Screen>

@@ -18,11 +18,9 @@ import { FormScreen } from '@/components/common/FormScreen'
 import { FormStepper } from '@/components/common/FormStepper'
 import { FormTextField } from '@/components/common/FormTextField'
 import { WeeklyHoursField } from '@/components/common/WeeklyHoursField'
-import { useSchemaForm } from '@/hooks/forms'
-import { useAppNavigation } from '@/hooks/navigation'
+import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useAffectedBookings, useCreateRoom, useUpdateRoom } from '@/hooks/rooms/rooms'
 import { createId } from '@/lib/device/createId'
-import { showSuccessToast } from '@/lib/toast'
 
 import { AffectedBookingsSheet } from './AffectedBookingsSheet'
 import { ArchiveRoomButton } from './ArchiveRoomButton'
@@ -38,7 +36,6 @@ const NEW_ROOM = { name: '', level: 1, capacity: 6, equipment: [], hours: DEFAUL
 
 export function RoomForm({ room }: Props): ReactNode {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
   const [newRoomId] = useState(createId)
   const form = useSchemaForm(formSchema, {
     defaultValues: room ?? NEW_ROOM,
@@ -49,14 +46,8 @@ export function RoomForm({ room }: Props): ReactNode {
   const affected = useAffectedBookings()
 
   const callbacks = {
-    onError: (error: Error): boolean =>
-      affected.captureError(error) || form.showServerErrors(error),
-    onSuccess(): void {
-      affected.clear()
-      form.clearDraft()
-      navigation.goBack()
-      showSuccessToast(t('common.saved'))
-    }
+    ...useSaveCallbacks(form),
+    onError: (error: Error): boolean => affected.captureError(error) || form.showServerErrors(error)
   }
   const creation = useCreateRoom(callbacks)
   const update = useUpdateRoom(callbacks)

@@ -11,19 +11,26 @@ import { formatTimeRange, getBookingTitle } from '@/lib/rooms/formatting'
 import { joinDetails } from '@/lib/text'
 
 type Props = { block: ScheduleBlock; rowCount: number }
-type LabelProps = { title: string; detail?: string; color: 'info' | 'warn'; rowCount: number }
+type LabelProps = { title: string; details: string[]; color: 'info' | 'warn'; rowCount: number }
 
 const BLOCK_CLASSES = 'my-0.5 flex-1 overflow-hidden rounded-xl px-3'
 
-function BlockLabel({ title, detail, color, rowCount }: LabelProps): ReactNode {
+function BlockLabel({ title, details, color, rowCount }: LabelProps): ReactNode {
   return (
     <View className={rowCount > 1 ? 'pt-2.5' : 'flex-1 justify-center'}>
       <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {title}
       </Text>
-      <Text variant="caption" color={color} numberOfLines={rowCount} maxFontSizeMultiplier={1.15}>
-        {detail}
-      </Text>
+      {details.slice(0, rowCount).map((detail) => (
+        <Text
+          key={detail}
+          variant="caption"
+          color={color}
+          numberOfLines={details.length > 1 ? 1 : rowCount}
+          maxFontSizeMultiplier={1.15}>
+          {detail}
+        </Text>
+      ))}
     </View>
   )
 }
@@ -33,14 +40,14 @@ export function ScheduleBlockView({ block, rowCount }: Props): ReactNode {
   const navigation = useAppNavigation()
   const isStaff = useCurrentUser().role === 'staff'
   const timeRange = formatTimeRange(useFormatter(), block)
-  const { booking, reason } = block
+  const { booking, reason = '' } = block
 
   if (block.kind === 'closure') {
     return (
       <View accessible className={`bg-warn-soft ${BLOCK_CLASSES}`}>
         <BlockLabel
           title={t('rooms.day.closed')}
-          detail={reason}
+          details={[reason]}
           color="warn"
           rowCount={rowCount}
         />
@@ -61,14 +68,14 @@ export function ScheduleBlockView({ block, rowCount }: Props): ReactNode {
     )
   }
   const title = getBookingTitle(t, booking)
-  const owner = joinDetails(isStaff && booking.companyName, booking.userName)
+  const ownerNames = isStaff ? [booking.companyName, booking.userName] : [booking.userName]
   return (
     <Pressable
       role="button"
-      aria-label={joinDetails(timeRange, title, owner)}
+      aria-label={joinDetails(timeRange, title, ...ownerNames)}
       onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
       className={`bg-info-soft active:opacity-70 ${BLOCK_CLASSES}`}>
-      <BlockLabel title={title} detail={owner} color="info" rowCount={rowCount} />
+      <BlockLabel title={title} details={ownerNames} color="info" rowCount={rowCount} />
     </Pressable>
   )
 }

@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native'
 import { type BarcodeSettings, CameraView, useCameraPermissions } from 'expo-camera'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppState, Linking, StyleSheet, View } from 'react-native'
+import { AppState, Linking, Platform, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
-import { showErrorToast } from '@/lib/toast'
+import { showErrorToast, showToast } from '@/lib/toast'
 
 type Props = { onScan: (code: string) => void }
 
@@ -55,8 +55,16 @@ export default function PassCamera({ onScan }: Props): ReactNode {
     return () => subscription.remove()
   }, [refreshPermission])
 
+  async function allowCamera(): Promise<void> {
+    if (!permission?.canAskAgain) return Linking.openSettings()
+    const { granted } = await requestPermission()
+    // A browser remembers a refusal and repeats it without a prompt.
+    if (!granted && Platform.OS === 'web') {
+      showToast({ icon: 'videocam-off-outline', title: t('visits.scanner.blockedInBrowser') })
+    }
+  }
+
   if (permission && !permission.granted) {
-    const allowCamera = permission.canAskAgain ? requestPermission : () => Linking.openSettings()
     return (
       <CameraUnavailable title={t('visits.scanner.cameraDenied')}>
         <Button

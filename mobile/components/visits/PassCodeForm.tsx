@@ -19,7 +19,7 @@ export function PassCodeForm({ onSubmit }: Props): ReactNode {
     setText('')
     onSubmit(code)
     // A QR payload comes from a USB scanner, which needs the field's focus for the next pass.
-    if (!code.includes(':')) Keyboard.dismiss()
+    if (!isDesktop && !code.includes(':')) Keyboard.dismiss()
   }
 
   return (
@@ -34,6 +34,8 @@ export function PassCodeForm({ onSubmit }: Props): ReactNode {
             // A USB scanner types faster than React renders, so the state can lag behind the field.
             onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
             submitBehavior="submit"
+            // react-native-web reads only this predecessor of `submitBehavior`.
+            blurOnSubmit={false}
             autoFocus={isDesktop}
             autoCapitalize="none"
             autoComplete="off"
@@ -42,7 +44,6 @@ export function PassCodeForm({ onSubmit }: Props): ReactNode {
           />
         </View>
         <Button
-          variant="secondary"
           label={t('visits.scanner.check')}
           disabled={text.trim() === ''}
           onPress={() => submitText(text)}

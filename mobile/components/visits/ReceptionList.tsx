@@ -1,15 +1,15 @@
+import { VISIT_ICON } from '@/constants/visits'
+import { ReceptionRow } from './ReceptionRow'
+import { ListToolbar } from '@/components/common/ListToolbar'
+import { SelectableRow } from '@/components/common/SelectableRow'
 import type { Visit } from '@oriel/contract/visits/schemas'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
 import { EmptyState } from '@/components/common/EmptyState'
 import { IconButton } from '@/components/common/IconButton'
 import { Screen } from '@/components/common/Screen'
-import { SearchField } from '@/components/common/SearchField'
 import { VirtualList } from '@/components/common/VirtualList'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useSearchTerm } from '@/hooks/search'
@@ -17,44 +17,21 @@ import { useFormatter } from '@/hooks/tower'
 import { useOnSitePrint } from '@/hooks/visits/onSitePrint'
 import { useVisitCounts, useVisits } from '@/hooks/visits/visits'
 
-import { getPresenceAction, PresenceButton } from './PresenceButton'
-import { VisitRow } from './VisitRow'
-
 type Props = { selectedId?: string; onSelect: (visit: Visit) => void }
 
-const VIEWS = [
-  { name: 'day', countField: 'dayCount' },
-  { name: 'due', countField: 'dueCount' },
-  { name: 'on_site', countField: 'onSiteCount' }
-] as const
+const VIEWS = ['day', 'due', 'on_site'] as const
+const COUNT_FIELDS = { day: 'dayCount', due: 'dueCount', on_site: 'onSiteCount' } as const
 
 export function ReceptionList({ selectedId, onSelect }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const formatter = useFormatter()
-  const [view, setView] = useState<(typeof VIEWS)[number]['name']>('day')
+  const [view, setView] = useState<(typeof VIEWS)[number]>('day')
   const [searchText, setSearchText] = useState('')
   const search = useSearchTerm(searchText) || undefined
   const visits = useVisits({ view, date: formatter.today, search })
   const counts = useVisitCounts().data
   const print = useOnSitePrint()
-
-  function renderVisit(visit: Visit): ReactElement {
-    const action = getPresenceAction(visit, formatter.today)
-    return (
-      <View className={`px-5 ${visit.id === selectedId ? 'bg-soft' : 'bg-page'}`}>
-        <VisitRow
-          visit={visit}
-          hasAvatar={false}
-          showsDate={visit.date !== formatter.today}
-          onPress={onSelect}
-          action={
-            action && <PresenceButton visit={visit} action={action} variant="secondary" isCompact />
-          }
-        />
-      </View>
-    )
-  }
 
   return (
     <Screen
@@ -72,30 +49,26 @@ export function ReceptionList({ selectedId, onSelect }: Props): ReactNode {
           />
           <IconButton
             icon="scan-outline"
-            label={t('visits.scanner.open')}
+            label={t('visits.scanner.title')}
             isFilled
             onPress={() => navigation.navigate('Scanner', undefined, { pop: true })}
           />
         </>
       }
       toolbar={
-        <>
-          <SearchField
-            label={t('visits.reception.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-          <ChipRow>
-            {VIEWS.map(({ name, countField }) => (
-              <Chip
-                key={name}
-                label={`${t(`visits.reception.views.${name}`)} ${counts?.[countField] ?? ''}`}
-                isSelected={name === view}
-                onPress={() => setView(name)}
-              />
-            ))}
-          </ChipRow>
-        </>
+        <ListToolbar
+          search={{
+            label: t('visits.reception.search'),
+            value: searchText,
+            onChange: setSearchText
+          }}
+          filters={VIEWS}
+          selectedFilter={view}
+          getFilterLabel={(name) =>
+            `${t(`visits.reception.views.${name}`)} ${counts?.[COUNT_FIELDS[name]] ?? ''}`
+          }
+          onFilterChange={setView}
+        />
       }
       footer={
         <Button
@@ -109,10 +82,14 @@ export function ReceptionList({ selectedId, onSelect }: Props): ReactNode {
         key={view}
         query={visits}
         isPadded={false}
-        renderItem={renderVisit}
+        renderItem={(visit) => (
+          <SelectableRow isSelected={visit.id === selectedId}>
+            <ReceptionRow visit={visit} onPress={onSelect} />
+          </SelectableRow>
+        )}
         empty={
           <EmptyState
-            icon={search ? 'search-outline' : 'id-card-outline'}
+            icon={search ? 'search-outline' : VISIT_ICON}
             title={t(search ? 'common.people.emptyTitle' : `visits.reception.empty.${view}`)}
             body={t(search ? 'visits.reception.noMatchBody' : 'visits.reception.emptyBody')}
           />

@@ -1,19 +1,16 @@
+import { PassLinkSheet } from './PassLinkSheet'
 import { formatPassCode } from '@oriel/contract/visits/passCodes'
 import { formatWindow } from '@oriel/contract/visits/rules'
 import type { Visit } from '@oriel/contract/visits/schemas'
-import { setStringAsync } from 'expo-clipboard'
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
+import { Platform } from 'react-native'
 
 import { Button } from '@/components/common/Button'
-import { Card } from '@/components/common/Card'
-import { Sheet } from '@/components/common/Sheet'
-import { Text } from '@/components/common/Text'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useFormatter, useTower } from '@/hooks/tower'
 import { hasShareSheet, openShareSheet } from '@/lib/device/shareSheet'
-import { showErrorToast, showSuccessToast } from '@/lib/toast'
+import { showErrorToast } from '@/lib/toast'
 
 type Props = { visit: Visit; sharesOnOpen: boolean }
 
@@ -22,7 +19,8 @@ export function SharePassButton({ visit, sharesOnOpen }: Props): ReactNode {
   const navigation = useAppNavigation()
   const formatter = useFormatter()
   const tower = useTower()
-  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false)
+  // A browser opens the system's share sheet only on a click.
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(sharesOnOpen && Platform.OS === 'web')
 
   function sharePass(): void {
     if (!hasShareSheet()) return setIsLinkSheetOpen(true)
@@ -36,10 +34,9 @@ export function SharePassButton({ visit, sharesOnOpen }: Props): ReactNode {
     openShareSheet(t('visits.pass.title'), message).catch(showErrorToast)
   }
 
-  async function copyLink(): Promise<void> {
-    if (!(await setStringAsync(visit.passUrl))) throw new Error('the clipboard refused passUrl')
+  function closeLinkSheet(): void {
     setIsLinkSheetOpen(false)
-    showSuccessToast(t('visits.share.copied'))
+    if (sharesOnOpen) navigation.setParams({ action: undefined })
   }
 
   // Waits for the screen's transition, so that the user sees the pass before the sheet covers it.
@@ -56,33 +53,7 @@ export function SharePassButton({ visit, sharesOnOpen }: Props): ReactNode {
   return (
     <>
       <Button icon="share-outline" label={t('visits.share.action')} onPress={sharePass} />
-      {isLinkSheetOpen && (
-        <Sheet
-          title={t('visits.share.action')}
-          onClose={() => setIsLinkSheetOpen(false)}
-          footer={
-            <>
-              <Button
-                icon="copy-outline"
-                label={t('visits.share.copy')}
-                onPress={() => copyLink().catch(showErrorToast)}
-              />
-              <Button
-                variant="secondary"
-                icon="open-outline"
-                label={t('visits.share.open')}
-                onPress={() => Linking.openURL(visit.passUrl).catch(showErrorToast)}
-              />
-            </>
-          }>
-          <Text color="muted">{t('visits.share.body', { name: visit.visitorName })}</Text>
-          <Card variant="soft">
-            <Text selectable variant="small">
-              {visit.passUrl}
-            </Text>
-          </Card>
-        </Sheet>
-      )}
+      {isLinkSheetOpen && <PassLinkSheet visit={visit} onClose={closeLinkSheet} />}
     </>
   )
 }

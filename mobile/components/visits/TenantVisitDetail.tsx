@@ -13,7 +13,6 @@ import { useOpenDeskChat } from '@/hooks/chat/conversations'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useRequestPushPermissionOnce } from '@/hooks/notificationPermission'
 import { useNow } from '@/hooks/runtime'
-import { useIsWideLayout } from '@/hooks/theme'
 import { useTower } from '@/hooks/tower'
 import { useVisitStatus } from '@/hooks/visits/labels'
 
@@ -30,11 +29,9 @@ export function TenantVisitDetail({ visit, query, sharesOnOpen }: Props): ReactN
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const openDeskChat = useOpenDeskChat()
-  const isWide = useIsWideLayout()
   const isExpected = useVisitStatus(visit) === 'expected'
   const isLate = getPassState(visit, useNow(), useTower().timeZone) === 'late'
   const { id, groupId, erasedAt } = visit
-  const cancelButton = isExpected && <CancelVisitButton visit={visit} />
 
   // Offers the arrival alert when the user leaves, because on entry the share sheet is open.
   const requestPushPermission = useRequestPushPermissionOnce()
@@ -60,16 +57,17 @@ export function TenantVisitDetail({ visit, query, sharesOnOpen }: Props): ReactN
       {isLate && <Callout icon="time-outline" text={t('visits.pass.late')} />}
       <Columns
         first={
-          <PassCard visit={visit}>
-            <PassCode visit={visit} />
-          </PassCard>
+          <>
+            <PassCard visit={visit}>
+              <PassCode visit={visit} />
+            </PassCard>
+            {isExpected && <CancelVisitButton visit={visit} />}
+          </>
         }
         second={
           <>
-            {!isWide && cancelButton}
             <VisitTimeline visit={visit} />
             <TowerTimeNote />
-            {isWide && cancelButton}
           </>
         }
       />

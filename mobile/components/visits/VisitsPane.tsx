@@ -3,83 +3,61 @@ import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { DEFAULT_LIST_SCOPE, ListScopeChips } from '@/components/bookingsTab/ListScopeChips'
+import { ListWithPreview } from '@/components/bookingsTab/ListWithPreview'
 import { Avatar } from '@/components/common/Avatar'
 import { Card } from '@/components/common/Card'
-import { Chip } from '@/components/common/Chip'
-import { ChipRow } from '@/components/common/ChipRow'
-import { Divider } from '@/components/common/Divider'
 import { EmptyState } from '@/components/common/EmptyState'
-import { IconButton } from '@/components/common/IconButton'
+import { InsetDivider } from '@/components/common/InsetDivider'
 import { ListRow } from '@/components/common/ListRow'
+import { SelectableRow } from '@/components/common/SelectableRow'
 import { Text } from '@/components/common/Text'
-import { TowerTimeNote } from '@/components/common/TowerTimeNote'
 import { VirtualList } from '@/components/common/VirtualList'
+import { VISIT_ICON } from '@/constants/visits'
+import { usePreviewSelection } from '@/hooks/rooms/bookingsTab'
 import { useAppNavigation } from '@/hooks/navigation'
 import { useCurrentUser } from '@/hooks/session'
-import { useIsWideLayout } from '@/hooks/theme'
 import { useFormatter } from '@/hooks/tower'
 import { useOpenVisit, useVisits } from '@/hooks/visits/visits'
 
-import { PassColumn } from './PassColumn'
-import { VisitRow } from './VisitRow'
-
-const VIEWS = ['upcoming', 'past'] as const
+import { PassPreview } from './PassPreview'
+import { TenantVisitRow } from './TenantVisitRow'
 
 export function VisitsPane(): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const formatter = useFormatter()
   const user = useCurrentUser()
-  const isWide = useIsWideLayout()
-  const openVisit = useOpenVisit()
-  const inviteAgain = useOpenVisit('InviteVisitor')
-  const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming')
-  const [isCompanyWide, setIsCompanyWide] = useState(false)
-  const [selectedId, setSelectedId] = useState<string>()
-  const query = useVisits({
-    view,
+  const [scope, setScope] = useState(DEFAULT_LIST_SCOPE)
+  const { period, isCompanyWide } = scope
+  const visits = useVisits({
+    view: period,
     date: formatter.today,
     userId: isCompanyWide ? undefined : user.id
   })
-  const visits = query.data ?? []
-  const selectedVisit = isWide
-    ? (visits.find(({ id }) => id === selectedId) ?? visits[0])
-    : undefined
+  const { selectedItem, selectItem } = usePreviewSelection(visits.data, useOpenVisit())
 
   function renderVisit(visit: Visit, index: number): ReactElement {
-    const startsDay = visit.date !== visits[index - 1]?.date
-    const inviteAgainButton = view === 'past' && !visit.erasedAt && (
-      <IconButton
-        icon="repeat"
-        color="brass"
-        label={t('visits.invite.againNamed', { name: visit.visitorName })}
-        onPress={() => inviteAgain(visit)}
-      />
-    )
     return (
       <View>
-        {startsDay && (
-          <Text role="heading" aria-level={2} variant="section" className="pb-1 pt-3">
+        {visit.date === visits.data?.[index - 1]?.date ? (
+          <InsetDivider />
+        ) : (
+          <Text role="heading" aria-level={2} variant="section" className="px-5 pb-1 pt-3">
             {formatter.formatDay(visit.date)}
           </Text>
         )}
-        {!startsDay && !isWide && <Divider />}
-        <View
-          className={`rounded-2xl ${isWide ? 'px-4' : ''} ${visit === selectedVisit ? 'bg-soft' : 'bg-page'}`}>
-          <VisitRow
-            visit={visit}
-            onPress={isWide ? ({ id }) => setSelectedId(id) : openVisit}
-            action={inviteAgainButton}
-          />
-        </View>
+        <SelectableRow isSelected={visit === selectedItem}>
+          <TenantVisitRow visit={visit} isPast={period === 'past'} onPress={selectItem} />
+        </SelectableRow>
       </View>
     )
   }
 
   return (
-    <View className="flex-1 flex-row">
-      <View className="flex-1">
-        <View className="gap-2 px-5 py-1">
+    <ListWithPreview
+      toolbar={
+        <>
           <Card className="!py-1" onPress={() => navigation.navigate('InviteVisitor')}>
             <ListRow
               leading={<Avatar icon="add" size={44} />}
@@ -87,41 +65,25 @@ export function VisitsPane(): ReactNode {
               subtitle={t('visits.invite.subtitle')}
             />
           </Card>
-          <ChipRow>
-            {VIEWS.map((name) => (
-              <Chip
-                key={name}
-                label={t(`visits.list.${name}.title`)}
-                isSelected={name === view}
-                onPress={() => setView(name)}
-              />
-            ))}
-            {user.role === 'admin' && (
-              <Chip
-                icon={isCompanyWide ? 'checkbox' : 'square-outline'}
-                label={t('visits.list.company')}
-                isSelected={isCompanyWide}
-                onPress={() => setIsCompanyWide(!isCompanyWide)}
-              />
-            )}
-          </ChipRow>
-          <TowerTimeNote />
-        </View>
-        <VirtualList
-          key={view}
-          query={query}
-          separator={null}
-          renderItem={renderVisit}
-          empty={
-            <EmptyState
-              icon="id-card-outline"
-              title={t(`visits.list.${view}.emptyTitle`)}
-              body={t(`visits.list.${view}.emptyBody`)}
-            />
-          }
-        />
-      </View>
-      {selectedVisit && <PassColumn key={selectedVisit.id} visit={selectedVisit} />}
-    </View>
+          <ListScopeChips value={scope} onChange={setScope} />
+        </>
+      }
+      selectedItem={selectedItem}
+      renderPreview={(visit) => <PassPreview visit={visit} />}>
+      <VirtualList
+        key={period}
+        query={visits}
+        isPadded={false}
+        separator={null}
+        renderItem={renderVisit}
+        empty={
+          <EmptyState
+            icon={VISIT_ICON}
+            title={t(`visits.list.${period}.emptyTitle`)}
+            body={t(`visits.list.${period}.emptyBody`)}
+          />
+        }
+      />
+    </ListWithPreview>
   )
 }

@@ -1,8 +1,9 @@
+import { useAppNavigation } from '../navigation'
 import { roomRoutes } from '@oriel/contract/rooms/routes'
 import type { Booking, BookingFilter } from '@oriel/contract/rooms/schemas'
 import { getWeekStart } from '@oriel/contract/rooms/slots'
 import type { Route } from '@oriel/contract/route'
-import type { UseMutationResult } from '@tanstack/react-query'
+import type { QueryKey, UseMutationResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { distinctUntilChanged, map, skip } from 'rxjs'
 
@@ -62,14 +63,16 @@ export function useBooking(id: string): RouteQuery<typeof roomRoutes.getBooking>
   return useRouteQuery(roomRoutes.getBooking, { params: { id } })
 }
 
-/** Returns a function that caches a booking, so that its screen opens at once and offline. */
-export function usePrimeBookingQuery(): (booking: Booking) => void {
+function getBookingKey({ id }: Booking): QueryKey {
+  return getRouteKey(roomRoutes.getBooking, { params: { id } })
+}
+
+export function useOpenBooking(): (booking: Booking) => void {
+  const navigation = useAppNavigation()
   const { cache } = useRuntime()
   return (booking) => {
-    const queryKey = getRouteKey(roomRoutes.getBooking, { params: { id: booking.id } })
-    if (cache.queryClient.getQueryData(queryKey)) return
-    // The row's age is unknown, so it is stored as stale and the screen refetches it.
-    cache.queryClient.setQueryData(queryKey, booking, { updatedAt: 0 })
+    cache.prime(getBookingKey(booking), booking)
+    navigation.navigate('Booking', { bookingId: booking.id })
   }
 }
 
@@ -89,11 +92,10 @@ export function useCreateBooking(
   callbacks: RouteMutationCallbacks<typeof roomRoutes.createBooking>
 ): RouteMutation<typeof roomRoutes.createBooking> {
   const { cache } = useRuntime()
-  const primeBookingQuery = usePrimeBookingQuery()
   return useRouteMutation(roomRoutes.createBooking, {
     invalidates: BOOKING_QUERY_ROUTES,
     onSuccess(booking, input) {
-      primeBookingQuery(booking)
+      cache.prime(getBookingKey(booking), booking)
       callbacks.onSuccess?.(booking, input)
     },
     onError(error) {

@@ -1,3 +1,5 @@
+import { useState } from 'react'
+import { useIsWideLayout } from '../theme'
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native'
 
 export const BOOKINGS_VIEWS = ['rooms', 'mine', 'visitors'] as const
@@ -19,4 +21,17 @@ export function useOpenBookingsTab(): (view: BookingsView) => void {
     navigation.dispatch(
       CommonActions.navigate('Tabs', { screen: 'Bookings', params: { view } }, { pop: true })
     )
+}
+
+/** A wide window previews one of `items`, the first by default. A narrow one calls `openItem`. */
+export function usePreviewSelection<Item extends { id: string }>(
+  items: Item[] | undefined,
+  openItem: (item: Item) => void
+): { selectedItem?: Item; selectItem: (item: Item) => void } {
+  const [selectedId, setSelectedId] = useState<string>()
+  if (!useIsWideLayout()) return { selectItem: openItem }
+  return {
+    selectedItem: items?.find(({ id }) => id === selectedId) ?? items?.[0],
+    selectItem: ({ id }) => setSelectedId(id)
+  }
 }

@@ -58,19 +58,20 @@ export function useInviteForm(previousVisit?: Visit): {
       playHaptic('success')
       const isMailed = items.some((visit) => visit.id === id && visit.visitorEmail)
       navigation.replace('Visit', isMailed ? { visitId: id } : { visitId: id, action: 'share' })
+      const recipients = items.flatMap(({ visitorEmail }) => visitorEmail ?? [])
+      if (recipients.length === 0) return
+      showToast({
+        icon: 'mail-outline',
+        title: t('visits.invite.mailed', { count: recipients.length }),
+        body: recipients.join(', ')
+      })
     }
   })
 
-  function reportInvalidForm(): void {
-    // With several guests, the invalid field can be far outside the viewport.
-    if (form.getValues('visitors').length === 1) return
-    showToast({ icon: 'alert-circle-outline', title: t('common.errors.invalid_input') })
-  }
-
   const submitForm = form.handleSubmit(({ hostName, ...input }) => {
-    if (form.showFieldErrors(validateArrivalWindow(input, today))) return reportInvalidForm()
+    if (form.showFieldErrors(validateArrivalWindow(input, today))) return
     create.mutate({ body: { ...input, id } })
-  }, reportInvalidForm)
+  })
 
   return { form, submitForm, isPending: create.isPending }
 }

@@ -45,14 +45,16 @@ export function useVisitMutation<Name extends MutationName>(
   return useRouteMutation(visitRoutes[name], { ...callbacks, invalidates: VISIT_QUERY_ROUTES })
 }
 
-/** Returns a function that stores a listed visit as its detail, which then opens at once, also offline. */
 export function useCacheVisit(): (visit: Visit) => void {
-  const { queryClient } = useRuntime().cache
-  return (visit) => {
-    const queryKey = getRouteKey(visitRoutes.getVisit, { params: { id: visit.id } })
-    // The list's copy may be old, so it is stored as stale.
-    queryClient.setQueryData(queryKey, visit, { updatedAt: 0 })
-  }
+  const { cache } = useRuntime()
+  return (visit) =>
+    cache.prime(getRouteKey(visitRoutes.getVisit, { params: { id: visit.id } }), visit)
+}
+
+/** Returns to the list if it is already in the stack, because it and the scanner link to each other. */
+export function useOpenTodaysVisitors(): () => void {
+  const navigation = useAppNavigation()
+  return () => navigation.navigate('TodaysVisitors', undefined, { pop: true })
 }
 
 export function useOpenVisit(screen: 'Visit' | 'InviteVisitor' = 'Visit'): (visit: Visit) => void {

@@ -62,6 +62,11 @@ export class RouteCache {
     if (this.queryClient.isFetching({ queryKey }) > 0) void this.invalidate(queryKey)
   }
 
+  /** Stores a list's item as stale detail data, so that its screen opens at once, also offline. */
+  prime(queryKey: QueryKey, data: unknown): void {
+    this.queryClient.setQueryData(queryKey, data, { updatedAt: 0 })
+  }
+
   /** Refetches at once. A request in flight is cancelled, since it may have read an older state. */
   async refetchQueries(queryKey: QueryKey): Promise<void> {
     await this.queryClient.cancelQueries({ queryKey })

@@ -1,3 +1,5 @@
+import type { Room } from '@oriel/contract/rooms/schemas'
+import { joinDetails } from '../text'
 import type { WeeklyHours } from '@oriel/contract/openingHours'
 import type { Period } from '@oriel/contract/rooms/slots'
 import type { TFunction } from 'i18next'
@@ -10,10 +12,10 @@ export function formatTimeRange(formatter: Formatter, { start, end }: Period): s
   return `${formatter.formatTime(start)}–${formatter.formatTime(end)}`
 }
 
-/** `Today 14:00–15:30` */
+/** `Today, 14:00–15:30` */
 export function formatPeriod(formatter: Formatter, period: Period): string {
   const day = formatter.formatDay(formatter.getDate(period.start))
-  return `${day} ${formatTimeRange(formatter, period)}`
+  return `${day}, ${formatTimeRange(formatter, period)}`
 }
 
 /** `Every day · 07:00–22:00` or `Mon, Wed · All day` */
@@ -22,7 +24,12 @@ export function formatRoomHours(t: TFunction, formatter: Formatter, hours: Weekl
     formatWeekday(formatter, weekday)
   )
   const days = names.length === WEEKDAYS.length ? t('rooms.editor.everyDay') : names.join(', ')
-  return `${days} · ${formatter.formatHours(hours)}`
+  return joinDetails(days, formatter.formatHours(hours))
+}
+
+/** `Level 2 · 14 seats` */
+export function formatRoomSummary(t: TFunction, { level, capacity }: Room): string {
+  return joinDetails(t('rooms.level', { level }), t('rooms.seats', { count: capacity }))
 }
 
 export function getBookingTitle(t: TFunction, booking: { title: string }): string {

@@ -51,7 +51,7 @@ export const requestScenarios: ScreenScenario[] = [
   {
     name: 'requests-history',
     login: 'admin',
-    path: '/requests?scope=company',
+    path: createPathLookup('Airport transfer', '/requests?scope=company&requestId='),
     text: 'Two more archive keys'
   },
   {

@@ -37,8 +37,8 @@ export const visitScenarios: ScreenScenario[] = [
     path: '/bookings?view=visitors',
     text: 'Beatriz Campos',
     async interact(page, t) {
-      await page.getByRole('button', { name: t('visits.list.company') }).click()
-      await page.getByRole('button', { name: t('visits.list.past.title') }).click()
+      await page.getByRole('button', { name: t('common.wholeCompany') }).click()
+      await page.getByRole('button', { name: t('rooms.list.past') }).click()
     }
   },
   {
@@ -78,7 +78,7 @@ export const visitScenarios: ScreenScenario[] = [
     name: 'visits-walk-in',
     login: 'reception',
     path: '/visitors/walk-in',
-    text: 'A visitor without an invitation'
+    text: 'We tell the host at once.'
   },
   { name: 'visits-scanner', login: 'reception', path: '/scanner', text: 'Pass code' },
   createRefusalScenario()

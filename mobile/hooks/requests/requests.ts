@@ -1,11 +1,7 @@
+import { useRoute } from '@react-navigation/native'
 import { ApiError } from '@oriel/contract/errors'
 import { requestRoutes } from '@oriel/contract/requests/routes'
-import type {
-  QueueFilter,
-  RequestDetail,
-  RequestFilter,
-  ServiceRequest
-} from '@oriel/contract/requests/schemas'
+import type { RequestDetail, RequestFilter, ServiceRequest } from '@oriel/contract/requests/schemas'
 import type { RouteInput } from '@oriel/contract/route'
 
 import { invalidateRequestLists } from '@/lib/events/requests'
@@ -21,12 +17,11 @@ import {
   useRouteList,
   useRoutePages,
   useRouteQuery
-} from './api'
-import { useDraft } from './drafts'
-import { useAppNavigation } from './navigation'
-import { usePhotoUpload } from './photos'
-import { useRuntime } from './runtime'
-import { useIsWideLayout } from './theme'
+} from '../api'
+import { useAppNavigation } from '../navigation'
+import { usePhotoUpload } from '../photos'
+import { useRuntime } from '../runtime'
+import { useIsWideLayout } from '../theme'
 
 type RequestRoutes = typeof requestRoutes
 type MutationName =
@@ -36,9 +31,6 @@ type MutationName =
   | 'assignRequest'
   | 'addRequestNote'
   | 'rateRequest'
-
-const QUEUE_PAGE_SIZE = 100
-const DEFAULT_QUEUE_FILTER: QueueFilter = { view: 'open' }
 
 export function useRequest(id: string): RouteQuery<RequestRoutes['getRequest']> {
   return useRouteQuery(requestRoutes.getRequest, { params: { id } })
@@ -52,25 +44,6 @@ export function useLatestRequests(filter: RequestFilter, limit: number): ListQue
   return useRouteList(requestRoutes.listRequests, { query: { ...filter, limit } })
 }
 
-/** A non-empty `search` covers all requests, open and closed, and ignores `filter`. */
-export function useQueue(filter: QueueFilter, search: string): PagedQuery<ServiceRequest> {
-  const queue = useRoutePages(requestRoutes.listQueue, {
-    query: { ...filter, limit: QUEUE_PAGE_SIZE }
-  })
-  const results = useRoutePages(
-    requestRoutes.listRequests,
-    { query: { search } },
-    { isSearch: true, enabled: search !== '' }
-  )
-  return search ? results : queue
-}
-
-/** The Queue's filter, which the device remembers. */
-export function useQueueFilter(): [QueueFilter, (filter: QueueFilter) => void] {
-  const { value = DEFAULT_QUEUE_FILTER, save } = useDraft<QueueFilter>('requests.queueFilter')
-  return [value, save]
-}
-
 export function useOpenRequestCounts(
   query: Omit<RequestFilter, 'search'>
 ): RouteQuery<RequestRoutes['countOpenRequests']> {
@@ -78,11 +51,18 @@ export function useOpenRequestCounts(
 }
 
 /** Shows a listed request beside its list in a wide window, and on its own screen otherwise. */
-export function useSelectRequest(): (requestId: string) => void {
+export function useRequestSelection(): {
+  selectedId?: string
+  selectRequest: (requestId: string) => void
+} {
   const navigation = useAppNavigation()
+  const params: { requestId?: string } | undefined = useRoute().params
   const isWide = useIsWideLayout()
-  return (requestId) =>
-    isWide ? navigation.setParams({ requestId }) : navigation.navigate('Request', { requestId })
+  return {
+    selectedId: isWide ? params?.requestId : undefined,
+    selectRequest: (requestId) =>
+      isWide ? navigation.setParams({ requestId }) : navigation.navigate('Request', { requestId })
+  }
 }
 
 /** Uploads the local photo that `body.photoId` names, if any, before it calls the route. */

@@ -14,12 +14,12 @@ import {
 } from '@/lib/requests/formSchema'
 import { draftActions } from '@/lib/store/draftsSlice'
 
-import { type SchemaForm, useSchemaForm } from './forms'
-import { useAppNavigation } from './navigation'
-import { useRequestPushPermissionOnce } from './notificationPermission'
+import { type SchemaForm, useSchemaForm } from '../forms'
+import { useAppNavigation } from '../navigation'
+import { useRequestPushPermissionOnce } from '../notificationPermission'
 import { useRequestMutation } from './requests'
-import { useRuntime } from './runtime'
-import { useCurrentUser } from './session'
+import { useRuntime } from '../runtime'
+import { useCurrentUser } from '../session'
 
 export type RequestFormControl = Control<RequestFormValues, unknown, RequestFormOutput>
 
