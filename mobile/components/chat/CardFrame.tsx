@@ -26,7 +26,7 @@ export function CardFrame({ icon, surface, isLoading, content }: Props): ReactNo
       onPress={content?.onPress}
       className={`min-h-11 flex-row items-center gap-2 rounded-xl px-3 py-1.5 active:opacity-70 ${surface === 'ink' ? 'bg-ink-raised' : 'bg-line'}`}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="small" color={color} numberOfLines={2} className="shrink">
+      <Text variant="small" color={color} numberOfLines={2} className="shrink web:text-wrap">
         {content ? (
           <>
             <Text variant="label" color={color}>

@@ -38,7 +38,7 @@ export const StoredMessage = memo(function StoredMessage({
   const deliveredMark = isRead ? 'read' : 'sent'
   return (
     <View
-      className={`gap-1 px-4 ${isGroupStart || isHighlighted ? 'pt-2' : 'pt-0.5'} ${isOutgoing ? 'items-end' : 'items-start'} ${isHighlighted ? 'bg-warn-soft pb-2' : 'bg-page pb-0.5'}`}>
+      className={`gap-1 px-4 ${isGroupStart || isHighlighted ? 'pt-2' : 'pt-0.5'} ${isOutgoing ? 'items-end' : 'items-start'} ${isHighlighted ? 'bg-info-soft pb-2' : 'bg-page pb-0.5'}`}>
       {isGroupStart && (isOtherStaff || forwardedFrom) && (
         <Text variant="caption" color="muted" className="px-1">
           {joinDetails(getFirstName(message.senderName), origin)}

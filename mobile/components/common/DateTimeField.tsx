@@ -1,4 +1,4 @@
-import { addMinutes, toInstant } from '@oriel/contract/time'
+import { addMinutes, getMinutesBetween, toInstant } from '@oriel/contract/time'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -38,11 +38,13 @@ export function DateTimeField({
   const [selection, setSelection] = useState<{ date: string; time: string }>()
 
   function openSheet(): void {
-    const instant = value ?? addMinutes(earliest ?? clock.now(), SUGGESTION_LEAD_MINUTES)
+    const isTooEarly = value && earliest && getMinutesBetween(earliest, value) < 0
+    const keptValue = isTooEarly ? null : value
+    const instant = keptValue ?? addMinutes(earliest ?? clock.now(), SUGGESTION_LEAD_MINUTES)
     const time = formatter.formatTime(instant)
     setSelection({
       date: formatter.getDate(instant),
-      time: value ? time : `${time.slice(0, 2)}:00`
+      time: keptValue ? time : `${time.slice(0, 2)}:00`
     })
   }
 

@@ -41,7 +41,12 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={subtitleLines}>
+          // The page's `pretty` wrapping would split a date to lengthen the last line.
+          <Text
+            variant="small"
+            color="muted"
+            numberOfLines={subtitleLines}
+            className="web:text-wrap">
             {subtitle}
           </Text>
         ) : null}

@@ -18,10 +18,7 @@ export function TimelineStep({ title, time, tone, isLast, children }: Props): Re
       </View>
       <View className="flex-1 gap-1.5 pb-4">
         <View className="flex-row flex-wrap items-baseline gap-x-3">
-          <Text
-            variant="strong"
-            color={time ? 'text' : 'muted'}
-            className="shrink grow basis-[55%]">
+          <Text variant="strong" color={time ? 'text' : 'muted'} className="shrink grow basis-2/5">
             {title}
           </Text>
           <Text variant="small" color="muted">

@@ -44,7 +44,7 @@ export function SideRail({ items }: Props): ReactNode {
             aria-label={accessibilityLabel}
             aria-selected={isSelected}
             onPress={onPress}
-            className={`min-h-11 flex-row items-center gap-3 rounded-xl px-3 hover:bg-hero-raised active:opacity-70 ${isSelected ? 'bg-hero-raised' : 'bg-hero'}`}>
+            className={`min-h-11 flex-row items-center gap-3 rounded-xl px-3 hover:opacity-80 active:opacity-70 ${isSelected ? 'bg-hero-raised' : 'bg-hero'}`}>
             <Icon name={icon} size={21} color={isSelected ? 'on-hero' : 'on-hero-muted'} />
             <Text
               variant={isSelected ? 'strong' : 'body'}

@@ -3,7 +3,7 @@ import { getOpeningPeriod, isOpenAllDay } from '@oriel/contract/openingHours'
 import type { Desk } from '@oriel/contract/roles'
 import { useTranslation } from 'react-i18next'
 
-import { joinDetails } from '@/lib/text'
+import { joinDetails, preventWrapping } from '@/lib/text'
 
 import { useRouteList } from '../api'
 import { useIsOffline, useNow } from '../runtime'
@@ -37,6 +37,8 @@ export function useDeskStatus(desk: Desk): DeskStatus {
   const replySeconds = availability?.usualReplySeconds ?? null
   const replyLabel =
     replySeconds !== null &&
-    t('chat.desk.usualReply', { duration: formatter.formatRoundedDuration(replySeconds / 60) })
+    preventWrapping(
+      t('chat.desk.usualReply', { duration: formatter.formatRoundedDuration(replySeconds / 60) })
+    )
   return { opensAt, summary: joinDetails(isOnline ? t('chat.desk.online') : openLabel, replyLabel) }
 }
