@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { type Control, type Path, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { FormDateTimeField } from '@/components/common/FormDateTimeField'
 
@@ -13,11 +13,12 @@ export function ScheduleFields<Values extends Schedule, Output>({
   control
 }: Props<Values, Output>): ReactNode {
   const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   const startName = 'startsAt' as Path<Values>
   const startsAt = useWatch({ control, name: startName }) as Schedule['startsAt']
   return (
     <View className="flex-row flex-wrap gap-x-2.5 gap-y-4">
-      <View className="grow basis-[140px]">
+      <View className="shrink grow" style={{ flexBasis: 140 * fontScale }}>
         <FormDateTimeField
           control={control}
           name={startName}
@@ -25,7 +26,7 @@ export function ScheduleFields<Values extends Schedule, Output>({
           emptyLabel={t('office.sheet.now')}
         />
       </View>
-      <View className="grow basis-[180px]">
+      <View className="shrink grow" style={{ flexBasis: 180 * fontScale }}>
         <FormDateTimeField
           control={control}
           name={'expectedEndAt' as Path<Values>}
