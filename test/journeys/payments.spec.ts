@@ -30,6 +30,7 @@ test('acceptance 9: a paid invoice goes to processing, then to paid with a recei
   await submitTestCardInBrowser(page)
   await expect(page.frameLocator('iframe').getByText('Back to Oriel')).toBeVisible()
   await expect(getStatus(page, 'Processing')).toBeVisible()
+  await expect(page.getByText('Pay by bank transfer')).toHaveCount(0)
 
   await simulator.deliverWebhook(simulator.webhooks[0])
 

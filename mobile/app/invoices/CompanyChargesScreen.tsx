@@ -65,8 +65,8 @@ export default function CompanyChargesScreen({ companyId, isPane }: Props): Reac
   return (
     <Screen
       variant={isPane ? 'pane' : 'bar'}
-      title={t('invoices.charges.title')}
-      subtitle={account?.name}
+      title={(isPane && account?.name) || t('invoices.charges.title')}
+      subtitle={isPane ? undefined : account?.name}
       query={query}
       footer={
         account && (

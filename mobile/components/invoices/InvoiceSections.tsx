@@ -42,9 +42,9 @@ export function InvoiceSections({ invoice }: Props): ReactNode {
   ) : (
     <AskButton invoice={invoice} />
   )
-  const bankDetails = !isManagement && invoice.balanceCents > 0 && (
-    <BankDetailsSection invoice={invoice} />
-  )
+  // A transfer during a card payment would pay the invoice twice.
+  const isPayable = invoice.balanceCents > 0 && invoice.status !== 'processing'
+  const bankDetails = !isManagement && isPayable && <BankDetailsSection invoice={invoice} />
   const sections = (
     <>
       <InvoiceOverview invoice={invoice} />
