@@ -10,13 +10,13 @@ test('a toast that covers a pressed button does not swallow the click', async ({
 }) => {
   const page = await openApp('member', { path: '/office' })
   await getVisibleText(page, 'Live', { exact: true }).waitFor()
-  await page.waitForLoadState('networkidle')
-  await getButton(page, 'Back').hover()
+  await getButton(page, 'Back').click()
+  await getButton(page, /Unit 12A/).hover({ position: { x: 100, y: 4 } })
   await page.mouse.down()
   await notifyClient(server, await server.getClient('member'))
   await expect(page.getByTestId('toast')).toBeInViewport({ ratio: 1 })
 
   await page.mouse.up()
 
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'My Office' })).toBeVisible()
 })

@@ -49,11 +49,20 @@ function ToastCard({ icon, title, body, action }: ToastContent): ReactNode {
   )
 }
 
+// Keeps Back and the header's actions uncovered.
+const HEADER_CLEARANCE = 62
+
 const TOAST_CONFIG: ToastConfig = {
   oriel: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
     isVisible && <ToastCard {...props} />
 }
 
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} type="oriel" topOffset={useSafeAreaInsets().top + 12} />
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="oriel"
+      topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
+    />
+  )
 }
