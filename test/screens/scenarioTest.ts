@@ -6,7 +6,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test'
 import { createInstance } from 'i18next'
 
 import { getVisibleText } from '../support/browserApp'
-import { startTestServer, type TestServer } from '../support/testServer'
+import { startTestServer } from '../support/testServer'
 import { createReusablePage } from './reusablePage'
 import type { ScreenScenario } from './scenario'
 

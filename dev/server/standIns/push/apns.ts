@@ -1,5 +1,4 @@
 import { generateKeyPairSync } from 'node:crypto'
-import { once } from 'node:events'
 import { createServer, type IncomingHttpHeaders, type ServerHttp2Session } from 'node:http2'
 import { buffer as readBuffer } from 'node:stream/consumers'
 
@@ -86,7 +85,7 @@ export async function startApnsService(state: PushState): Promise<PushService> {
     },
     async stop() {
       for (const session of sessions) session.destroy()
-      await once(server.close(), 'close')
+      await new Promise((resolve) => server.close(resolve))
     }
   }
 }
