@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactNode } from 'react'
 
+import { DeferredWhileCovered } from '@/components/shell/DeferredWhileCovered'
 import { FloatingTabBar, TAB_BAR_CLEARANCE } from '@/components/shell/FloatingTabBar'
 import { TabBarClearanceContext } from '@/hooks/navigation'
 import { useIsWideLayout } from '@/hooks/theme'
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Navigator
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <DeferredWhileCovered>{children}</DeferredWhileCovered>}
         tabBar={({ state }) => !isWide && <TabBar selectedTab={state.routeNames[state.index]} />}>
         {useVisibleTabs().map(({ name, component }) => (
           <Tab.Screen key={name} name={name} component={component} />
