@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { fileURLToPath } from 'node:url'
 
 import { defineConfig } from 'vitest/config'
@@ -14,7 +15,7 @@ export default defineConfig({
     // Loading the server's modules takes longer than most test files, so a worker does it once.
     isolate: false,
     // A worker runs up to two servers, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 25 } }

@@ -19,7 +19,7 @@ export type RouteExpectation = {
   notFound?: string[]
   /** For a list: exactly these personas find the input's `marker` text in the response. */
   markerVisibleTo?: string[]
-  /** Called once per persona, so that each one gets fresh rows. */
+  /** Called again after each write, and for each persona if it declares that parameter. */
   createInput?: (server: TestServer, persona: string) => object | Promise<object>
 }
 

@@ -14,9 +14,8 @@ function getExpectedOutcome({ allowed, notFound = [], markerVisibleTo = [] }, pe
   return { persona, status, seesMarker: markerVisibleTo.includes(persona) }
 }
 
-async function getOutcome(server, { route, createInput }, persona) {
+async function getOutcome(server, route, { marker, ...input }, persona) {
   const client = persona === 'signedOut' ? server.signedOut : await server.getClient(persona)
-  const { marker, ...input } = (await createInput?.(server, persona)) ?? {}
   const { status, body } = await client.request(route, input)
   const text = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body)
   return {
@@ -24,6 +23,20 @@ async function getOutcome(server, { route, createInput }, persona) {
     status: status < 400 ? 'success' : status,
     seesMarker: Boolean(marker) && text.includes(marker)
   }
+}
+
+async function listOutcomes(server, { route, createInput = () => ({}) }) {
+  const dependsOnPersona = createInput.length > 1
+  const outcomes = []
+  let input
+  for (const persona of EVERYONE) {
+    input ??= (await createInput(server, persona)) ?? {}
+    const outcome = await getOutcome(server, route, input, persona)
+    outcomes.push(outcome)
+    const hasWritten = outcome.status === 'success' && route.method !== 'GET'
+    if (hasWritten || dependsOnPersona) input = undefined
+  }
+  return outcomes
 }
 
 test('every route has an access expectation', () => {
@@ -46,8 +59,8 @@ test('the OpenAPI document lists exactly the routes of the route table', async (
 for (const expectation of routeExpectations) {
   test(`${getRouteName(expectation.route)} answers each persona as stated`, async ({ server }) => {
     await server.signInAll(EVERYONE.filter((persona) => persona !== 'signedOut'))
-    const outcomes = []
-    for (const persona of EVERYONE) outcomes.push(await getOutcome(server, expectation, persona))
-    expect(outcomes).toEqual(EVERYONE.map((persona) => getExpectedOutcome(expectation, persona)))
+    expect(await listOutcomes(server, expectation)).toEqual(
+      EVERYONE.map((persona) => getExpectedOutcome(expectation, persona))
+    )
   })
 }

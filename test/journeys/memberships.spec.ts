@@ -130,7 +130,7 @@ test('without the server, the cached QR shows until its last active day', async 
   server
 }) => {
   await scheduleChange(server, await createApprovedMembership(server), { type: 'end' })
-  const page = await openApp('member', { path: '/membership' })
+  const page = await openApp('member', { path: '/membership', isIsolated: true })
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('gym:'))
   await page.route(
     ({ pathname }) => !pathname.startsWith('/app'),

@@ -108,7 +108,11 @@ test("a desk's browser shows a system notification that opens the conversation",
   server,
   openApp
 }) => {
-  const page = await openApp('reception', { path: '/notifications', viewport: WIDE_VIEWPORT })
+  const page = await openApp('reception', {
+    path: '/notifications',
+    viewport: WIDE_VIEWPORT,
+    isIsolated: true
+  })
   await page.addInitScript(installNotificationStandIn)
   await page.reload()
   await getButton(page, 'Turn on').click()

@@ -26,7 +26,7 @@ test('a passkey that is added after the first code sign-in signs in next time', 
   server,
   openApp
 }) => {
-  const page = await openApp()
+  const page = await openApp(undefined, { isIsolated: true })
   await addVirtualAuthenticator(page)
   await signInWithCode(page, server, 'member')
 
@@ -52,7 +52,7 @@ test('the offer stays away once it is dismissed', async ({ openApp }) => {
 })
 
 test('an old session confirms a new code before it adds a passkey', async ({ server, openApp }) => {
-  const page = await openApp('reception', { path: '/passkeys' })
+  const page = await openApp('reception', { path: '/passkeys', isIsolated: true })
   await addVirtualAuthenticator(page)
   await backdateSessions(server)
 
@@ -64,7 +64,7 @@ test('an old session confirms a new code before it adds a passkey', async ({ ser
 })
 
 test('a removed passkey is refused with an explanation', async ({ openApp }) => {
-  const page = await openApp('member', { path: '/passkeys' })
+  const page = await openApp('member', { path: '/passkeys', isIsolated: true })
   await addVirtualAuthenticator(page)
   await getButton(page, 'Add a passkey').click()
 

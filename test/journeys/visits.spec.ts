@@ -191,7 +191,7 @@ test('reception finds a new visit by plate, and checks it in and out', async ({
 test('a walk-in is on the printed list of who is on site', async ({ openApp, server }) => {
   await createArrivedVisit(server)
   await createVisit(server, { visitorName: 'Ben Okri' })
-  const page = await openApp('reception', { path: '/visitors/today' })
+  const page = await openApp('reception', { path: '/visitors/today', isIsolated: true })
   await page.addInitScript(() => {
     window.print = () => {
       window.top.printedNames = [...document.querySelectorAll('td strong')].map(

@@ -1,6 +1,6 @@
 import type { Browser } from '@playwright/test'
 
-import { addSessionCookie, createAppContext } from '../support/browserApp'
+import { createAppContext, loadApp, resetPage } from '../support/browserApp'
 import type { TestServer } from '../support/testServer'
 
 /** A page that keeps the app running between screens, because loading it is the main cost. */
@@ -12,21 +12,6 @@ export async function createReusablePage(
   const page = await context.newPage()
   let runningLogin: string | undefined
 
-  async function loadApp(login: string | undefined, url: string) {
-    await context.setOffline(false)
-    await page.unrouteAll()
-    // The app must be closed before its storage is replaced.
-    await page.goto(`${server.url}/health`)
-    const items = login ? await addSessionCookie(context, server, login) : {}
-    await page.evaluate((items) => {
-      localStorage.clear()
-      Object.assign(localStorage, items)
-    }, items)
-    await page.mouse.move(0, 0)
-    await page.goto(url)
-    runningLogin = login
-  }
-
   async function changeAddress(url: string) {
     await page.evaluate((url) => {
       history.pushState(null, '', url)
@@ -37,9 +22,11 @@ export async function createReusablePage(
 
   return {
     page,
-    openPath(login: string | undefined, path: string) {
-      const url = `${server.url}/app${path}`
-      return login && login === runningLogin ? changeAddress(url) : loadApp(login, url)
+    async openPath(login: string | undefined, path: string) {
+      if (login && login === runningLogin) return changeAddress(`${server.url}/app${path}`)
+      await resetPage(page, server)
+      await loadApp(page, server, login, path)
+      runningLogin = login
     },
     /** Makes the next `openPath` start the app with empty storage. */
     discardAppState() {

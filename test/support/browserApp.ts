@@ -7,7 +7,7 @@ const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '']
 // Chromium logs every non-2xx response and failed connection, which journeys cause on purpose.
 const NETWORK_LOG_LINE = /^(Failed to load resource|WebSocket connection to)/
 
-export type OpenAppOptions = BrowserContextOptions & { path?: string }
+type OpenAppOptions = BrowserContextOptions & { path?: string }
 
 /** Console errors and requests to another host are appended to `problems`. */
 export async function createAppContext(
@@ -34,7 +34,7 @@ export async function createAppContext(
 }
 
 /** Signs `context` in as `login`. Returns the localStorage items that complete the session. */
-export async function addSessionCookie(context: BrowserContext, server, login: string) {
+async function addSessionCookie(context: BrowserContext, server, login: string) {
   const { refreshToken, user } = await server.createSession(login)
   const value = encodeURIComponent(refreshToken)
   await context.addCookies([
@@ -63,6 +63,26 @@ export async function openBrowserApp(
   const page = await context.newPage()
   await page.goto(`${server.url}/app${path}`)
   return page
+}
+
+/** Closes the app in `page`, and removes its stored data and the test's network conditions. */
+export async function resetPage(page: Page, server) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
+  await page.context().setOffline(false)
+  await page.goto(`${server.url}/health`)
+  await page.context().clearCookies()
+  await page.mouse.move(0, 0)
+  await page.evaluate(async () => {
+    localStorage.clear()
+    for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name)
+  })
+}
+
+/** Starts the app in a page after `resetPage`, signed in as `login` unless that is undefined. */
+export async function loadApp(page: Page, server, login: string | undefined, path: string) {
+  const items = login ? await addSessionCookie(page.context(), server, login) : {}
+  await page.evaluate((items) => void Object.assign(localStorage, items), items)
+  await page.goto(`${server.url}/app${path}`)
 }
 
 /** Screens below the current one stay in the DOM, so text is matched on the visible screen only. */

@@ -1,10 +1,17 @@
 import { WEB_APP_DIRECTORY } from '@oriel/server/lib/paths'
-import { test as baseTest, expect, type Page } from '@playwright/test'
+import { test as baseTest, type BrowserContextOptions, expect, type Page } from '@playwright/test'
 
 import { TEST_LOGINS } from '../../dev/server/testLogins'
-import { getButton, getTextbox, type OpenAppOptions, openBrowserApp } from './browserApp'
+import { getButton, getTextbox, openBrowserApp } from './browserApp'
+import { createPagePool } from './pagePool'
 import { createSharedServer } from './sharedServer'
 import type { TestServer } from './testServer'
+
+type OpenAppOptions = BrowserContextOptions & {
+  path?: string
+  /** Opens a new context, for changes that outlast a reset: init scripts, the clock or CDP. */
+  isIsolated?: boolean
+}
 
 type Fixtures = {
   server: TestServer
@@ -22,11 +29,17 @@ export const test = baseTest.extend<Fixtures>({
     { scope: 'worker' }
   ],
   server: async ({ sharedServer }, provide) => provide(await sharedServer.acquire()),
-  async openApp({ browser, server }, provide) {
-    const problems = []
-    await provide((login, options) => openBrowserApp({ browser, server, problems }, login, options))
-    await Promise.all(browser.contexts().map((context) => context.close()))
-    expect(problems).toEqual([])
+  pagePool: [({ browser }, provide) => provide(createPagePool(browser)), { scope: 'worker' }],
+  async openApp({ browser, server, pagePool }, provide) {
+    const { problems } = pagePool
+    await provide((login, { isIsolated, ...options } = {}) => {
+      const { path, viewport, ...contextOptions } = options
+      return isIsolated || Object.keys(contextOptions).length > 0
+        ? openBrowserApp({ browser, server, problems }, login, options)
+        : pagePool.openApp(server, login, { path, viewport })
+    })
+    await pagePool.releaseAll(server)
+    expect(problems.splice(0)).toEqual([])
   }
 })
 

@@ -7,3 +7,7 @@ jest.mock('expo-camera', () => {
     useCameraPermissions: () => [permission, getPermission, getPermission]
   }
 })
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn()
+}))

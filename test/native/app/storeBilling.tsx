@@ -6,7 +6,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { NetworkError } from '@/lib/api/request'
 
-import { createApiCaller, renderApp, serverUrl } from './renderApp'
+import { createApiCaller, renderApp, serverUrl } from '../renderApp'
 
 const ACCESS_QR_LABEL = 'Access QR code'
 

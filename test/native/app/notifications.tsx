@@ -9,11 +9,11 @@ import { Platform } from 'react-native'
 import { navigationRef } from '@/app/navigation/linking'
 import { ApiClient } from '@/lib/api/ApiClient'
 
-import { renderApp } from './renderApp'
+import { renderApp } from '../renderApp'
 
-// Test files share a server, and no screen scenario reads this user's conversations.
+// Tests share a server, and no screen scenario reads this user's conversations.
 const LOGIN = 'admin@corvid.example'
-const apiCall = jest.spyOn(ApiClient.prototype, 'call')
+let apiCall
 
 function setPermission(granted: boolean, canAskAgain = true) {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted, canAskAgain })
@@ -55,9 +55,9 @@ async function sendMessage({ api, outbox, clock, store }) {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks()
-  setPermission(false)
+  apiCall = jest.spyOn(ApiClient.prototype, 'call')
 })
+afterEach(() => setPermission(false))
 
 test('the device token is registered after sign-in', async () => {
   setPermission(true)

@@ -4,8 +4,8 @@ import { Linking } from 'react-native'
 
 import { navigationRef } from '@/app/navigation/linking'
 
-import { TEST_LOGINS } from '../../dev/server/testLogins'
-import { getSignInCode, renderApp } from './renderApp'
+import { TEST_LOGINS } from '../../../dev/server/testLogins'
+import { getSignInCode, renderApp } from '../renderApp'
 
 /** Signs in through the form, and returns the name of the screen that follows. */
 async function signInByCode() {

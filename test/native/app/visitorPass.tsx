@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
-import { renderApp } from './renderApp'
+import { renderApp } from '../renderApp'
 
 test('the share sheet opens with the link once a new pass has appeared', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })

@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 
 import { PALETTES } from '@/constants/theme'
 
-import { renderApp } from './renderApp'
+import { renderApp } from '../renderApp'
 
 test('a message to management is sent from My Office', async () => {
   // Both platforms can write to the same server.

@@ -4,8 +4,8 @@ import { navigationRef } from '@/app/navigation/linking'
 import { SCREENS } from '@/app/navigation/screens'
 import { TABS } from '@/app/navigation/tabs'
 
-import { scenarios } from '../screens/scenarios'
-import { renderApp } from './renderApp'
+import { scenarios } from '../../screens/scenarios'
+import { renderApp } from '../renderApp'
 
 const renderedScreenNames = new Set()
 

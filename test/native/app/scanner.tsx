@@ -5,13 +5,8 @@ import { notificationAsync } from 'expo-haptics'
 
 import { navigationRef } from '@/app/navigation/linking'
 
-import { CURRENT_WINDOW, VISIT_BODY } from '../fixtures/visits'
-import { createApiCaller, renderApp } from './renderApp'
-
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn()
-}))
+import { CURRENT_WINDOW, VISIT_BODY } from '../../fixtures/visits'
+import { createApiCaller, renderApp } from '../renderApp'
 
 /** Returns the payload of a pass that is valid now. */
 async function createPass(hostLogin: string, visitorName: string) {
