@@ -4,6 +4,8 @@ import { expect } from '@playwright/test'
 
 import { FIRST_MANAGER, startEmptyTower } from '../fixtures/management'
 import { createRoom } from '../fixtures/rooms'
+import { listAccessibilityViolations } from '../screens/accessibility'
+import { waitForStableScreen } from '../screens/scenarioTest'
 import { getButton, getTextbox, getVisibleText } from '../support/browserApp'
 import { test as journeyTest } from '../support/journeyTest'
 
@@ -30,6 +32,8 @@ test('the checklist leads from an empty database to a tenant who sees their offi
 }) => {
   const page = await openApp('management')
   await expect(getVisibleText(page, '0 of 9 steps done')).toBeVisible()
+  await waitForStableScreen(page)
+  expect(await listAccessibilityViolations(page)).toEqual([])
 
   await getButton(page, /^Describe the building/).click()
   await getButton(page, 'Time zone: Berlin, Europe').click()
