@@ -2,7 +2,7 @@
 // tests of one worker share one, and its database and stand-ins are reset before each test.
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { createSnapshot, restoreSnapshot } from './databaseSnapshot'
+import { createSnapshot, type Snapshot } from './databaseSnapshot'
 import { createSignInHelpers } from './signIn'
 import { DEFAULT_TEST_TIME, startTestServer, type TestServer } from './testServer'
 
@@ -10,14 +10,14 @@ const IDLE_TIMEOUT_MS = 3000
 const IDLE_POLL_INTERVAL_MS = 5
 
 /** Returns false if the last test changed the schema, or left work that does not end. */
-async function resetDatabase({ context, database }: TestServer) {
+async function resetDatabase({ context, database }: TestServer, snapshot: Snapshot) {
   const pool = database.$client
   context.hub.requestResync()
   const deadlineMs = performance.now() + IDLE_TIMEOUT_MS
   while (performance.now() < deadlineMs) {
     await sleep(IDLE_POLL_INTERVAL_MS)
     if (context.hub.hasConnections('tower') || pool.idleCount < pool.totalCount) continue
-    const outcome = await restoreSnapshot(database)
+    const outcome = await snapshot.restore()
     if (outcome !== 'busy') return outcome === 'restored'
   }
   return false
@@ -37,20 +37,23 @@ function resetStandIns({ mail, push, payments, store }: TestServer['standIns']) 
 
 export function createSharedServer(options: Parameters<typeof startTestServer>[0] = {}) {
   let server: TestServer | undefined
+  let snapshot: Snapshot | undefined
 
   async function stop() {
+    await snapshot?.close()
     await server?.stop()
+    snapshot = undefined
     server = undefined
   }
 
   /** Returns the server in the state of a newly started one. */
   async function acquire(): Promise<TestServer> {
-    if (server && !(await resetDatabase(server))) await stop()
+    if (server && !(await resetDatabase(server, snapshot))) await stop()
     if (!server) {
       // The request counters are in memory, so they add up over the tests.
       const environment = { USER_REQUESTS_PER_MINUTE: '1000000' }
       server = await startTestServer({ environment, ...options })
-      await createSnapshot(server.database)
+      snapshot = await createSnapshot(server.context)
     }
     resetStandIns(server.standIns)
     server.clock.setTime(DEFAULT_TEST_TIME)
