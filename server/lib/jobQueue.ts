@@ -49,12 +49,10 @@ const QUEUE_OPTIONS = {
   deleteAfterSeconds: 86_400
 }
 
-const WORK_OPTIONS = {
-  batchSize: 50,
-  burstWhenBatchFull: true,
-  notifyPollingIntervalSeconds: 2,
-  perJobResults: true
-} as const
+const WORK_OPTIONS = { batchSize: 50, burstWhenBatchFull: true, perJobResults: true } as const
+
+// NOTIFY wakes a worker, and polling covers a lost notification. No user waits for a scheduled job.
+const POLLING_INTERVAL_SECONDS = { enqueued: 2, scheduled: 15 }
 
 /** A job whose completion cannot be stored would run again, and send its mail or push twice. */
 async function waitForDatabase({ database }: Context, signal?: AbortSignal): Promise<void> {
@@ -95,7 +93,11 @@ export function createJobQueue({ databaseUrl, logger, runsSchedules }: JobQueueO
     // A failed scheduled job is not retried, because its next run selects the same rows.
     await boss.createQueue(job.name, job.cron ? { ...QUEUE_OPTIONS, retryLimit: 0 } : QUEUE_OPTIONS)
     if (job.cron) await boss.schedule(job.name, job.cron, {}, { missed: 'once' })
-    await boss.work<object, unknown, typeof WORK_OPTIONS>(job.name, WORK_OPTIONS, async (batch) => {
+    const options = {
+      ...WORK_OPTIONS,
+      notifyPollingIntervalSeconds: POLLING_INTERVAL_SECONDS[job.cron ? 'scheduled' : 'enqueued']
+    }
+    await boss.work<object, unknown, typeof options>(job.name, options, async (batch) => {
       const results = await Promise.all(batch.map(({ id, data }) => runJob(context, job, id, data)))
       await waitForDatabase(context, batch[0]?.signal)
       return results
