@@ -4,10 +4,8 @@ import { parseArgs } from 'node:util'
 import { runUntilSignal, StartupError } from '@oriel/server/lib/startup'
 
 import { startBundler } from './bundler'
-import { createDevServer } from './createDevServer'
 import { getDevDatabaseUrl, prepareDevDatabase } from './database'
 import { isPortFree } from './ports'
-import { seedDemoTower } from './seed'
 import { TEST_LOGINS } from './testLogins'
 
 function getLanAddress(): string {
@@ -39,6 +37,8 @@ await runUntilSignal(async () => {
   const databaseUrl = getDevDatabaseUrl()
 
   const { needsSeed } = await prepareDevDatabase(databaseUrl)
+  // Loading the server takes seconds, so a wrong port or database is reported before it.
+  const { createDevServer } = await import('./createDevServer')
   const server = await createDevServer({
     environment: {
       PUBLIC_URL: serverUrl,
@@ -52,7 +52,10 @@ await runUntilSignal(async () => {
       PORT: String(serverPort)
     }
   })
-  if (needsSeed) await seedDemoTower(server.context)
+  if (needsSeed) {
+    const { seedDemoTower } = await import('./seed')
+    await seedDemoTower(server.context)
+  }
   await server.listen()
   const stopBundler = hasBundler
     ? startBundler({ appPort, serverPort, isLan: flags.lan })
