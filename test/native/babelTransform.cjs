@@ -6,7 +6,8 @@ const PLATFORM_REFERENCE = /EXPO_OS|Platform/
 function createBabelTransformer(platform) {
   return babelJest.createTransformer({
     configFile: require.resolve('../../mobile/babel.config.js'),
-    caller: { name: 'metro', bundler: 'metro', platform },
+    // Without `engine`, the preset compiles to ES5, unlike the phone's bundle.
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
     plugins: ['@babel/plugin-transform-dynamic-import']
   })
 }

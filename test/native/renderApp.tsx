@@ -7,6 +7,7 @@ import { App } from '@/app/App'
 import { preloadLazyComponents } from '@/components/shell/createLazyComponent'
 import { requestJson } from '@/lib/api/request'
 import { createDeviceServices } from '@/lib/device/createDeviceServices'
+import { refreshTokenStore } from '@/lib/device/refreshTokenStore'
 import { startRuntime } from '@/lib/runtime'
 
 import { createStoreBillingStandIn } from '../../dev/app/storeBilling'
@@ -15,6 +16,7 @@ import { TEST_LOGINS } from '../../dev/server/testLogins'
 export const serverUrl = process.env.ORIEL_TEST_SERVER_URL
 const { fetch, AbortController, WebSocket } = globalThis.nodeNetwork
 const subscriptions = []
+const refreshTokensByLogin = new Map()
 
 /** Like a phone's WebSocket, it reports a failure through `close` without throwing. */
 class PhoneWebSocket extends WebSocket {
@@ -58,18 +60,36 @@ export async function createApiCaller(login: string) {
   return (route, input = {}) => requestJson(server, route, input, accessToken)
 }
 
+async function startSession({ services, session }, login: string) {
+  const email = TEST_LOGINS[login] ?? login
+  await services.authApi.requestCode(email)
+  const code = await getSignInCode(email)
+  await session.signIn((authApi) => authApi.verifyCode(email, code))
+}
+
+/** A faster `signIn` option for tests that leave the session unchanged. */
+export async function resumeSharedSession(runtime, login: string) {
+  if (refreshTokensByLogin.has(login)) {
+    await refreshTokenStore.write(refreshTokensByLogin.get(login))
+    await runtime.session.signIn((authApi) => authApi.refreshSession())
+  } else {
+    await startSession(runtime, login)
+    refreshTokensByLogin.set(login, await refreshTokenStore.read())
+  }
+}
+
 /** Renders the whole app with the phone's services against the demo server, opened at `path`. */
-export async function renderApp({ login = undefined, path = '/', hasStoreBilling = false } = {}) {
+export async function renderApp({
+  login = undefined,
+  path = '/',
+  hasStoreBilling = false,
+  signIn = startSession
+} = {}) {
   const services = createDeviceServices(serverUrl)
   const storeBilling = hasStoreBilling ? createStoreBillingStandIn(services) : undefined
   const { runtime, subscription } = await startRuntime({ ...services, storeBilling })
   subscriptions.push(subscription)
-  if (login) {
-    const email = TEST_LOGINS[login] ?? login
-    await runtime.services.authApi.requestCode(email)
-    const code = await getSignInCode(email)
-    await runtime.session.signIn((authApi) => authApi.verifyCode(email, code))
-  }
+  if (login) await signIn(runtime, login)
   const call = (route, input = {}) => runtime.api.call(route, input)
   const client = {
     user: runtime.store.getState().session.user,

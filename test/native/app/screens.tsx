@@ -5,12 +5,12 @@ import { SCREENS } from '@/app/navigation/screens'
 import { TABS } from '@/app/navigation/tabs'
 
 import { scenarios } from '../../screens/scenarios'
-import { renderApp } from '../renderApp'
+import { renderApp, resumeSharedSession } from '../renderApp'
 
 const renderedScreenNames = new Set()
 
 test.each(scenarios.filter(({ interact }) => !interact))('$name renders', async (scenario) => {
-  await renderApp(scenario)
+  await renderApp({ ...scenario, signIn: resumeSharedSession })
 
   expect(await screen.findAllByText(scenario.text, { exact: false })).not.toHaveLength(0)
   if (scenario.login) renderedScreenNames.add(navigationRef.getCurrentRoute().name)
