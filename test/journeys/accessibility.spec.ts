@@ -13,7 +13,14 @@ const VARIANTS = [
   { viewport: WIDE_VIEWPORT, colorScheme: 'light' }
 ]
 
-for (const [index, scenario] of scenarios.entries()) {
+// The app restarts for another login and after an interaction, so this order needs the fewest starts.
+const getSortKey = ({ login, interact }) => `${login} ${Boolean(interact)}`
+const sortedScenarios = scenarios.toSorted((a, b) => getSortKey(a).localeCompare(getSortKey(b)))
+
+// One worker runs this file, so that the demo tower is seeded once.
+test.describe.configure({ mode: 'default' })
+
+for (const [index, scenario] of sortedScenarios.entries()) {
   test(`${scenario.name} meets WCAG 2.2 AA`, async ({ openScenario }) => {
     const page = await openScenario(scenario, VARIANTS[index % VARIANTS.length])
     expect(await listAccessibilityViolations(page)).toEqual([])

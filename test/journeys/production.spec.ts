@@ -25,17 +25,32 @@ const MANAGER = { email: 'Dana@Zenith.example', name: 'Dana Reuter' }
 const PERSON_COUNT = 4000
 
 /** The output of `npm run build`, on an empty database and with its own SMTP server. */
-const test = journeyTest.extend({
-  async server({ browserName: _browserName }, provide) {
-    const mail = await startMailStandIn()
-    const DATABASE_URL = await createTestDatabase({ isEmpty: true })
-    const { environment, kill } = await startProductionServer({ DATABASE_URL, ...mail.environment })
-    const url = environment.PUBLIC_URL
-    await provide({ url, environment, ...createSignInHelpers(url, { standIns: { mail } }) })
-    await kill('SIGTERM')
-    await mail.stop()
+async function startServer() {
+  const mail = await startMailStandIn()
+  const DATABASE_URL = await createTestDatabase({ isEmpty: true })
+  const { environment, kill } = await startProductionServer({ DATABASE_URL, ...mail.environment })
+  const url = environment.PUBLIC_URL
+  return {
+    url,
+    environment,
+    ...createSignInHelpers(url, { standIns: { mail } }),
+    async stop() {
+      await kill('SIGTERM')
+      await mail.stop()
+    }
   }
+}
+
+// The tests share one server. Only the first of them writes to it.
+let productionServer
+const test = journeyTest.extend({
+  server: ({ browserName: _browserName }, provide) => provide(productionServer)
 })
+test.describe.configure({ mode: 'default' })
+test.beforeAll(async () => {
+  productionServer = await startServer()
+})
+test.afterAll(() => productionServer.stop())
 
 function createManager({ environment }) {
   const commandArguments = [CREATE_MANAGER_ENTRY, MANAGER.email, MANAGER.name]

@@ -6,7 +6,9 @@ import type { Page } from '@playwright/test'
 const AXE_PATH = createRequire(import.meta.url).resolve('axe-core/axe.min.js')
 const AXE_OPTIONS = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-  resultTypes: ['violations']
+  resultTypes: ['violations'],
+  // The report names an element by its HTML.
+  selectors: false
 }
 
 /** Returns a line for each element of `page` that fails one of axe's WCAG 2.2 AA rules. */

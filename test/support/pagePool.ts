@@ -10,7 +10,9 @@ export function createPagePool(browser: Browser) {
 
   async function openApp(server, login?: string, { path = '/', viewport = PHONE_VIEWPORT } = {}) {
     const index = lentCount++
-    pages[index] ??= await (await createAppContext(browser, problems, {})).newPage()
+    pages[index] ??= await (
+      await createAppContext(browser, problems, { reducedMotion: 'reduce' })
+    ).newPage()
     const page = pages[index]
     if (!page.url().startsWith(`${server.url}/`)) await resetPage(page, server)
     await page.setViewportSize(viewport)
