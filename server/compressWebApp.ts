@@ -2,15 +2,17 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
-import { brotliCompress, gzip } from 'node:zlib'
+import { brotliCompress, constants, gzip } from 'node:zlib'
 
 import { WEB_APP_DIRECTORY } from './lib/paths'
 
 const COMPRESSIBLE_FILE = /\.(m?js|css|html|ttf|wasm)$/
+// The default, 11, takes more than twice as long for files that are 2% smaller.
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }
 
 async function compressFile(path: string): Promise<void> {
   const content = await readFile(path)
-  await writeFile(`${path}.br`, await promisify(brotliCompress)(content))
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(content, BROTLI_OPTIONS))
   await writeFile(`${path}.gz`, await promisify(gzip)(content, { level: 9 }))
 }
 
