@@ -43,6 +43,9 @@ export const conversations = pgTable(
     index('conversations_by_activity')
       .on(table.lastMessageAt, table.id)
       .where(sql`${table.lastMessageAt} is not null`),
+    index('conversations_resolved')
+      .on(table.lastMessageAt, table.id)
+      .where(sql`${table.isResolved}`),
     index('conversations_needing_attention')
       .on(table.desk)
       .where(sql`${table.waitingSince} is not null or ${table.deskUnreadCount} > 0`),

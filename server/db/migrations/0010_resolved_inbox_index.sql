@@ -1,0 +1,1 @@
+CREATE INDEX "conversations_resolved" ON "conversations" USING btree ("last_message_at","id") WHERE "conversations"."is_resolved";
