@@ -4,7 +4,7 @@ import type { Context } from '../../context'
 import { containsText, isAnyId } from '../../db/queries'
 import { companies, type users } from '../../db/schema/people'
 
-const MAX_RESOLVED_ID_COUNT = 50
+const MAX_RESOLVED_ID_COUNT = 500
 
 /** Returns the ids of the companies with `search` in their name. */
 export async function searchCompanyIds({ database }: Context, search: string): Promise<string[]> {
