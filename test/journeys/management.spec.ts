@@ -74,3 +74,13 @@ test('a vacant unit is archived and restored', async ({ openApp, server }) => {
   await expect(getVisibleText(page, 'No archived units')).toBeVisible()
   expect(await getUnit(server, '3A')).toMatchObject({ areaM2: 720 })
 })
+
+test('a wide window edits a unit beside the list', async ({ openApp }) => {
+  const page = await openApp('management', { path: '/manage/units', viewport: WIDE_VIEWPORT })
+  await getButton(page, /^3A/).click()
+  await getTextbox(page, 'Area (m²)').fill('705')
+  await expect(getTextbox(page, 'Search by unit or tenant')).toBeVisible()
+  await getButton(page, 'Save').click()
+  await expect(getButton(page, /^3A.*705\sm²/)).toBeVisible()
+  await expect(getVisibleText(page, 'Choose a unit')).toBeVisible()
+})

@@ -1,79 +1,45 @@
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/common/Button'
 import { EmptyState } from '@/components/common/EmptyState'
-import { ListToolbar } from '@/components/common/ListToolbar'
-import { NoMatchState } from '@/components/common/NoMatchState'
-import { Screen } from '@/components/common/Screen'
-import { VirtualList } from '@/components/common/VirtualList'
-import { ArchivedUnitList } from '@/components/management/ArchivedUnitList'
-import { UnitRow } from '@/components/management/UnitRow'
+import { SplitView } from '@/components/common/SplitView'
+import { UnitListPane } from '@/components/management/UnitListPane'
 import { useAppNavigation } from '@/hooks/navigation'
-import { useUnits } from '@/hooks/office'
-import { filterQuery, matchesSearch } from '@/lib/search'
+import { useIsWideLayout } from '@/hooks/theme'
 
-const FILTERS = ['all', 'vacant', 'archived'] as const
+import UnitFormScreen from './UnitFormScreen'
 
-export default function ManageUnitsScreen(): ReactNode {
+type Props = { unitId?: string }
+
+export default function ManageUnitsScreen({ unitId }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const [searchText, setSearchText] = useState('')
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all')
-  const units = filterQuery(
-    useUnits(),
-    ({ unitNumber, companyName }) =>
-      (filter === 'all' || !companyName) && matchesSearch([unitNumber, companyName], searchText)
-  )
-  const emptyState = searchText ? (
-    <NoMatchState />
-  ) : (
-    <EmptyState
-      icon="key-outline"
-      title={t(`management.units.empty.${filter}.title`)}
-      body={t(`management.units.empty.${filter}.body`)}
-    />
-  )
+  const isWide = useIsWideLayout()
+
+  function openUnit(id: string): void {
+    if (isWide) navigation.setParams({ unitId: id })
+    else navigation.navigate('UnitForm', { unitId: id })
+  }
+
   return (
-    <Screen
-      title={t('management.units.title')}
-      query={units}
-      scrolls={false}
-      toolbar={
-        <ListToolbar
-          search={{
-            label: t('management.units.search'),
-            value: searchText,
-            onChange: setSearchText
-          }}
-          filters={FILTERS}
-          selectedFilter={filter}
-          getFilterLabel={(name) => t(`management.units.filters.${name}`)}
-          onFilterChange={setFilter}
-        />
+    <SplitView
+      primary="list"
+      list={<UnitListPane selectedId={isWide ? unitId : undefined} onSelect={openUnit} />}
+      detail={
+        unitId ? (
+          <UnitFormScreen
+            key={unitId}
+            unitId={unitId}
+            onClosePane={() => navigation.setParams({ unitId: undefined })}
+          />
+        ) : (
+          <EmptyState
+            icon="key-outline"
+            title={t('management.units.selectTitle')}
+            body={t('management.units.selectBody')}
+          />
+        )
       }
-      footer={
-        <Button
-          label={t('management.units.add')}
-          icon="add"
-          onPress={() => navigation.navigate('UnitForm')}
-        />
-      }>
-      {filter === 'archived' ? (
-        <ArchivedUnitList searchText={searchText} empty={emptyState} />
-      ) : (
-        <VirtualList
-          query={units}
-          empty={emptyState}
-          renderItem={(unit) => (
-            <UnitRow
-              unit={unit}
-              title={unit.companyName ?? t('office.vacant')}
-              onPress={() => navigation.navigate('UnitForm', { unitId: unit.id })}
-            />
-          )}
-        />
-      )}
-    </Screen>
+    />
   )
 }

@@ -16,18 +16,25 @@ import { VerandaFields } from '@/components/management/VerandaFields'
 import { CODE_INPUT_PROPS } from '@/constants/management'
 import { useSaveCallbacks, useSchemaForm } from '@/hooks/forms'
 import { useManagementMutation } from '@/hooks/management'
+import { useAppNavigation } from '@/hooks/navigation'
 import { useUnits } from '@/hooks/office'
 import { useTower } from '@/hooks/tower'
 import { createId } from '@/lib/device/createId'
 import { findInQuery } from '@/lib/query/findInQuery'
 
-type Props = { unitId?: string; companyId?: string }
-type FormProps = { unit?: Unit; companyId: string | null }
+type PaneProps = {
+  /** Shows the form as a pane. Called after saving or archiving, instead of going back. */
+  onClosePane?: () => void
+}
+type Props = PaneProps & { unitId?: string; companyId?: string }
+type FormProps = PaneProps & { unit?: Unit; companyId: string | null }
 
 const EMPTY_UNIT = { unitNumber: '', level: 1, leaseStart: null, leaseEnd: null, verandas: [] }
 
-function UnitForm({ unit, companyId }: FormProps): ReactNode {
+function UnitForm({ unit, companyId, onClosePane }: FormProps): ReactNode {
   const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const closeForm = onClosePane ?? navigation.goBack
   const { floorCount } = useTower()
   const [id] = useState(() => unit?.id ?? createId())
   const form = useSchemaForm(unitFieldsSchema, {
@@ -36,7 +43,7 @@ function UnitForm({ unit, companyId }: FormProps): ReactNode {
     draftKey: `unit:${unit?.id ?? 'new'}:${companyId ?? 'vacant'}`
   })
   const { control } = form
-  const saveCallbacks = useSaveCallbacks(form)
+  const saveCallbacks = useSaveCallbacks(form, closeForm)
   const create = useManagementMutation('createUnit', saveCallbacks)
   const update = useManagementMutation('updateUnit', saveCallbacks)
   const submitForm = form.handleSubmit((fields) => {
@@ -46,6 +53,7 @@ function UnitForm({ unit, companyId }: FormProps): ReactNode {
   })
   return (
     <FormScreen
+      variant={onClosePane ? 'pane' : 'bar'}
       title={unit ? t('office.unit', { number: unit.unitNumber }) : t('management.units.add')}
       isSaving={create.isPending || update.isPending}
       onSubmit={submitForm}>
@@ -67,20 +75,25 @@ function UnitForm({ unit, companyId }: FormProps): ReactNode {
       />
       <LeaseFields form={form} unit={unit} />
       <VerandaFields form={form} />
-      {unit && !companyId && <ArchiveUnitButton unit={unit} />}
+      {unit && !companyId && <ArchiveUnitButton unit={unit} onArchived={closeForm} />}
     </FormScreen>
   )
 }
 
-export default function UnitFormScreen({ unitId, companyId }: Props): ReactNode {
+export default function UnitFormScreen({ unitId, companyId, onClosePane }: Props): ReactNode {
   const { t } = useTranslation()
   const query = findInQuery(useUnits(), ({ id }) => id === unitId)
   if (!unitId) return <UnitForm companyId={companyId ?? null} />
   return (
-    <ScreenLoader title={t('management.units.title')} query={query}>
+    <ScreenLoader
+      variant={onClosePane ? 'pane' : 'bar'}
+      title={t('management.units.title')}
+      query={query}>
       {(unit) => {
         const tenantId = unit.companyId ?? companyId ?? null
-        return <UnitForm key={tenantId} unit={unit} companyId={tenantId} />
+        return (
+          <UnitForm key={tenantId} unit={unit} companyId={tenantId} onClosePane={onClosePane} />
+        )
       }}
     </ScreenLoader>
   )

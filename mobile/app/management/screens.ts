@@ -9,7 +9,8 @@ export type ManagementParamList = {
   Company: { companyId: string }
   CompanyForm: { companyId?: string } | undefined
   MoveOut: { companyId: string }
-  ManageUnits: undefined
+  /** `unitId` is the unit that a wide window shows beside the list. */
+  ManageUnits: { unitId?: string } | undefined
   /** `companyId` preselects the tenant. */
   UnitForm: { unitId?: string; companyId?: string } | undefined
 }

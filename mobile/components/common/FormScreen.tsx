@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from './Button'
 import { Screen } from './Screen'
+import type { ScreenHeaderProps } from './ScreenHeader'
 import { Text } from './Text'
 
-type Props = {
-  title: string
+type Props = Pick<ScreenHeaderProps, 'title' | 'variant'> & {
   /** Defaults to "Save". */
   submitLabel?: string
   isSaving: boolean
@@ -14,11 +14,19 @@ type Props = {
   children: ReactNode
 }
 
-export function FormScreen({ title, submitLabel, isSaving, onSubmit, children }: Props): ReactNode {
+export function FormScreen({
+  submitLabel,
+  isSaving,
+  onSubmit,
+  children,
+  ...headerProps
+}: Props): ReactNode {
   const { t } = useTranslation()
   const label = submitLabel ?? t('common.save')
   return (
-    <Screen title={title} footer={<Button label={label} isLoading={isSaving} onPress={onSubmit} />}>
+    <Screen
+      {...headerProps}
+      footer={<Button label={label} isLoading={isSaving} onPress={onSubmit} />}>
       {children}
     </Screen>
   )

@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/Button'
 import { useManagementMutation } from '@/hooks/management'
-import { useAppNavigation } from '@/hooks/navigation'
 import { showSuccessToast } from '@/lib/toast'
 
-type Props = { unit: Unit }
+type Props = { unit: Unit; onArchived: () => void }
 
-export function ArchiveUnitButton({ unit }: Props): ReactNode {
+export function ArchiveUnitButton({ unit, onArchived }: Props): ReactNode {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
   const archive = useManagementMutation('archiveUnit', {
     onSuccess() {
-      navigation.goBack()
+      onArchived()
       showSuccessToast(t('management.units.archived', { number: unit.unitNumber }))
     }
   })

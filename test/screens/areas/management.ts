@@ -12,10 +12,12 @@ async function getCompanyId(client, namePrefix = 'Halden') {
 
 const getCompanyPath = async (client) => `/manage/companies/${await getCompanyId(client)}`
 
-async function getUnitFormPath(client) {
+async function getUnitId(client) {
   const units = await client.listItems(officeRoutes.listUnits)
-  return `/manage/edit-unit?unitId=${units.find(({ unitNumber }) => unitNumber === '12A').id}`
+  return units.find(({ unitNumber }) => unitNumber === '12A').id
 }
+
+const getUnitFormPath = async (client) => `/manage/edit-unit?unitId=${await getUnitId(client)}`
 
 const pressButton = (labelKey: string) => (page, t) =>
   page.getByRole('button', { name: t(labelKey) }).click()
@@ -50,7 +52,12 @@ export const managementScenarios: ScreenScenario[] = [
     path: async (client) => `${await getCompanyPath(client)}/move-out`,
     text: 'Charge until'
   },
-  { name: 'management-units', login, path: '/manage/units', text: 'Mosaic Health' },
+  {
+    name: 'management-units',
+    login,
+    path: async (client) => `/manage/units?unitId=${await getUnitId(client)}`,
+    text: 'Mosaic Health'
+  },
   { name: 'management-unit-form', login, path: getUnitFormPath, text: 'Halden Partners' },
   {
     name: 'management-lease-date',
