@@ -2,8 +2,8 @@ import { noticeRoutes } from '@oriel/contract/notices/routes'
 import { expect } from '@playwright/test'
 
 import { getConversationId } from '../fixtures/chat'
-import { createNotice, reportDisruption } from '../fixtures/notices'
-import { getButton, getTextbox, getVisibleText } from '../support/browserApp'
+import { createNotice, reportDisruption, resolveNotice } from '../fixtures/notices'
+import { getButton, getTextbox, getVisibleText, WIDE_VIEWPORT } from '../support/browserApp'
 import { test } from '../support/journeyTest'
 
 test('a disruption posted for a floor appears live, and only there', async ({ openApp }) => {
@@ -104,4 +104,14 @@ test('after a resolution, "Still broken" reaches the desk with the notice', asyn
   await expect(getVisibleText(staff, '1 still broken')).toBeVisible()
   await staff.goto(`${server.url}/app/chat/${await getConversationId(server, 'facilities')}`)
   await expect(staff.getByTestId('message-bubble')).toContainText('No cooling · Resolved')
+})
+
+test('a link to a resolved notice shows it in the list beside it', async ({ openApp, server }) => {
+  const notice = await createNotice(server)
+  await resolveNotice(server, notice)
+  const page = await openApp('facilities', {
+    path: `/notices/${notice.id}`,
+    viewport: WIDE_VIEWPORT
+  })
+  await expect(getButton(page, /^No cooling/)).toBeVisible()
 })

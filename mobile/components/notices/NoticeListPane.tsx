@@ -61,7 +61,7 @@ export function NoticeListPane({ view: viewParam, selectedId }: Props): ReactNod
         }
         renderItem={(notice) => (
           <SelectableRow isSelected={notice.id === selectedId}>
-            <NoticeRow notice={notice} view={viewParam} />
+            <NoticeRow notice={notice} view={view} />
           </SelectableRow>
         )}
       />
