@@ -6,6 +6,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { isPathOfRoute, openPath, type ScreenRoute } from '@/app/navigation/linking'
+import type { PaymentParamList } from '@/app/payments/screens'
 import { NOTIFICATION_KIND_ICONS } from '@/constants/notifications'
 import { notificationCenter } from '@/lib/device/notificationCenter'
 import { showToast } from '@/lib/toast'
@@ -13,6 +14,7 @@ import { showToast } from '@/lib/toast'
 import { usePushRegistration, useRequestPushPermissionOnce } from './notificationPermission'
 import { useMarkNotificationsRead, useUnreadNotifications } from './notifications'
 import { useUnits } from './office'
+import { usePayment } from './payments'
 import { useConnectionStatus, useIsForeground, useRuntime, useServerEvent } from './runtime'
 import { useAccessRole, useLocale } from './session'
 
@@ -26,6 +28,15 @@ function useViewedNotifications(route: ScreenRoute): UserNotification[] {
   return unreadItems.filter(({ path }) => isForeground && isPathOfRoute(path, { ...route, params }))
 }
 
+/** A receipt that `route` shows already says that its invoice is paid. Returns that invoice's route. */
+function useReceiptInvoiceRoute(route: ScreenRoute): ScreenRoute | undefined {
+  const isForeground = useIsForeground()
+  const params =
+    route.name === 'Receipt' ? (route.params as PaymentParamList['Receipt']) : undefined
+  const invoiceId = usePayment(params?.paymentId).data?.invoiceId
+  return isForeground && invoiceId ? { name: 'Invoice', params: { invoiceId } } : undefined
+}
+
 function useMarkAsRead(notifications: UserNotification[]): void {
   const { mutate } = useMarkNotificationsRead({ isSilent: true })
   const isConnected = useConnectionStatus() === 'open'
@@ -36,7 +47,8 @@ function useMarkAsRead(notifications: UserNotification[]): void {
   }, [mutate, isConnected, joinedIds, until])
 }
 
-function useCreatedAlert(viewedNotifications: UserNotification[]): void {
+function useCreatedAlert(route: ScreenRoute, viewedNotifications: UserNotification[]): void {
+  const invoiceRoute = useReceiptInvoiceRoute(route)
   const { t } = useTranslation()
   const locale = useLocale()
   const [createdAt, setCreatedAt] = useState<string>()
@@ -47,6 +59,7 @@ function useCreatedAlert(viewedNotifications: UserNotification[]): void {
   const showAlert = useEffectEvent(() => {
     if (!created || viewedNotifications.includes(created)) return
     const { id, kind, path, text } = created
+    if (invoiceRoute && isPathOfRoute(path, invoiceRoute)) return
     notificationCenter.showInBackground({ id, path, ...text[locale] })
     showToast({
       ...text[locale],
@@ -61,7 +74,7 @@ function useCreatedAlert(viewedNotifications: UserNotification[]): void {
 export function useNotificationAlerts(route: ScreenRoute): void {
   const viewedNotifications = useViewedNotifications(route)
   useMarkAsRead(viewedNotifications)
-  useCreatedAlert(viewedNotifications)
+  useCreatedAlert(route, viewedNotifications)
 }
 
 function usePushTokenRenewal(): void {

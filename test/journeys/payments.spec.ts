@@ -41,6 +41,27 @@ test('acceptance 9: a paid invoice goes to processing, then to paid with a recei
   await expect(getButton(page, PAY_LABEL)).toHaveCount(0)
 })
 
+test('no toast repeats on the receipt that the invoice is paid', async ({ server, openApp }) => {
+  const page = await openUnpaidInvoice(server, openApp)
+  await getButton(page, PAY_LABEL).click()
+  // The notification reaches the app after the receipt has opened.
+  await page.route('**/notifications/unread', async (route) => {
+    await getVisibleText(page, 'Payment received').waitFor()
+    await route.continue()
+  })
+  const paidResponse = page.waitForResponse(
+    async (response) =>
+      response.url().endsWith('/notifications/unread') && /is paid/.test(await response.text())
+  )
+  await submitTestCardInBrowser(page)
+  await paidResponse
+  await getButton(page, 'Done').click()
+  await getStatus(page, 'Paid').waitFor()
+
+  // A retrying assertion would pass once the toast has timed out.
+  expect(await page.getByText(/is paid/).count()).toBe(0)
+})
+
 test('a declined card shows the failed state, and a second card pays', async ({
   server,
   openApp
