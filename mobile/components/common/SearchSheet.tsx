@@ -7,13 +7,15 @@ import { Sheet } from './Sheet'
 
 type Props = {
   title: string
+  /** Defaults to "Search". */
+  searchLabel?: string
   onClose: () => void
   footer?: ReactNode
   /** Renders a `VirtualList` of the items that match `searchText`. */
   children: (searchText: string) => ReactNode
 }
 
-export function SearchSheet({ children, ...sheetProps }: Props): ReactNode {
+export function SearchSheet({ searchLabel, children, ...sheetProps }: Props): ReactNode {
   const { t } = useTranslation()
   const [searchText, setSearchText] = useState('')
   return (
@@ -21,7 +23,7 @@ export function SearchSheet({ children, ...sheetProps }: Props): ReactNode {
       <View className="px-5 pb-2">
         <SearchField
           autoFocus="hardwareKeyboard"
-          label={t('common.search')}
+          label={searchLabel ?? t('common.search')}
           value={searchText}
           onChange={setSearchText}
         />
