@@ -72,7 +72,7 @@ export function QueueCard({ request, isSelected, isTaking, onPress, onTake }: Pr
       </Pressable>
       <View className="mt-0.5 min-h-11 flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={2}>
             {joinDetails(request.unitNumber, request.companyName)}
           </Text>
           <Text variant="small" color="muted" numberOfLines={1}>
