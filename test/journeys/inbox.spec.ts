@@ -1,3 +1,4 @@
+import { inboxRoutes } from '@oriel/contract/chat/routes'
 import { expect } from '@playwright/test'
 
 import { getConversationId, sendMessages } from '../fixtures/chat'
@@ -7,6 +8,8 @@ import { createRequest } from '../fixtures/requests'
 import { deactivateUser, getUserId } from '../fixtures/team'
 import { getButton, getTextbox, getVisibleText, WIDE_VIEWPORT } from '../support/browserApp'
 import { test } from '../support/journeyTest'
+
+const RESOLVED_PATH = inboxRoutes.setConversationResolved.path.replace(':id', '*')
 
 async function openAtDesk({ openApp, server }, bodies = ['The tap is leaking']) {
   const id = await getConversationId(server)
@@ -35,6 +38,34 @@ test("a conversation is taken and handed over into the colleague's view", async 
   await getButton(page, 'Hand over').click()
   await getButton(page, /Kwame Boateng/).click()
   await expect(getButton(colleague, /Jonas Weber.*· you/)).toBeVisible()
+})
+
+for (const [label, nextLabel] of [
+  ['Take', 'Hand over'],
+  ['Resolve', 'Reopen']
+]) {
+  test(`the keyboard focus moves from ${label} to ${nextLabel}`, async ({ openApp, server }) => {
+    const { page } = await openAtDesk({ openApp, server })
+    await expect(page.getByRole('textbox', { name: /^Reply to/ })).toBeFocused()
+    await getButton(page, label).press('Enter')
+    await expect(getButton(page, nextLabel)).toBeFocused()
+  })
+}
+
+test('a button ignores presses until its request has ended', async ({ openApp, server }) => {
+  const { page } = await openAtDesk({ openApp, server })
+  await expect(page.getByRole('textbox', { name: /^Reply to/ })).toBeFocused()
+  const heldRoutes = []
+  await page.route(`**${RESOLVED_PATH}`, (route) => heldRoutes.push(route))
+  await getButton(page, 'Resolve').press('Enter')
+  await expect(getButton(page, 'Resolve')).toHaveAttribute('aria-busy', 'true')
+  await expect.poll(() => heldRoutes).toHaveLength(1)
+
+  await getButton(page, 'Resolve').press('Enter')
+  await heldRoutes[0].continue()
+
+  await getButton(page, 'Reopen').waitFor()
+  expect(heldRoutes).toHaveLength(1)
 })
 
 test('a resolved conversation reopens when the tenant writes', async ({ openApp, server }) => {

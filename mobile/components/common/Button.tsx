@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
-import { ActivityIndicator, Pressable } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 
 import type { IconName } from '@/constants/icons'
 import { usePalette } from '@/hooks/theme'
 
+import { ActionPressable } from './ActionPressable'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
@@ -39,18 +40,17 @@ export function Button({
   const { classes, color } = VARIANTS[variant]
   const shape = isCompact ? 'min-h-11 rounded-full px-4 py-1' : 'min-h-[54px] rounded-2xl px-5 py-2'
   return (
-    <Pressable
-      role="button"
+    <ActionPressable
       aria-label={label}
-      aria-busy={isLoading}
-      disabled={disabled || isLoading}
-      onPress={() => onPress()}
+      isLoading={isLoading}
+      disabled={disabled && !isLoading}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 active:opacity-70 ${shape} ${classes} ${disabled ? 'opacity-40' : ''}`}>
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 17 : 21} color={color} />}
       <Text variant={isCompact ? 'label' : 'section'} color={color} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </ActionPressable>
   )
 }

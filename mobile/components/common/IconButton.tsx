@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { Pressable } from 'react-native'
 
 import type { IconName } from '@/constants/icons'
 import type { ColorToken } from '@/constants/theme'
 
+import { ActionPressable } from './ActionPressable'
 import { Icon } from './Icon'
 
 type Props = {
@@ -12,18 +12,18 @@ type Props = {
   onPress: () => void
   isFilled?: boolean
   color?: ColorToken
+  isLoading?: boolean
   disabled?: boolean
 }
 
-export function IconButton({ icon, label, onPress, isFilled, color, disabled }: Props): ReactNode {
+export function IconButton({ icon, label, isFilled, color, ...pressProps }: Props): ReactNode {
+  const isDimmed = pressProps.disabled || pressProps.isLoading
   return (
-    <Pressable
-      role="button"
+    <ActionPressable
+      {...pressProps}
       aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${isFilled ? 'bg-ink' : ''} ${disabled ? 'opacity-40' : ''}`}>
+      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${isFilled ? 'bg-ink' : ''} ${isDimmed ? 'opacity-40' : ''}`}>
       <Icon name={icon} size={isFilled ? 21 : 24} color={isFilled ? 'on-ink' : color} />
-    </Pressable>
+    </ActionPressable>
   )
 }

@@ -31,13 +31,19 @@ export function AssignmentBar({
     assignment.mutate({ params: { id: conversation.id }, body: { assigneeId: nextAssigneeId } })
   }
 
+  const takeAction = { label: t('inbox.assignment.take'), onPress: () => assignTo(user.id) }
+  const handOverAction = {
+    label: t('inbox.assignment.handOver'),
+    onPress: () => setIsHandingOver(true)
+  }
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center gap-4 border-b border-line px-5 py-2">
       <Text variant="small" color="muted" numberOfLines={2} className="shrink grow basis-1/4">
         {isOwn ? t('inbox.assignment.own') : otherAssignee}
       </Text>
-      {!isOwn && <TextLink label={t('inbox.assignment.take')} onPress={() => assignTo(user.id)} />}
-      <TextLink label={t('inbox.assignment.handOver')} onPress={() => setIsHandingOver(true)} />
+      {/* Take turns into Hand over in the same element, which keeps the keyboard focus. */}
+      <TextLink {...(isOwn ? handOverAction : takeAction)} />
+      {!isOwn && <TextLink {...handOverAction} />}
       {isHandingOver && (
         <PersonPickerSheet
           title={t('inbox.assignment.handOver')}

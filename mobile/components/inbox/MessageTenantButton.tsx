@@ -12,7 +12,7 @@ export function MessageTenantButton({ label, userId, card }: Props): ReactNode {
     <IconButton
       icon="chatbubbles-outline"
       label={label}
-      disabled={start.isPending}
+      isLoading={start.isPending}
       onPress={() => start.mutate({ body: { userId } })}
     />
   )

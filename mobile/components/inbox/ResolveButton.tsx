@@ -24,7 +24,7 @@ export function ResolveButton({ conversation: { id, lastSeq }, isResolved }: Pro
         icon={isResolved ? 'arrow-undo-outline' : 'checkmark'}
         isFilled={!isResolved}
         label={label}
-        disabled={resolution.isPending}
+        isLoading={resolution.isPending}
         onPress={toggleResolved}
       />
     )

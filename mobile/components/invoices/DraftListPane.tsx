@@ -81,13 +81,13 @@ export function DraftListPane({ month, query, selectedId, onSelect }: Props): Re
         <Chip
           icon="refresh-outline"
           label={t('invoices.run.refresh')}
-          disabled={run.isPending}
+          isLoading={run.isPending}
           onPress={startRun}
         />
         <Chip
           icon="trash-outline"
           label={t('invoices.run.discard', { count })}
-          disabled={discard.isPending}
+          isLoading={discard.isPending}
           onPress={() => discard.mutate({ query: { month } })}
         />
       </ChipRow>

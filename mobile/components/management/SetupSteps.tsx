@@ -83,7 +83,7 @@ function StepRow({ step, isNext }: { step: SetupStep; isNext: boolean }): ReactN
             icon="close"
             color="muted"
             label={t('management.setup.skip', { title })}
-            disabled={skip.isPending}
+            isLoading={skip.isPending}
             onPress={() => skip.mutate({ params: { step: optionalStep } })}
           />
         </View>

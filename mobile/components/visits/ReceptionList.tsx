@@ -44,7 +44,7 @@ export function ReceptionList({ selectedId, onSelect }: Props): ReactNode {
           <IconButton
             icon="print-outline"
             label={t('visits.reception.print')}
-            disabled={print.isPending}
+            isLoading={print.isPending}
             onPress={print.mutate}
           />
           <IconButton
