@@ -13,16 +13,21 @@ const VARIANTS = [
   { viewport: WIDE_VIEWPORT, colorScheme: 'light' }
 ]
 
-// The app restarts for another login and after an interaction, so this order needs the fewest starts.
-const getSortKey = ({ login, interact }) => `${login} ${Boolean(interact)}`
-const sortedScenarios = scenarios.toSorted((a, b) => getSortKey(a).localeCompare(getSortKey(b)))
+// The app restarts for another login and after an interaction, and redraws for another variant.
+const cases = scenarios
+  .map((scenario, index) => {
+    const variantIndex = index % VARIANTS.length
+    const sortKey = `${scenario.login} ${Boolean(scenario.interact)} ${variantIndex}`
+    return { scenario, variant: VARIANTS[variantIndex], sortKey }
+  })
+  .sort((a, b) => a.sortKey.localeCompare(b.sortKey))
 
 // One worker runs this file, so that the demo tower is seeded once.
 test.describe.configure({ mode: 'default' })
 
-for (const [index, scenario] of sortedScenarios.entries()) {
+for (const { scenario, variant } of cases) {
   test(`${scenario.name} meets WCAG 2.2 AA`, async ({ openScenario }) => {
-    const page = await openScenario(scenario, VARIANTS[index % VARIANTS.length])
+    const page = await openScenario(scenario, variant)
     expect(await listAccessibilityViolations(page)).toEqual([])
   })
 }
