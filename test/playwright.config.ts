@@ -15,7 +15,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: './output/results',
   fullyParallel: true,
-  workers: Number(process.env.TEST_WORKERS ?? Math.min(4, availableParallelism() + 1)),
+  workers: Number(process.env.TEST_WORKERS ?? Math.min(4, availableParallelism())),
   forbidOnly: true,
   reporter: 'line',
   timeout: 120_000,
