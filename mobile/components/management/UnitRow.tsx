@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { ListRow } from '@/components/common/ListRow'
+import { useToneBackground } from '@/components/common/SelectableRow'
 import { Text } from '@/components/common/Text'
 import { useFormatter } from '@/hooks/tower'
 import { joinDetails } from '@/lib/text'
@@ -20,7 +21,8 @@ export function UnitRow({ unit, title, ...rowProps }: Props): ReactNode {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const { unitNumber, level, areaM2, companyId, leaseEnd } = unit
-  const tileClasses = companyId ? 'border-soft bg-soft' : 'border-dashed border-field bg-page'
+  const leasedClasses = `border-soft ${useToneBackground('neutral')}`
+  const tileClasses = companyId ? leasedClasses : 'border-dashed border-field bg-page'
   const leaseText =
     leaseEnd &&
     t(leaseEnd < formatter.today ? 'management.lease.ended' : 'management.lease.until', {
