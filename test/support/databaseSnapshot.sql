@@ -92,6 +92,10 @@ begin
   if snapshot.is_busy() then return 'busy'; end if;
 
   changed_tables = snapshot.list_changed_tables();
+  -- Every later test would scan the dead rows of a large table.
+  if exists (select from unnest(changed_tables) name where pg_relation_size(name) > 256 * 1024) then
+    return 'too_large';
+  end if;
   if cardinality(changed_tables) > 0 then
     call snapshot.switch_triggers(changed_tables, 'disable');
     -- One statement changes every table, because foreign keys are checked at the end of a statement.

@@ -12,7 +12,7 @@ export async function createSnapshot({ settings, logger }: Context) {
   await pool.query(await readFile(new URL('databaseSnapshot.sql', import.meta.url), 'utf8'))
   return {
     /** Drops queued background work. Restores the rows unless some work is still running. */
-    async restore(): Promise<'restored' | 'busy' | 'schema_changed'> {
+    async restore(): Promise<'restored' | 'busy' | 'schema_changed' | 'too_large'> {
       const { rows } = await pool.query('select snapshot.restore() as outcome')
       return rows[0].outcome
     },

@@ -9,7 +9,7 @@ import { DEFAULT_TEST_TIME, startTestServer, type TestServer } from './testServe
 const IDLE_TIMEOUT_MS = 3000
 const IDLE_POLL_INTERVAL_MS = 5
 
-/** Returns false if the last test changed the schema, or left work that does not end. */
+/** Returns false if the last test changed the schema, or left many rows or work that does not end. */
 async function resetDatabase({ context, database }: TestServer, snapshot: Snapshot) {
   const pool = database.$client
   context.hub.requestResync()
