@@ -17,7 +17,7 @@ function forbidImports(files, group) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'test/output/']),
+  globalIgnores(['**/dist/', '**/.expo/', 'server/dist-test/', 'test/output/']),
   expoConfig,
   {
     // The compiler checks that imports resolve, and these rules parse every dependency again.

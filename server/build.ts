@@ -1,14 +1,5 @@
 import { build } from 'esbuild'
 
-import packageJson from './package.json'
+import { BUNDLE_OPTIONS } from './bundleOptions'
 
-// The contract is TypeScript source, so it is bundled. Other dependencies load from node_modules.
-await build({
-  entryPoints: ['main.ts', 'createManager.ts'],
-  outdir: 'dist',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: Object.keys(packageJson.dependencies).filter((name) => name !== '@oriel/contract')
-})
+await build({ ...BUNDLE_OPTIONS, entryPoints: ['main.ts', 'createManager.ts'], outdir: 'dist' })

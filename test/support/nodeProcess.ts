@@ -10,6 +10,8 @@ export async function startNodeServer(
 ) {
   const url = `http://127.0.0.1:${environment.PORT}`
   const child = spawn(process.execPath, nodeArguments, {
+    // The production entry would read a developer's .env from the project's root.
+    cwd: new URL('.', import.meta.url),
     env: { ...process.env, ...environment },
     stdio: ['ignore', process.env.TEST_LOG ? 'inherit' : 'ignore', 'inherit']
   })

@@ -14,8 +14,7 @@ let childServer
 
 beforeAll(async () => {
   server = await startTestServer({ now: new Date().toISOString() })
-  const { DATABASE_URL, PUBLIC_URL } = server.environment
-  childServer = await startServerProcess({ DATABASE_URL, PUBLIC_URL }, await findFreePort())
+  childServer = await startServerProcess(server.environment, await findFreePort())
 }, 180_000)
 
 afterAll(async () => {
